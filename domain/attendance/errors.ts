@@ -1,0 +1,3 @@
+import type { ErrorMessages } from '../errors/types';
+
+export const attendanceErrorMessages = {} satisfies ErrorMessages;

@@ -1,0 +1,14 @@
+import type { ErrorMessages } from '../errors/types';
+
+export const authErrorMessages = {
+  signInUnreachable: 'Can’t reach sign-in. Check your connection and try again.',
+  signInTimeout: 'Sign-in is taking too long. Check your connection and try again.',
+  credentialsRejected: 'That email and password don’t match. Try again or reset your password.',
+  emailInUse: 'That email already has an account. Sign in instead.',
+  passwordTooWeak: 'That password is too easy to guess. Choose a longer one.',
+  accountDisabled: 'This account is disabled. Ask your manager.',
+  tooManyAttempts: 'Too many attempts. Wait a few minutes or reset your password.',
+  otherSignInMethod: 'This email signs in another way. Use the method you first signed up with.',
+  recentSignInRequired: 'For your security, confirm it’s you and try again.',
+  signInFailed: 'Sign-in didn’t work. Try again or use another method.',
+} satisfies ErrorMessages;

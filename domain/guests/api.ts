@@ -1,0 +1,52 @@
+import { normalizeText } from '../text/normalize';
+import {
+  calendarDateSchema,
+  createMultilineTextSchema,
+  createObjectSchema,
+  createTextSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  venueInputSchema,
+} from '../validation/fields';
+
+function isPhoneNumber(phone: string): boolean {
+  const digitCount = phone.replace(/\D/g, '').length;
+  return /^[\d\s+()./\p{Pd}]+$/u.test(phone) && digitCount >= 7 && digitCount <= 15;
+}
+
+function normalizeMemberNo(memberNo: string): string {
+  return normalizeText(memberNo.normalize('NFKC')).replace(/^#\s*/, '');
+}
+
+export const guestFieldsSchema = createObjectSchema({
+  firstName: createTextSchema(MAX_NAME_LENGTH).required('Enter a first name.'),
+  lastName: createTextSchema(MAX_NAME_LENGTH).required('Enter a last name.'),
+  memberNo: createTextSchema(24, normalizeMemberNo).nullable(),
+  phone: createTextSchema(32, (phone) => normalizeText(phone.normalize('NFKC')))
+    .nullable()
+    .test(
+      'phone',
+      'Enter a phone number of 7 to 15 digits.',
+      (phone) => !phone || isPhoneNumber(phone),
+    ),
+  birthDate: calendarDateSchema.nullable(),
+  privateNote: createMultilineTextSchema(2000).nullable(),
+});
+
+export const guestInputSchema = venueInputSchema.shape({ guestId: idSchema });
+
+export const guestCommandSchemas = {
+  createGuest: venueInputSchema.concat(guestFieldsSchema),
+};
+
+export interface GuestCommandResults {
+  createGuest: { guestId: string };
+}
+
+export const guestQuerySchemas = {
+  getGuestNote: guestInputSchema,
+};
+
+export interface GuestQueryResults {
+  getGuestNote: { privateNote: string };
+}

@@ -1,0 +1,7 @@
+export const privacyCommandSchemas = {};
+
+export type PrivacyCommandResults = Record<never, never>;
+
+export const privacyQuerySchemas = {};
+
+export type PrivacyQueryResults = Record<never, never>;

@@ -1,0 +1,7 @@
+export const seatRequestCommandSchemas = {};
+
+export type SeatRequestCommandResults = Record<never, never>;
+
+export const seatRequestQuerySchemas = {};
+
+export type SeatRequestQueryResults = Record<never, never>;

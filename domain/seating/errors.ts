@@ -1,0 +1,12 @@
+import type { ErrorMessages } from '../errors/types';
+
+export const seatingErrorMessages = {
+  seatOccupied: 'Seat just taken. Pick another seat.',
+  seatOutOfRange: ({ label, maxSeats }) => `${label} has ${maxSeats} seats. Pick one of those.`,
+  tableBreaking: ({ label }) =>
+    `${label} is breaking and takes no new players. Pick another table.`,
+  guestAlreadySeated: ({ firstName, seat }) =>
+    `${firstName} is already at ${seat}. Move them instead.`,
+  guestNotSeated: 'This guest is no longer seated. Seat them from the table.',
+  seatNotRestorable: 'That can’t be undone any more. Seat the guest from the table.',
+} satisfies ErrorMessages;

@@ -1,0 +1,5 @@
+export const activityCommands = {};
+
+export const activityQueries = {};
+
+export const activityJobs = {};

@@ -1,0 +1,5 @@
+export const campaignCommands = {};
+
+export const campaignQueries = {};
+
+export const campaignJobs = {};

@@ -1,0 +1,5 @@
+export const dealerCommands = {};
+
+export const dealerQueries = {};
+
+export const dealerJobs = {};

@@ -1,0 +1,5 @@
+export const eventCommands = {};
+
+export const eventQueries = {};
+
+export const eventJobs = {};

@@ -1,0 +1,5 @@
+export const floorRequestCommands = {};
+
+export const floorRequestQueries = {};
+
+export const floorRequestJobs = {};

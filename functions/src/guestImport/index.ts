@@ -1,0 +1,5 @@
+export const guestImportCommands = {};
+
+export const guestImportQueries = {};
+
+export const guestImportJobs = {};

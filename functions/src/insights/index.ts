@@ -1,0 +1,5 @@
+export const insightCommands = {};
+
+export const insightQueries = {};
+
+export const insightJobs = {};

@@ -1,0 +1,5 @@
+export const notificationCommands = {};
+
+export const notificationQueries = {};
+
+export const notificationJobs = {};

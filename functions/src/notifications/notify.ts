@@ -1,0 +1,51 @@
+import { coversVenue } from '@floorcall/domain/memberships/permissions';
+import type { PushMessage } from '@floorcall/domain/notifications/types';
+import type { Venue } from '@floorcall/domain/venues/types';
+
+import { getUserRefs } from '../database/refs';
+import type { Context } from '../pipeline/context';
+import { runIsolated } from '../pipeline/runIsolated';
+
+/** Sends `message` to every device of each user. Call it from `afterCommit`. */
+export async function notifyUsers(
+  context: Context,
+  userIds: readonly string[],
+  message: PushMessage,
+): Promise<void> {
+  const { reader, rootRefs, dependencies } = context;
+  const deviceLists = await Promise.all(
+    userIds.map((userId) => reader.query(getUserRefs(rootRefs, userId).devices)),
+  );
+  await Promise.all(
+    deviceLists
+      .flat()
+      .map((device) =>
+        runIsolated(context, `push to deviceId ${device.id}`, () =>
+          dependencies.pushSender.send(device.pushToken, message.title, message.body, message.data),
+        ),
+      ),
+  );
+}
+
+/** Notifies the venue's supervisors, managers and owners, except those who muted it. */
+export async function notifyFloorStaff(
+  context: Context,
+  venue: Venue,
+  message: PushMessage,
+): Promise<void> {
+  const { reader, rootRefs } = context;
+  const memberships = await reader.query(
+    rootRefs.memberships
+      .where('organizationId', '==', venue.organizationId)
+      .where('status', '==', 'active')
+      .where('role', 'in', ['owner', 'manager', 'supervisor']),
+  );
+  const userRefs = memberships
+    .filter((membership) => coversVenue(membership, venue))
+    .flatMap(({ userId }) => (userId ? [rootRefs.users.doc(userId)] : []));
+  const users = await reader.getAll(userRefs);
+  const userIds = users
+    .filter((user) => !user.mutedVenueIds.includes(venue.id))
+    .map((user) => user.id);
+  await notifyUsers(context, userIds, message);
+}

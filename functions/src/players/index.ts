@@ -1,0 +1,5 @@
+export const playerCommands = {};
+
+export const playerQueries = {};
+
+export const playerJobs = {};

@@ -1,0 +1,5 @@
+export const privacyCommands = {};
+
+export const privacyQueries = {};
+
+export const privacyJobs = {};

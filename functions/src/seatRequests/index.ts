@@ -1,0 +1,5 @@
+export const seatRequestCommands = {};
+
+export const seatRequestQueries = {};
+
+export const seatRequestJobs = {};

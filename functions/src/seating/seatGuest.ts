@@ -1,0 +1,51 @@
+import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
+import {
+  checkGuestUnseated,
+  checkSeatOffered,
+  getRequiredSeat,
+} from '@floorcall/domain/seating/rules';
+import { isSameGame } from '@floorcall/domain/tables/games';
+
+import { admitGuest } from '../attendance/attendanceWrites';
+import { loadGuest } from '../guests/guestReads';
+import { saveGuest } from '../guests/guestWrites';
+import type { VenueCommand } from '../pipeline/definitions';
+import { loadTable } from '../tables/tableReads';
+import { markEntriesSeated } from '../waitlist/entryWrites';
+import { createMoveActivity, createSeatActivity } from './seatActivity';
+import { allocateSeat, releaseSeat } from './seatWrites';
+
+export const seatGuest: VenueCommand<'seatGuest'> = {
+  permission: 'operateFloor',
+  getPrefetchRefs: (refs, { guestId, tableId }) => [
+    refs.guests.doc(guestId),
+    refs.tables.doc(tableId),
+  ],
+  async execute(context, { guestId, tableId, seatNo, retainedEntryIds = [] }) {
+    const guest = await loadGuest(context, guestId);
+    const table = await loadTable(context, tableId);
+    const isListedForGame = guest.activeEntries.some((entry) => isSameGame(entry, table));
+    if (!isListedForGame || guest.seat?.tableId === tableId)
+      throwIfRefused(checkGuestUnseated(guest));
+    throwIfRefused(checkSeatOffered(table, seatNo, null));
+
+    // A seated guest who comes from the list is moved, and a move keeps entries for other games.
+    const endedEntries = guest.activeEntries.filter(
+      (entry) =>
+        isSameGame(entry, table) || (!guest.seat && !retainedEntryIds.includes(entry.entryId)),
+    );
+    let seatedGuest = admitGuest(context, guest);
+    seatedGuest = releaseSeat(context, seatedGuest);
+    seatedGuest = allocateSeat(context, seatedGuest, table, seatNo);
+    seatedGuest = markEntriesSeated(context, seatedGuest, endedEntries, table);
+    saveGuest(context, seatedGuest);
+
+    const seat = getRequiredSeat(seatedGuest);
+    const hasCheckedIn = seatedGuest.openAttendance?.id !== guest.openAttendance?.id;
+    return {
+      activity: guest.seat
+        ? createMoveActivity(guestId, guest.seat, seat)
+        : createSeatActivity('guestSeated', guestId, seat, { hasCheckedIn }),
+    };
+  },
+};

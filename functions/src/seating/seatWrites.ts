@@ -1,0 +1,108 @@
+import type { Guest } from '@floorcall/domain/guests/types';
+import {
+  createSeatOccupiedError,
+  getRequiredSeat,
+  getSeatId,
+} from '@floorcall/domain/seating/rules';
+import type { GuestSeat, Seat } from '@floorcall/domain/seating/types';
+import { isSameGame } from '@floorcall/domain/tables/games';
+import type { Table } from '@floorcall/domain/tables/types';
+import type { EpochMs } from '@floorcall/domain/time/types';
+
+import type { VenueWriteContext } from '../pipeline/context';
+import { incrementCounter } from '../venues/summaryWrites';
+import { markEntriesSeated } from '../waitlist/entryWrites';
+
+// Each exported function returns the updated guest, which the caller saves.
+
+function startSeatSession(
+  context: VenueWriteContext,
+  guestId: string,
+  table: Table,
+  seatNo: number,
+): string {
+  const sessionRef = context.refs.seatSessions.doc();
+  context.writes.set(sessionRef, {
+    id: sessionRef.id,
+    venueId: context.venue.id,
+    guestId,
+    tableId: table.id,
+    seatNo,
+    game: table.game,
+    stakesLabel: table.stakesLabel,
+    startedAt: context.now,
+    endedAt: null,
+  });
+  return sessionRef.id;
+}
+
+function endSeatSession({ now, refs, writes }: VenueWriteContext, seat: GuestSeat): void {
+  writes.update(refs.seatSessions.doc(seat.sessionId), { endedAt: now });
+}
+
+function vacateSeat(context: VenueWriteContext, seat: GuestSeat): void {
+  context.writes.delete(context.refs.getSeatRef(seat));
+  endSeatSession(context, seat);
+  incrementCounter(context, 'seatedCount', -1);
+}
+
+/** Claims an empty seat. If it is taken, the whole transaction fails with `seatOccupied`. */
+export function allocateSeat(
+  context: VenueWriteContext,
+  guest: Guest,
+  table: Table,
+  seatNo: number,
+  seatedAt: EpochMs = context.now,
+): Guest {
+  const location = { tableId: table.id, seatNo };
+  const seat: Seat = {
+    id: getSeatId(location),
+    venueId: context.venue.id,
+    ...location,
+    guestId: guest.id,
+    firstName: guest.firstName,
+    state: 'occupied',
+    since: context.now,
+  };
+  context.writes.claim(context.refs.getSeatRef(location), seat, createSeatOccupiedError(location));
+  incrementCounter(context, 'seatedCount', 1);
+  const sessionId = startSeatSession(context, guest.id, table, seatNo);
+  return {
+    ...guest,
+    seat: { ...location, tableLabel: table.label, seatedAt, sessionId },
+    previousSeat: null,
+  };
+}
+
+/** Frees the guest's seat, if any, and ends their transfer request. */
+export function releaseSeat(context: VenueWriteContext, guest: Guest): Guest {
+  if (!guest.seat) return guest;
+  vacateSeat(context, guest.seat);
+  context.writes.delete(context.refs.transferRequests.doc(guest.id));
+  return { ...guest, seat: null };
+}
+
+/** Moves a seated guest. Joining another table ends their entry for that table's game. */
+export function reallocateSeat(
+  context: VenueWriteContext,
+  guest: Guest,
+  table: Table,
+  seatNo: number,
+): Guest {
+  const seat = getRequiredSeat(guest);
+  if (seat.tableId === table.id) {
+    vacateSeat(context, seat);
+    return allocateSeat(context, guest, table, seatNo, seat.seatedAt);
+  }
+  const movedGuest = allocateSeat(context, releaseSeat(context, guest), table, seatNo);
+  const entries = guest.activeEntries.filter((entry) => isSameGame(entry, table));
+  return markEntriesSeated(context, movedGuest, entries, table);
+}
+
+/** Follows an edit of the guest's table. */
+export function restartSeatSession(context: VenueWriteContext, guest: Guest, table: Table): Guest {
+  const seat = getRequiredSeat(guest);
+  endSeatSession(context, seat);
+  const sessionId = startSeatSession(context, guest.id, table, seat.seatNo);
+  return { ...guest, seat: { ...seat, tableLabel: table.label, sessionId } };
+}

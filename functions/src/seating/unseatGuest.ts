@@ -1,0 +1,19 @@
+import { getRequiredSeat } from '@floorcall/domain/seating/rules';
+
+import { loadGuest } from '../guests/guestReads';
+import { saveGuest } from '../guests/guestWrites';
+import type { VenueCommand } from '../pipeline/definitions';
+import { createSeatActivity } from './seatActivity';
+import { releaseSeat } from './seatWrites';
+
+export const unseatGuest: VenueCommand<'unseatGuest'> = {
+  permission: 'operateFloor',
+  getPrefetchRefs: (refs, { guestId }) => [refs.guests.doc(guestId)],
+  async execute(context, { guestId }) {
+    const guest = await loadGuest(context, guestId);
+    const seat = getRequiredSeat(guest);
+
+    saveGuest(context, { ...releaseSeat(context, guest), previousSeat: seat });
+    return { activity: createSeatActivity('guestUnseated', guestId, seat) };
+  },
+};

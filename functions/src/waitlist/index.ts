@@ -1,0 +1,5 @@
+export const waitlistCommands = {};
+
+export const waitlistQueries = {};
+
+export const waitlistJobs = {};

@@ -1,0 +1,40 @@
+import { getCalendarDate } from '@floorcall/domain/time/calendar';
+import { formatClockTime, formatRelativeDay } from '@floorcall/domain/time/format';
+import type { EpochMs } from '@floorcall/domain/time/types';
+import type { ReactNode } from 'react';
+
+import { Notice } from './Notice';
+import { getServerTime } from '../stores/clockStore';
+import { useConnectionStore, useIsOffline } from '../stores/connectionStore';
+import { useFloorStore } from '../stores/floorStore';
+import { selectCurrentVenue, useSessionStore } from '../stores/sessionStore';
+
+function formatStaleTime(time: EpochMs, timeZone: string): string {
+  const now = getServerTime();
+  const isToday = getCalendarDate(time, timeZone) === getCalendarDate(now, timeZone);
+  const clockTime = formatClockTime(time, timeZone);
+  return isToday ? clockTime : `${formatRelativeDay(time, now, timeZone)}, ${clockTime}`;
+}
+
+/** Renders nothing while online. */
+export function OfflineBanner(): ReactNode {
+  const isOffline = useIsOffline();
+  const disconnectedAt = useConnectionStore((state) => state.disconnectedAt);
+  const staleSince = useFloorStore((floor) => floor.savedAt) ?? disconnectedAt;
+  const timeZone = useSessionStore(
+    (state) => (selectCurrentVenue(state) ?? state.access?.venues[0])?.timeZone,
+  );
+  if (!isOffline) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline"
+      title={
+        staleSince && timeZone
+          ? `Offline · stale since ${formatStaleTime(staleSince, timeZone)}`
+          : 'Offline'
+      }
+      message="Changes are paused until you reconnect."
+    />
+  );
+}

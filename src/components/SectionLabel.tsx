@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { spacing } from '../theme/layout';
+
+export function SectionLabel({
+  label,
+  trailing,
+}: {
+  label: string;
+  trailing?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="label" color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  label: { flex: 1 },
+});

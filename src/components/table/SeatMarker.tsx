@@ -1,0 +1,244 @@
+import type { Seat } from '@floorcall/domain/seating/types';
+import { countMinutes } from '@floorcall/domain/time/format';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useVenue } from '../../stores/sessionStore';
+import { radii } from '../../theme/layout';
+import { createThemedStyles, useColors } from '../../theme/useTheme';
+import { Avatar } from '../Avatar';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+export const MARKER_WIDTH = 84;
+/** The map has no room for larger text; each marker's spoken label says the same. */
+const MAX_MARKER_FONT_SCALE = 1.1;
+
+export interface SeatMarkerProps {
+  seatNo: number;
+  seat: Seat | undefined;
+  /** The full name, for staff who may see it. */
+  guestName?: string;
+  diameter: number;
+  isSelected?: boolean;
+  isPending?: boolean;
+  isDisabled?: boolean;
+  /** A long press does the same as a tap. Without a handler the seat is read-only. */
+  onPress?: () => unknown;
+}
+
+function NameTag({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().nameTag}>{children}</View>;
+}
+
+function TagText({
+  children,
+  color,
+}: {
+  children: ReactNode;
+  color?: 'success' | 'warning' | 'danger' | 'textSecondary';
+}): ReactNode {
+  return (
+    <Text
+      variant="badge"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_MARKER_FONT_SCALE}
+      style={useStyles().tagText}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function BreakMarker({ seat, diameter }: { seat: Seat; diameter: number }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { breakWarningMinutes } = useVenue().settings;
+  const minutes = useNow((now) => countMinutes(now - seat.since));
+  const isOverdue = minutes >= breakWarningMinutes;
+  const tone = isOverdue ? 'danger' : 'warning';
+  return (
+    <>
+      <View
+        style={[styles.circle, { width: diameter, height: diameter, borderColor: colors[tone] }]}
+      >
+        <Icon name={isOverdue ? 'alert' : 'cafe'} size={20} color={tone} />
+      </View>
+      <NameTag>
+        <TagText>{seat.firstName}</TagText>
+        <View>
+          <TagText color={tone}>{minutes}m</TagText>
+        </View>
+      </NameTag>
+    </>
+  );
+}
+
+function MarkerContent({
+  seat,
+  guestName,
+  diameter,
+  isPending,
+  onPress,
+}: SeatMarkerProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (seat?.state === 'onBreak') return <BreakMarker seat={seat} diameter={diameter} />;
+  if (seat) {
+    return (
+      <>
+        <View style={styles.avatarRing}>
+          <Avatar name={guestName ?? seat.firstName} size={diameter - 4} />
+        </View>
+        <NameTag>
+          <TagText>{seat.firstName}</TagText>
+        </NameTag>
+      </>
+    );
+  }
+  return (
+    <>
+      <View style={[styles.circle, styles.emptyCircle, { width: diameter, height: diameter }]}>
+        {isPending ? (
+          <ActivityIndicator aria-hidden color={colors.success} />
+        ) : (
+          onPress && <Icon name="add" size={22} color="success" />
+        )}
+      </View>
+      <NameTag>
+        <TagText color="success">Open</TagText>
+      </NameTag>
+    </>
+  );
+}
+
+function describeSeat({ seatNo, seat, guestName }: SeatMarkerProps): string {
+  if (!seat) return `Seat ${seatNo}, open`;
+  return `Seat ${seatNo}, ${guestName ?? seat.firstName}${seat.state === 'onBreak' ? ', on break' : ''}`;
+}
+
+export function SeatMarker(props: SeatMarkerProps): ReactNode {
+  const styles = useStyles();
+  const { seatNo, seat, diameter, isSelected, isDisabled, onPress } = props;
+  const content = (
+    <>
+      {isSelected && (
+        <View style={[styles.selectionRing, { width: diameter + 8, height: diameter + 8 }]} />
+      )}
+      <MarkerContent {...props} />
+      <View style={[styles.seatNumber, { left: (MARKER_WIDTH - diameter) / 2 - 6 }]}>
+        <TagText>{seatNo}</TagText>
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible role="img" aria-label={describeSeat(props)} style={styles.marker}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={describeSeat(props)}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      onLongPress={() => void onPress()}
+      style={[styles.marker, seat && isDisabled && styles.opaque]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export function DealerMarker({
+  name,
+  diameter,
+}: {
+  name: string | null;
+  diameter: number;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={name ? `Dealer, ${name}` : 'No dealer'}
+      style={styles.marker}
+    >
+      <View
+        style={[
+          styles.dealer,
+          !name && styles.missingDealer,
+          { width: diameter, height: diameter },
+        ]}
+      >
+        <Text variant="title" color={name ? 'background' : 'warning'} allowFontScaling={false}>
+          D
+        </Text>
+      </View>
+      <NameTag>
+        <TagText color={name ? undefined : 'warning'}>{name ?? 'No dealer'}</TagText>
+      </NameTag>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  marker: { width: MARKER_WIDTH, alignItems: 'center' },
+  opaque: { opacity: 1 },
+  circle: {
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
+  emptyCircle: { borderStyle: 'dashed', borderColor: colors.success },
+  avatarRing: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.background },
+  selectionRing: {
+    position: 'absolute',
+    top: -4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  dealer: {
+    borderRadius: 16,
+    borderWidth: 2,
+    borderColor: colors.background,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.textPrimary,
+  },
+  missingDealer: {
+    borderStyle: 'dashed',
+    borderColor: colors.warning,
+    backgroundColor: colors.surface,
+  },
+  nameTag: {
+    maxWidth: MARKER_WIDTH,
+    marginTop: -5,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    flexDirection: 'row',
+    gap: 3,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tagText: { flexShrink: 1 },
+  seatNumber: {
+    position: 'absolute',
+    top: -4,
+    minWidth: 20,
+    height: 20,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

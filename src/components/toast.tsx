@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radii, sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+/** Clears a tab bar or a footer button. */
+const BOTTOM_OFFSET = 76;
+
+const ICONS_BY_TONE = {
+  success: 'checkmark-circle',
+  danger: 'alert-circle',
+  warning: 'notifications',
+  info: 'information-circle',
+} as const;
+
+interface ToastContent {
+  message: string;
+  tone?: keyof typeof ICONS_BY_TONE;
+  /** Such as Undo. */
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function showToast(content: ToastContent): void {
+  const isBrief = !content.action && content.tone !== 'danger';
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
+  const styles = useStyles();
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View testID="toast" style={[styles.toast, !action && styles.passThrough]}>
+      <Icon name={ICONS_BY_TONE[tone]} size={22} color={tone} />
+      <Text variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button label={action.label} variant="plain" isCompact onPress={runAction} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    minHeight: sizes.button,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+}));

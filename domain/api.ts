@@ -79,23 +79,24 @@ import {
   type PrivacyQueryResults,
 } from './privacy/api';
 import {
-  seatRequestCommandSchemas,
-  seatRequestQuerySchemas,
-  type SeatRequestCommandResults,
-  type SeatRequestQueryResults,
-} from './seatRequests/api';
-import {
   seatingCommandSchemas,
   seatingQuerySchemas,
   type SeatingCommandResults,
   type SeatingQueryResults,
 } from './seating/api';
 import {
+  seatRequestCommandSchemas,
+  seatRequestQuerySchemas,
+  type SeatRequestCommandResults,
+  type SeatRequestQueryResults,
+} from './seatRequests/api';
+import {
   tableCommandSchemas,
   tableQuerySchemas,
   type TableCommandResults,
   type TableQueryResults,
 } from './tables/api';
+import { timeQuerySchemas, type TimeQueryResults } from './time/api';
 import {
   venueCommandSchemas,
   venueQuerySchemas,
@@ -108,7 +109,6 @@ import {
   type WaitlistCommandResults,
   type WaitlistQueryResults,
 } from './waitlist/api';
-import { timeQuerySchemas, type TimeQueryResults } from './time/api';
 
 export const FUNCTIONS_REGION = 'us-central1';
 

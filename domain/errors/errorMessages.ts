@@ -1,3 +1,5 @@
+import { DomainError } from './DomainError';
+import { generalErrorMessages } from './generalErrors';
 import { activityErrorMessages } from '../activity/errors';
 import { attendanceErrorMessages } from '../attendance/errors';
 import { authErrorMessages } from '../auth/errors';
@@ -12,13 +14,11 @@ import { membershipErrorMessages } from '../memberships/errors';
 import { notificationErrorMessages } from '../notifications/errors';
 import { playerErrorMessages } from '../players/errors';
 import { privacyErrorMessages } from '../privacy/errors';
-import { seatRequestErrorMessages } from '../seatRequests/errors';
 import { seatingErrorMessages } from '../seating/errors';
+import { seatRequestErrorMessages } from '../seatRequests/errors';
 import { tableErrorMessages } from '../tables/errors';
 import { venueErrorMessages } from '../venues/errors';
 import { waitlistErrorMessages } from '../waitlist/errors';
-import { DomainError } from './DomainError';
-import { generalErrorMessages } from './generalErrors';
 
 /** The codes are this map's keys, so no code can lack its text for users. */
 export const errorMessages = {

@@ -1,10 +1,10 @@
+import type { Floor } from './types';
 import type { DealerShift } from '../dealers/types';
 import { getSeatId } from '../seating/rules';
 import type { Seat } from '../seating/types';
 import { getSeatNumbers, isTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
 import type { VenueCounters } from '../venues/types';
-import type { Floor } from './types';
 
 /** The seats in use at `table`, by seat number. */
 export function getTableSeats(floor: Pick<Floor, 'seats'>, table: Table): Seat[] {

@@ -1,6 +1,6 @@
+import type { GuestIndexFields, GuestProfile } from './types';
 import { getSearchWords, matchesWordPrefixes } from '../text/normalize';
 import { getPrefixes, truncatePrefix } from '../text/prefixes';
-import type { GuestIndexFields, GuestProfile } from './types';
 
 /** Enough digits to identify a line, and few enough to ignore country and trunk prefixes. */
 const PHONE_KEY_LENGTH = 9;

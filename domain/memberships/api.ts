@@ -1,3 +1,5 @@
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from './rules';
+import { ROLES } from './types';
 import {
   createEnumSchema,
   createListSchema,
@@ -8,8 +10,6 @@ import {
   organizationInputSchema,
 } from '../validation/fields';
 import { MAX_VENUES_PER_ORGANIZATION } from '../venues/rules';
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from './rules';
-import { ROLES } from './types';
 
 export const accessFieldsSchema = createObjectSchema({
   role: createEnumSchema(ROLES, 'Choose a role.'),

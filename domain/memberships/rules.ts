@@ -1,7 +1,7 @@
-import { DomainError } from '../errors/DomainError';
-import { DAY_MS } from '../time/types';
 import { hasPermission } from './permissions';
 import type { Membership, Role } from './types';
+import { DomainError } from '../errors/DomainError';
+import { DAY_MS } from '../time/types';
 
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
 

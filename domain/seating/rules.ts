@@ -1,8 +1,8 @@
+import type { GuestSeat, SeatLocation } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import { checkTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
-import type { GuestSeat, SeatLocation } from './types';
 
 export function getSeatId({ tableId, seatNo }: SeatLocation): string {
   return `${tableId}_${seatNo}`;

@@ -1,3 +1,6 @@
+import { normalizeStakesLabel } from './games';
+import { MAX_SEATS, MIN_SEATS } from './rules';
+import { GAMES } from './types';
 import {
   createEnumSchema,
   createIntegerSchema,
@@ -6,9 +9,6 @@ import {
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
-import { normalizeStakesLabel } from './games';
-import { MAX_SEATS, MIN_SEATS } from './rules';
-import { GAMES } from './types';
 
 export const gameStakesSchema = createObjectSchema({
   game: createEnumSchema(GAMES, 'Choose a game.'),

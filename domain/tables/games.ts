@@ -1,5 +1,5 @@
-import { normalizeText } from '../text/normalize';
 import type { Game, GameStakes, Table } from './types';
+import { normalizeText } from '../text/normalize';
 
 export const GAME_LABELS: Record<Game, string> = {
   holdem: 'Hold’em',

@@ -1,5 +1,5 @@
-import { emptyInputSchema } from '../validation/fields';
 import type { EpochMs } from './types';
+import { emptyInputSchema } from '../validation/fields';
 
 export const timeQuerySchemas = { getServerTime: emptyInputSchema };
 

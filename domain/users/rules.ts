@@ -1,5 +1,5 @@
-import { MAX_NAME_LENGTH } from '../validation/fields';
 import type { Identity, User } from './types';
+import { MAX_NAME_LENGTH } from '../validation/fields';
 
 export function createUser({ userId, email, displayName }: Identity): User {
   const emailName = email.split('@')[0] ?? '';

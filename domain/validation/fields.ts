@@ -60,7 +60,7 @@ export function createListSchema<Item>(
   maxLength: number,
 ): yup.ArraySchema<Item[], yup.AnyObject> {
   return yup
-    .array(itemSchema)
+    .array<yup.AnyObject, Item>(itemSchema)
     .typeError('Send a list.')
     .max(maxLength, `Choose ${formatNumber(maxLength)} or fewer.`)
     .required();

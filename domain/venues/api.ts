@@ -1,3 +1,4 @@
+import { DEFAULT_VENUE_SETTINGS } from './rules';
 import { isTimeZone } from '../time/calendar';
 import {
   booleanSchema,
@@ -7,7 +8,6 @@ import {
   MAX_NAME_LENGTH,
   organizationInputSchema,
 } from '../validation/fields';
-import { DEFAULT_VENUE_SETTINGS } from './rules';
 
 export const venueFieldsSchema = createObjectSchema({
   name: createTextSchema(MAX_NAME_LENGTH).required('Enter the venue’s name.'),

@@ -1,7 +1,7 @@
-import { DomainError } from '../errors/DomainError';
-import { getPrefixes } from '../text/prefixes';
-import { getSearchWords } from '../text/normalize';
 import type { Venue, VenueCounters, VenueSettings } from './types';
+import { DomainError } from '../errors/DomainError';
+import { getSearchWords } from '../text/normalize';
+import { getPrefixes } from '../text/prefixes';
 
 export const MAX_VENUES_PER_ORGANIZATION = 100;
 

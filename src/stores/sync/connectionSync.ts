@@ -1,0 +1,80 @@
+import { SECOND_MS } from '@floorcall/domain/time/types';
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import { getBackoffDelay } from '../../services/backoff';
+import type { BackendServices } from '../../services/services';
+import { getServerTime, synchronizeClock } from '../clockStore';
+import { useConnectionStore } from '../connectionStore';
+import { getMembershipsQuery } from './accessQueries';
+
+/** How long a connection attempt may last before the app calls itself offline. */
+const GRACE_PERIOD_MS = 6 * SECOND_MS;
+
+/**
+ * The app is online while the phone has a network and the user's memberships come from the
+ * server. Otherwise it reconnects with backoff. Returns the function that stops.
+ */
+export function startConnectionSync(
+  { api, database, listeners }: BackendServices,
+  userId: string,
+): () => void {
+  const membershipsQuery = getMembershipsQuery(userId);
+  let hasNetwork = true;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleReconnect(attemptIndex: number): void {
+    timer = setTimeout(() => {
+      if (hasNetwork) void database.restartNetwork();
+      scheduleReconnect(attemptIndex + 1);
+    }, getBackoffDelay(attemptIndex));
+  }
+
+  function enterStatus(status: 'connecting' | 'online' | 'offline'): void {
+    clearTimeout(timer);
+    useConnectionStore.setState((previous) => ({
+      status,
+      disconnectedAt:
+        status === 'online'
+          ? null
+          : previous.status === 'online'
+            ? getServerTime()
+            : previous.disconnectedAt,
+    }));
+    if (status === 'connecting') timer = setTimeout(() => enterStatus('offline'), GRACE_PERIOD_MS);
+    if (status === 'offline') scheduleReconnect(0);
+    // After a failure the last offset stands until the next connection.
+    if (status === 'online') synchronizeClock(api).catch(() => undefined);
+  }
+
+  function handleMemberships(): void {
+    const { status } = useConnectionStore.getState();
+    const isLive = listeners.getResult(membershipsQuery).status === 'live';
+    if (isLive && hasNetwork && status !== 'online') enterStatus('online');
+    if (!isLive && status === 'online') enterStatus('connecting');
+  }
+
+  enterStatus('connecting');
+  const stopMemberships = listeners.subscribe(membershipsQuery, handleMemberships);
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    if (hasNetwork === (isConnected !== false)) return;
+    hasNetwork = !hasNetwork;
+    enterStatus('offline');
+    // A new connection makes the listeners prove that they are current before writes resume.
+    if (hasNetwork) void database.restartNetwork();
+  });
+  let isInBackground = false;
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // Listeners can stall while the app is suspended.
+    if (state === 'active' && isInBackground) void database.restartNetwork();
+    if (state !== 'inactive') isInBackground = state === 'background';
+  });
+
+  return () => {
+    clearTimeout(timer);
+    stopMemberships();
+    stopNetInfo();
+    appStateSubscription.remove();
+    useConnectionStore.setState(useConnectionStore.getInitialState());
+  };
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function EngageView({ switcher }: { switcher: ReactNode }): ReactNode {
+  return switcher;
+}

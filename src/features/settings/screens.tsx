@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export type SettingsRouteParams = {
+  Settings: undefined;
+};
+
+export function renderSettingsScreens(): ReactNode {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { RootNavigator } from './RootNavigator';
+import { InviteLinkHandler } from '../features/memberships/InviteLinkHandler';
+import { useColors, useColorSchemeName } from '../theme/useTheme';
+
+export function AppNavigation(): ReactNode {
+  const colors = useColors();
+  const theme: Theme = {
+    ...DefaultTheme,
+    dark: useColorSchemeName() === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <RootNavigator />
+      <InviteLinkHandler />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { WorkspaceTabs } from './WorkspaceTabs';
+import { DealerHomeScreen } from '../features/dealers/DealerHomeScreen';
+import { NotificationSync } from '../features/notifications/NotificationSync';
+import { NoVenueAccessScreen } from '../features/venues/NoVenueAccessScreen';
+import { VenueSummariesScreen } from '../features/venues/VenueSummariesScreen';
+import { useAccess, useHasPermission, useSessionStore } from '../stores/sessionStore';
+
+function HomeContent(): ReactNode {
+  const hasMembership = useAccess().memberships.length > 0;
+  const venueId = useSessionStore((state) => state.currentVenueId);
+  const isDealer = useHasPermission('deal');
+  if (!hasMembership) return <NoVenueAccessScreen />;
+  if (!venueId) return <VenueSummariesScreen />;
+  return isDealer ? <DealerHomeScreen key={venueId} /> : <WorkspaceTabs key={venueId} />;
+}
+
+/** The bottom of the stack. It is not mounted while the lobby board shows. */
+export function HomeScreen(): ReactNode {
+  return (
+    <>
+      <HomeContent />
+      <NotificationSync />
+    </>
+  );
+}

@@ -9,15 +9,15 @@ import { guestCommands, guestJobs, guestQueries } from './guests';
 import { insightCommands, insightJobs, insightQueries } from './insights';
 import { membershipCommands, membershipJobs, membershipQueries } from './memberships';
 import { notificationCommands, notificationJobs, notificationQueries } from './notifications';
+import type { CommandRegistry, QueryRegistry, ScheduledJob } from './pipeline/definitions';
 import { playerCommands, playerJobs, playerQueries } from './players';
 import { privacyCommands, privacyJobs, privacyQueries } from './privacy';
-import { seatRequestCommands, seatRequestJobs, seatRequestQueries } from './seatRequests';
 import { seatingCommands, seatingJobs, seatingQueries } from './seating';
+import { seatRequestCommands, seatRequestJobs, seatRequestQueries } from './seatRequests';
 import { tableCommands, tableJobs, tableQueries } from './tables';
+import { getServerTime } from './time/getServerTime';
 import { venueCommands, venueJobs, venueQueries } from './venues';
 import { waitlistCommands, waitlistJobs, waitlistQueries } from './waitlist';
-import type { CommandRegistry, QueryRegistry, ScheduledJob } from './pipeline/definitions';
-import { getServerTime } from './time/getServerTime';
 
 export const commandRegistry: CommandRegistry = {
   ...activityCommands,

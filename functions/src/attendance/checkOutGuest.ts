@@ -1,7 +1,7 @@
+import { dismissGuest } from './attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
-import { dismissGuest } from './attendanceWrites';
 
 export const checkOutGuest: VenueCommand<'checkOutGuest'> = {
   permission: 'operateFloor',

@@ -1,9 +1,9 @@
 import type { DealerShift } from '@floorcall/domain/dealers/types';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import { findOpenShift } from './shiftReads';
 import { scopeToVenue, type VenueWriteContext, type WriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
-import { findOpenShift } from './shiftReads';
 
 export function saveShift({ refs, writes }: VenueWriteContext, shift: DealerShift): void {
   writes.set(refs.dealerShifts.doc(shift.id), shift);

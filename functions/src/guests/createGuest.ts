@@ -1,10 +1,10 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { buildGuest, checkBirthDate } from '@floorcall/domain/guests/rules';
 
-import type { VenueCommand } from '../pipeline/definitions';
 import { setPrivateNote } from './guestNotes';
 import { saveGuest } from './guestWrites';
 import { generateMemberNo, reserveMemberNo } from './memberNumbers';
+import type { VenueCommand } from '../pipeline/definitions';
 
 export const createGuest: VenueCommand<'createGuest'> = {
   permission: 'operateFloor',

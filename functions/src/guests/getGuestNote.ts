@@ -1,5 +1,5 @@
-import type { VenueQuery } from '../pipeline/definitions';
 import { loadPrivateNote } from './guestNotes';
+import type { VenueQuery } from '../pipeline/definitions';
 
 export const getGuestNote: VenueQuery<'getGuestNote'> = {
   permission: 'operateFloor',

@@ -3,10 +3,10 @@ import { getMembershipId } from '@floorcall/domain/memberships/permissions';
 import { matchesInvitedEmail } from '@floorcall/domain/memberships/rules';
 import type { Membership } from '@floorcall/domain/memberships/types';
 
-import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
-import { ensureUser } from '../users/userWrites';
 import { hashInviteCode } from './inviteCodes';
 import { loadCoveredVenues } from './membershipReads';
+import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
+import { ensureUser } from '../users/userWrites';
 
 async function loadPendingInvite(
   { now, reader, rootRefs }: AccountCommandContext,

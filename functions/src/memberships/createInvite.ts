@@ -1,9 +1,9 @@
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkAccessGrant, INVITE_LIFETIME_MS } from '@floorcall/domain/memberships/rules';
 
-import type { OrganizationCommand } from '../pipeline/definitions';
 import { generateInviteCode, hashInviteCode } from './inviteCodes';
 import { loadCoveredVenues } from './membershipReads';
+import type { OrganizationCommand } from '../pipeline/definitions';
 
 export const createInvite: OrganizationCommand<'createInvite'> = {
   permission: 'manageTeam',

@@ -6,14 +6,14 @@ import {
 } from '@floorcall/domain/seating/rules';
 import { isSameGame } from '@floorcall/domain/tables/games';
 
+import { createMoveActivity, createSeatActivity } from './seatActivity';
+import { allocateSeat, releaseSeat } from './seatWrites';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
 import { markEntriesSeated } from '../waitlist/entryWrites';
-import { createMoveActivity, createSeatActivity } from './seatActivity';
-import { allocateSeat, releaseSeat } from './seatWrites';
 
 export const seatGuest: VenueCommand<'seatGuest'> = {
   permission: 'operateFloor',

@@ -1,11 +1,11 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkTableClosing } from '@floorcall/domain/tables/rules';
 
+import { loadSeats, loadTable } from './tableReads';
+import { endTableLinks, endTableSession } from './tableWrites';
 import { releaseTableDealer } from '../dealers/shiftWrites';
 import { endTableRequests } from '../floorRequests/floorRequestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
-import { loadSeats, loadTable } from './tableReads';
-import { endTableLinks, endTableSession } from './tableWrites';
 
 export const closeTable: VenueCommand<'closeTable'> = {
   permission: 'operateFloor',

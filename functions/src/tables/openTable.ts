@@ -1,5 +1,5 @@
-import type { VenueCommand } from '../pipeline/definitions';
 import { startTable } from './tableWrites';
+import type { VenueCommand } from '../pipeline/definitions';
 
 export const openTable: VenueCommand<'openTable'> = {
   permission: 'operateFloor',

@@ -7,9 +7,9 @@ import {
 } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import { findTableByLabel } from './tableReads';
 import type { VenueWriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
-import { findTableByLabel } from './tableReads';
 
 type TableFields = Pick<Table, 'label' | 'game' | 'stakesLabel' | 'maxSeats'>;
 

@@ -8,12 +8,12 @@ import {
 } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import { findTableByLabel, loadSeats, loadTable } from './tableReads';
+import { endTableLinks, endTableSession, startTableSession } from './tableWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { restartSeatSession } from '../seating/seatWrites';
-import { findTableByLabel, loadSeats, loadTable } from './tableReads';
-import { endTableLinks, endTableSession, startTableSession } from './tableWrites';
 
 export const updateTable: VenueCommand<'updateTable'> = {
   permission: 'operateFloor',

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CommandInput } from '@floorcall/domain/api';
+
+import { readDocument, readDocuments } from './documents';
+import { createRoom } from './room';
+import { LocalBackend } from '../../dev/backend/LocalBackend';
+
+const openBackends: LocalBackend[] = [];
+
+afterEach(async () => {
+  await Promise.all(openBackends.splice(0).map((backend) => backend.close()));
+});
+
+/** A server on an emulator project of its own, so that its clock and jobs touch no other test. */
+export function createTestBackend() {
+  const backend = new LocalBackend(`demo-${randomUUID().slice(0, 18)}`);
+  openBackends.push(backend);
+  return backend;
+}
+
+/** A room on a new backend, with direct reads of its documents. `time` stops the clock first. */
+export async function createTestRoom({
+  time,
+  ...venueFields
+}: { time?: string } & Partial<CommandInput<'createVenue'>> = {}) {
+  const backend = createTestBackend();
+  backend.setTime(time ?? null);
+  const room = await createRoom(backend, venueFields);
+  const refs = backend.getVenueRefs(room.venueId);
+  return {
+    ...room,
+    backend,
+    refs,
+    readGuest: (guestId: string) => readDocument(refs.guests.doc(guestId)),
+    readTable: (tableId: string) => readDocument(refs.tables.doc(tableId)),
+    readSeat: (tableId: string, seatNo: number) =>
+      readDocument(refs.getSeatRef({ tableId, seatNo })),
+    readSummary: () => readDocument(backend.rootRefs.venueSummaries.doc(room.venueId)),
+    readActivity: (action: string) => readDocuments(refs.activityLog.where('action', '==', action)),
+  };
+}
+
+export type TestRoom = Awaited<ReturnType<typeof createTestRoom>>;

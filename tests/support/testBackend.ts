@@ -13,8 +13,8 @@ afterEach(async () => {
 });
 
 /** A server on an emulator project of its own, so that its clock and jobs touch no other test. */
-export function createTestBackend() {
-  const backend = new LocalBackend(`demo-${randomUUID().slice(0, 18)}`);
+export function createTestBackend(projectId = `demo-${randomUUID().slice(0, 18)}`) {
+  const backend = new LocalBackend(projectId);
   openBackends.push(backend);
   return backend;
 }

@@ -5,6 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useAction, type Action, type ActionOptions } from './useAction';
 import { getIsWritable, useIsWritable } from './useIsWritable';
 import { playHaptic } from '../components/haptics';
+import { prepareSnapshotCheck } from '../services/listenerWatchdog';
 import { useServices } from '../services/services';
 
 export interface Command<Name extends CommandName> extends Action<
@@ -21,15 +22,18 @@ export function useCommand<Name extends CommandName>(
   commandName: Name,
   options?: ActionOptions,
 ): Command<Name> {
-  const { api, database } = useServices();
+  const services = useServices();
+  const { api, database } = services;
   const queryClient = useQueryClient();
   const isDisabled = !useIsWritable();
 
   const action = useAction(async (input: CommandInput<Name>) => {
     if (!getIsWritable())
       throw new DomainError('offline', `${commandName} was not sent while offline`);
+    const scheduleSnapshotCheck = prepareSnapshotCheck(services, commandName);
     try {
       const result = await api.executeCommand(commandName, input);
+      scheduleSnapshotCheck();
       playHaptic('success');
       void queryClient.invalidateQueries();
       return result;

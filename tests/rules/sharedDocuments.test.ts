@@ -54,6 +54,7 @@ const DOCUMENTS: [path: string, readers: string[], fields?: object][] = [
   ['inviteCodes/a', []],
   ['idempotencyRecords/owner_a', []],
   ['openShifts/dealer', []],
+  ['pendingDeletions/a', []],
   ['privacyRequests/a', [], { userId: 'owner', organizationId: 'harbor' }],
 ];
 

@@ -30,6 +30,18 @@ async function findOrganizationId(context: Context, venueId: string): Promise<st
   return organizationIdsByVenueId.get(venueId);
 }
 
+/** A deleted account's token stays valid for up to an hour, and must not bring data back. */
+async function assertAccountExists(
+  { caller, reader, rootRefs }: Context & CallerScope,
+  prefetchRefs: DocumentReference<unknown>[],
+): Promise<void> {
+  const userRef = rootRefs.users.doc(caller.userId);
+  await reader.prefetch([userRef, ...prefetchRefs]);
+  if ((await reader.get(userRef))?.deletedAt) {
+    throw new DomainError('unauthenticated', `userId ${caller.userId} is deleted`);
+  }
+}
+
 async function loadMembership(
   context: Context & CallerScope,
   organizationId: string,
@@ -71,13 +83,21 @@ export async function authorizeRequest<Base extends Context & CallerScope>(
       membership: await loadMembership(context, organizationId, permission, prefetchRefs),
     };
   }
-  if (!isVenuePermission(permission)) return context;
+  if (!isVenuePermission(permission)) {
+    await assertAccountExists(context, prefetchRefs);
+    return context;
+  }
 
   const venueOrganizationId = venueId && (await findOrganizationId(context, venueId));
   if (!venueId || !venueOrganizationId) throw createAccessError(context, permission);
   const venueRef = rootRefs.venues.doc(venueId);
   const handlerRefs =
-    definition.getPrefetchRefs?.(getVenueRefs(rootRefs, venueId), input, rootRefs) ?? [];
+    definition.getPrefetchRefs?.(
+      getVenueRefs(rootRefs, venueId),
+      input,
+      rootRefs,
+      context.caller.userId,
+    ) ?? [];
   const membership = await loadMembership(context, venueOrganizationId, permission, [
     venueRef,
     ...prefetchRefs,

@@ -21,7 +21,12 @@ import type { RootRefs, VenueRefs } from '../database/refs';
 export interface Definition<RequiredPermission, HandlerContext, Input, Output> {
   permission: RequiredPermission;
   /** For a venue permission: documents to read in the same round trip as the Membership. */
-  getPrefetchRefs?(refs: VenueRefs, input: Input, rootRefs: RootRefs): DocumentReference<unknown>[];
+  getPrefetchRefs?(
+    refs: VenueRefs,
+    input: Input,
+    rootRefs: RootRefs,
+    callerUserId: string,
+  ): DocumentReference<unknown>[];
   execute(context: HandlerContext, input: Input): Promise<Output> | Output;
 }
 

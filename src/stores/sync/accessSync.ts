@@ -41,6 +41,15 @@ export function startAccessSync(services: Services, identity: Identity): () => v
   let memberships: Membership[] = [];
   let stopDependentListeners: (() => void)[] = [];
 
+  function isAccountDeleted(): boolean {
+    return Boolean(listeners.getResult(profileQuery).documents.get(identity.userId)?.deletedAt);
+  }
+
+  /** Deleting an account also revokes its memberships; the deletion is the better explanation. */
+  function endSession(): void {
+    void signOutUser(services, isAccountDeleted() ? 'accountDeleted' : 'revoked');
+  }
+
   function publishAccess(): void {
     const profileResult = listeners.getResult(profileQuery);
     const organizationResults = memberships
@@ -71,7 +80,7 @@ export function startAccessSync(services: Services, identity: Identity): () => v
     const allMemberships = [...listeners.getResult(membershipsQuery).documents.values()];
     const activeIds = memberships.map((membership) => membership.id);
     if (allMemberships.some((membership) => isRevoked(membership, identity, activeIds))) {
-      void signOutUser(services, 'revoked');
+      endSession();
       return;
     }
     memberships = allMemberships.filter((membership) => membership.status === 'active');
@@ -88,7 +97,9 @@ export function startAccessSync(services: Services, identity: Identity): () => v
   }
 
   const stopMemberships = listeners.subscribe(membershipsQuery, handleMemberships);
-  const stopProfile = listeners.subscribe(profileQuery, publishAccess);
+  const stopProfile = listeners.subscribe(profileQuery, () =>
+    isAccountDeleted() ? endSession() : publishAccess(),
+  );
   return () => {
     for (const stopListener of [stopMemberships, stopProfile, ...stopDependentListeners])
       stopListener();

@@ -25,7 +25,7 @@ const partSchema = yup
     documents: yup
       .array()
       .required()
-      .test((documents: ({ id?: unknown } | null)[]) =>
+      .test((documents: ({ id?: unknown } | null)[] = []) =>
         documents.every((document) => typeof document?.id === 'string'),
       ),
   })

@@ -16,14 +16,29 @@ export interface DealerShift {
   since: EpochMs;
   /** Assignments since the last break, the current one included. */
   consecutiveAssignmentCount: number;
+  /** Where the rotation sends the dealer next. Dealers cannot read rotations or other tables. */
   nextTableLabel: string | null;
+  isBreakNext: boolean;
+  /** Set while the dealer's break is a step of a rotation. */
+  breakStep: BreakStepLocation | null;
 }
+
+export interface BreakStepLocation {
+  rotationId: string;
+  stepId: string;
+}
+
+export type NextStepFields = Pick<DealerShift, 'nextTableLabel' | 'isBreakNext'>;
 
 /** Points to a dealer's one open shift across all venues. Its id is the user's id. */
 export interface OpenShift {
   id: string;
   venueId: string;
   shiftId: string;
+  /** A copy of the DealerShift, so that a command reads it by user id in one round trip. */
+  shift: DealerShift;
+  /** Includes every unresolved FloorRequest of the shift, so that finding a repeat needs no query. */
+  requestIds: string[];
 }
 
 /** One dealer's turn at one table. */
@@ -37,8 +52,24 @@ export interface DealerAssignment {
   endedAt: EpochMs | null;
 }
 
+export const ROTATION_STEP_TYPES = ['table', 'break'] as const;
+
+export interface RotationStep {
+  type: (typeof ROTATION_STEP_TYPES)[number];
+  /** The table's id, or for a break any id that is unique in the rotation. */
+  id: string;
+}
+
+/** A cycle of tables and breaks. Tables and shifts record which dealer is at each step. */
 export interface Rotation {
   id: string;
   venueId: string;
   name: string;
+  steps: RotationStep[];
+  /** The ids of the table steps, by which a query finds a table's rotation. */
+  tableIds: string[];
+  /** Includes every dealer whose `breakStep` is in this rotation. */
+  breakDealerUserIds: string[];
+  /** Identifies the next advance, so that two confirmations of it apply once. */
+  advanceCount: number;
 }

@@ -29,6 +29,8 @@ export interface FloorRequest {
   note: string;
   /** The seat that a `playerChange` request names. */
   seatNo: number | null;
+  /** Who held `seatNo` when the request was raised. */
+  guestId: string | null;
   status: 'open' | 'acknowledged' | 'resolved';
   createdAt: EpochMs;
   acknowledgedAt: EpochMs | null;

@@ -1,4 +1,23 @@
-export const dealerCommands = {};
+import { advanceRotation } from './advanceRotation';
+import { assignDealer, unassignDealer } from './assignments';
+import { endDealerBreak, resumeShift, startDealerBreak } from './dealerBreaks';
+import { deleteRotation } from './deleteRotation';
+import { saveRotation } from './saveRotation';
+import { endDealerShift, endShift, startShift } from './shifts';
+
+export const dealerCommands = {
+  startShift,
+  endShift,
+  resumeShift,
+  endDealerShift,
+  assignDealer,
+  unassignDealer,
+  startDealerBreak,
+  endDealerBreak,
+  saveRotation,
+  deleteRotation,
+  advanceRotation,
+};
 
 export const dealerQueries = {};
 

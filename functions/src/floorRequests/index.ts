@@ -1,4 +1,16 @@
-export const floorRequestCommands = {};
+import { createFloorRequest } from './createFloorRequest';
+import {
+  acknowledgeFloorRequest,
+  resolveFloorRequest,
+  withdrawFloorRequest,
+} from './requestResponses';
+
+export const floorRequestCommands = {
+  createFloorRequest,
+  acknowledgeFloorRequest,
+  resolveFloorRequest,
+  withdrawFloorRequest,
+};
 
 export const floorRequestQueries = {};
 

@@ -1,5 +1,6 @@
 import type { Floor } from './types';
 import type { DealerShift } from '../dealers/types';
+import type { Guest } from '../guests/types';
 import { getSeatId } from '../seating/rules';
 import type { Seat } from '../seating/types';
 import { getSeatNumbers, isTableRunning } from '../tables/rules';
@@ -17,6 +18,22 @@ export function getEmptySeatNumbers(floor: Pick<Floor, 'seats'>, table: Table): 
   return getSeatNumbers(table).filter(
     (seatNo) => !floor.seats.has(getSeatId({ tableId: table.id, seatNo })),
   );
+}
+
+/** The guests at `table`, by seat number. One whose document lags behind their seat's is left out. */
+export function getTableGuests(floor: Pick<Floor, 'seats' | 'guests'>, table: Table): Guest[] {
+  return getTableSeats(floor, table).flatMap((seat) => {
+    const guest = floor.guests.get(seat.guestId);
+    return guest?.seat?.tableId === table.id ? guest : [];
+  });
+}
+
+/** A table without players has no key. */
+export function countSeatsByTable(floor: Pick<Floor, 'seats'>): Map<string, number> {
+  const countsByTableId = new Map<string, number>();
+  for (const { tableId } of floor.seats.values())
+    countsByTableId.set(tableId, (countsByTableId.get(tableId) ?? 0) + 1);
+  return countsByTableId;
 }
 
 export function findDealerShift(

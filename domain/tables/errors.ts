@@ -12,6 +12,9 @@ export const tableErrorMessages = {
     `A closed table is already called ${label}. Choose another label, or remove that table.`,
   tableLimitReached: ({ limit }) =>
     `A venue can have up to ${limit} tables. Reopen or remove a closed one.`,
+  tableGameMismatch: ({ label, game }) => `${label} isn’t playing ${game}. Pick a table that is.`,
+  mainTableCycle: ({ label, mainLabel }) =>
+    `Players from ${mainLabel} already end up at ${label}. Pick another main table.`,
   maxSeatsTooLow: ({ seatNo }) =>
     `Seat ${seatNo} is in use. Move that player to a lower seat first.`,
 } satisfies ErrorMessages;

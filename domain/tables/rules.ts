@@ -1,3 +1,4 @@
+import { formatGame, isSameGame } from './games';
 import type { Table } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Seat } from '../seating/types';
@@ -36,6 +37,23 @@ export function isTableRunning(table: Table): boolean {
 export function checkTableRunning(table: Table): DomainError | null {
   if (isTableRunning(table)) return null;
   return new DomainError('tableClosed', `tableId ${table.id} is closed`, { label: table.label });
+}
+
+/** Checks that the table takes new players. */
+export function checkTableOpen(table: Table): DomainError | null {
+  if (table.status !== 'breaking') return checkTableRunning(table);
+  return new DomainError('tableBreaking', `tableId ${table.id} is breaking`, {
+    label: table.label,
+  });
+}
+
+export function checkSameGame(table: Table, otherTable: Table): DomainError | null {
+  if (isSameGame(table, otherTable)) return null;
+  return new DomainError(
+    'tableGameMismatch',
+    `tableId ${otherTable.id} and tableId ${table.id} differ in game or stakesLabel`,
+    { label: otherTable.label, game: formatGame(table) },
+  );
 }
 
 export function checkTableClosing(table: Table, seatedCount: number): DomainError | null {

@@ -1,0 +1,133 @@
+import { getMustMoveQueue } from './mustMove';
+import type { SeatLocation } from './types';
+import { countSeatsByTable, getEmptySeatNumbers } from '../floor/selectors';
+import type { Floor } from '../floor/types';
+import { isSameGame } from '../tables/games';
+import { sortTables } from '../tables/rules';
+import type { Table } from '../tables/types';
+
+export interface SeatingSuggestion extends SeatLocation {
+  guestId: string;
+  source: 'transferRequest' | 'mustMove' | 'waitlist';
+  /** Set when `source` is `waitlist`. */
+  entryId: string | null;
+}
+
+export type SuggestionFloor = Pick<
+  Floor,
+  'tables' | 'seats' | 'guests' | 'entries' | 'transferRequests'
+>;
+
+/** The floor as it would be after the suggestions made so far. */
+interface Projection {
+  floor: SuggestionFloor;
+  seatedCountsByTableId: Map<string, number>;
+  /** The open tables that have an empty seat, in label order. */
+  availableTables: Table[];
+  suggestionsByGuestId: Map<string, SeatingSuggestion>;
+}
+
+function getSeatedCount(projection: Projection, tableId: string): number {
+  return projection.seatedCountsByTableId.get(tableId) ?? 0;
+}
+
+function changeSeatedCount(projection: Projection, tableId: string, amount: number): void {
+  projection.seatedCountsByTableId.set(tableId, getSeatedCount(projection, tableId) + amount);
+}
+
+/** Suggests the guest for the eligible table with the fewest players, unless they have a suggestion. */
+function addSuggestion(
+  projection: Projection,
+  candidate: Omit<SeatingSuggestion, keyof SeatLocation>,
+  isEligible: (table: Table) => boolean,
+): void {
+  const { floor, suggestionsByGuestId } = projection;
+  const guest = floor.guests.get(candidate.guestId);
+  if (!guest || suggestionsByGuestId.has(guest.id)) return;
+  const [table] = projection.availableTables
+    .filter((available) => available.id !== guest.seat?.tableId && isEligible(available))
+    .sort(
+      (first, second) =>
+        getSeatedCount(projection, first.id) - getSeatedCount(projection, second.id),
+    );
+  if (!table) return;
+
+  const suggestedCount = [...suggestionsByGuestId.values()].filter(
+    (suggestion) => suggestion.tableId === table.id,
+  ).length;
+  const [seatNo, ...otherSeatNumbers] = getEmptySeatNumbers(floor, table).slice(suggestedCount);
+  if (seatNo === undefined) return;
+  suggestionsByGuestId.set(guest.id, { ...candidate, tableId: table.id, seatNo });
+  changeSeatedCount(projection, table.id, 1);
+  if (guest.seat) changeSeatedCount(projection, guest.seat.tableId, -1);
+  if (otherSeatNumbers.length === 0)
+    projection.availableTables = projection.availableTables.filter((other) => other !== table);
+}
+
+function suggestTransfers(projection: Projection): void {
+  const { tables, transferRequests } = projection.floor;
+  const requests = [...transferRequests.values()].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
+  for (const { guestId, fromTableId, toTableId } of requests) {
+    const fromTable = tables.get(fromTableId);
+    if (!fromTable) continue;
+    const remainingCount = getSeatedCount(projection, fromTableId) - 1;
+    addSuggestion(
+      projection,
+      { guestId, source: 'transferRequest', entryId: null },
+      (table) =>
+        (toTableId ? table.id === toTableId : isSameGame(table, fromTable)) &&
+        remainingCount >= getSeatedCount(projection, table.id) + 1,
+    );
+  }
+}
+
+function suggestMustMoves(projection: Projection): void {
+  const { floor, availableTables } = projection;
+  const mainTableIds = new Set([...floor.tables.values()].map((table) => table.mainTableId));
+  for (const mainTable of availableTables.filter((table) => mainTableIds.has(table.id))) {
+    for (const guest of getMustMoveQueue(floor, mainTable.id)) {
+      addSuggestion(
+        projection,
+        { guestId: guest.id, source: 'mustMove', entryId: null },
+        (table) => table === mainTable,
+      );
+    }
+  }
+}
+
+function suggestWaitlistEntries(projection: Projection): void {
+  const arrivedEntries = [...projection.floor.entries.values()]
+    .filter((entry) => entry.arrivalDeadlineAt === null)
+    .sort((first, second) => first.position - second.position);
+  for (const entry of arrivedEntries) {
+    addSuggestion(
+      projection,
+      { guestId: entry.guestId, source: 'waitlist', entryId: entry.id },
+      (table) => isSameGame(table, entry),
+    );
+  }
+}
+
+/**
+ * Pairs each empty seat with at most one guest, and each guest with at most one seat: transfer
+ * requests first, then must-move order, then the waitlists. The result is in that order.
+ */
+export function getSeatingSuggestions(floor: SuggestionFloor): SeatingSuggestion[] {
+  const seatedCountsByTableId = countSeatsByTable(floor);
+  const availableTables = [...floor.tables.values()].filter(
+    (table) =>
+      table.status === 'open' && (seatedCountsByTableId.get(table.id) ?? 0) < table.maxSeats,
+  );
+  const projection: Projection = {
+    floor,
+    seatedCountsByTableId,
+    availableTables: sortTables(availableTables),
+    suggestionsByGuestId: new Map(),
+  };
+  suggestTransfers(projection);
+  suggestMustMoves(projection);
+  suggestWaitlistEntries(projection);
+  return [...projection.suggestionsByGuestId.values()];
+}

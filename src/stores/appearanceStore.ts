@@ -4,8 +4,12 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type Appearance = 'system' | 'dark' | 'light';
 
-export const useAppearanceStore = create<{ appearance: Appearance }>()(
-  persist(() => ({ appearance: 'system' }), {
+interface AppearanceState {
+  appearance: Appearance;
+}
+
+export const useAppearanceStore = create<AppearanceState>()(
+  persist((): AppearanceState => ({ appearance: 'system' }), {
     name: 'floorcall/appearance',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

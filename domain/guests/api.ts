@@ -1,3 +1,5 @@
+import type { InferType } from 'yup';
+
 import { normalizeText } from '../text/normalize';
 import {
   calendarDateSchema,
@@ -14,7 +16,7 @@ function isPhoneNumber(phone: string): boolean {
   return /^[\d\s+()./\p{Pd}]+$/u.test(phone) && digitCount >= 7 && digitCount <= 15;
 }
 
-function normalizeMemberNo(memberNo: string): string {
+export function normalizeMemberNo(memberNo: string): string {
   return normalizeText(memberNo.normalize('NFKC')).replace(/^#\s*/, '');
 }
 
@@ -32,6 +34,8 @@ export const guestFieldsSchema = createObjectSchema({
   birthDate: calendarDateSchema.nullable(),
   privateNote: createMultilineTextSchema(2000).nullable(),
 });
+
+export type GuestFields = InferType<typeof guestFieldsSchema>;
 
 export const guestInputSchema = venueInputSchema.shape({ guestId: idSchema });
 

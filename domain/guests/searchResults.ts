@@ -1,0 +1,44 @@
+import { normalizeMemberNo } from './api';
+import { matchesGuestSearch } from './search';
+import type { Guest } from './types';
+import { compareNaturally } from '../text/format';
+
+/** The fields of a guest who is not checked in, seated or listed. */
+const OFF_FLOOR_FIELDS: Partial<Guest> = {
+  isOnFloor: false,
+  needsCutoffReview: false,
+  openAttendance: null,
+  seat: null,
+  activeEntries: [],
+};
+
+/** Brings a fetched guest up to date. One whom `floorGuests` lacks has left since the fetch. */
+export function overlayFloorGuest(guest: Guest, floorGuests: ReadonlyMap<string, Guest>): Guest {
+  return floorGuests.get(guest.id) ?? (guest.isOnFloor ? { ...guest, ...OFF_FLOOR_FIELDS } : guest);
+}
+
+export function sortGuests(guests: Iterable<Guest>): Guest[] {
+  return [...guests].sort(
+    (first, second) =>
+      compareNaturally(first.nameKey, second.nameKey) ||
+      compareNaturally(first.memberNo, second.memberNo),
+  );
+}
+
+/** The fetched and the live guests that match `query`: an exact member number first, then by name. */
+export function mergeSearchResults(
+  fetchedGuests: readonly Guest[],
+  floorGuests: ReadonlyMap<string, Guest>,
+  query: string,
+): Guest[] {
+  const guestsById = new Map(floorGuests);
+  for (const guest of fetchedGuests)
+    guestsById.set(guest.id, overlayFloorGuest(guest, floorGuests));
+
+  const matches = sortGuests(
+    [...guestsById.values()].filter((guest) => matchesGuestSearch(guest, query)),
+  );
+  const memberNo = normalizeMemberNo(query).toLowerCase();
+  const exactMatch = matches.find((guest) => guest.memberNo.toLowerCase() === memberNo);
+  return exactMatch ? [exactMatch, ...matches.filter((guest) => guest !== exactMatch)] : matches;
+}

@@ -1,0 +1,75 @@
+import { parseGuestQuery } from '@floorcall/domain/guests/names';
+import { getFullName } from '@floorcall/domain/guests/rules';
+import { useState, type ReactNode } from 'react';
+
+import { DuplicateWarning } from './DuplicateWarning';
+import { GuestProfileFields } from './GuestProfileFields';
+import { getRefusalMessages, useGuestForm } from './useGuestForm';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useCommand } from '../../hooks/useCommand';
+import { useVenue } from '../../stores/sessionStore';
+
+interface QuickGuestFormProps {
+  /** The search text, which prefills the name or the member number. */
+  initialQuery: string;
+  submitLabel: string;
+  /** The follow-up command is running. */
+  isSubmitting?: boolean;
+  /**
+   * Runs the follow-up, such as seating. A retry calls it again with the same guest. It also gets
+   * a guest whom the user picks from the duplicate warning.
+   */
+  onCreated: (guestId: string, fullName: string) => unknown;
+}
+
+/** Registers a guest inside a Sheet, so that one tap registers and then seats or lists them. */
+export function QuickGuestForm({
+  initialQuery,
+  submitLabel,
+  isSubmitting = false,
+  onCreated,
+}: QuickGuestFormProps): ReactNode {
+  const venueId = useVenue().id;
+  const form = useGuestForm(parseGuestQuery(initialQuery));
+  const createGuest = useCommand('createGuest', { errorDisplay: 'inline' });
+  const [createdGuest, setCreatedGuest] = useState<{ id: string; name: string } | null>(null);
+  const { memberNoMessage, formMessage } = getRefusalMessages(createGuest.error);
+
+  const submitForm = form.handleSubmit(async (fields) => {
+    const result = await createGuest.execute({ venueId, ...fields });
+    if (!result) return;
+    setCreatedGuest({ id: result.guestId, name: getFullName(fields) });
+    await onCreated(result.guestId, getFullName(fields));
+  });
+
+  return (
+    <>
+      {createdGuest ? (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          message={`${createdGuest.name} is registered.`}
+        />
+      ) : (
+        <GuestProfileFields
+          form={form}
+          memberNoMessage={memberNoMessage}
+          duplicateWarning={
+            <DuplicateWarning
+              form={form}
+              onSelect={(guest) => onCreated(guest.id, getFullName(guest))}
+            />
+          }
+        />
+      )}
+      <Notice message={formMessage} />
+      <Button
+        label={submitLabel}
+        isDisabled={createGuest.isDisabled}
+        isLoading={createGuest.isPending || isSubmitting}
+        onPress={createdGuest ? () => onCreated(createdGuest.id, createdGuest.name) : submitForm}
+      />
+    </>
+  );
+}

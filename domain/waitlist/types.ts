@@ -25,3 +25,14 @@ export interface WaitlistEntry extends GameStakes {
   /** When `status` became `seated` or `removed`. */
   closedAt: EpochMs | null;
 }
+
+/** The waitlists' part of a VenueSummary. */
+export interface WaitlistCounters {
+  entryCounts: Record<string, number>;
+  /** How many positions `getEndPosition` has given out. Absent before the first. */
+  appendCount?: number;
+}
+
+export interface WaitEstimate extends GameStakes {
+  minutes: number;
+}

@@ -1,6 +1,7 @@
 import type { Guest, GuestEntry } from '@floorcall/domain/guests/types';
 import { isSameGame } from '@floorcall/domain/tables/games';
 import type { GameStakes } from '@floorcall/domain/tables/types';
+import { isGuestInRoom } from '@floorcall/domain/waitlist/rules';
 import type { RemovalReason, WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
 import type { VenueWriteContext } from '../pipeline/context';
@@ -34,6 +35,22 @@ export function addEntry(
   });
   incrementEntryCount(context, fields, 1);
   const guestEntry = { entryId: entryRef.id, game, stakesLabel, arrivalDeadlineAt };
+  return { ...guest, activeEntries: [...guest.activeEntries, guestEntry] };
+}
+
+/** Returns a removed entry to its list, as waiting. */
+export function reopenEntry(context: VenueWriteContext, guest: Guest, entry: WaitlistEntry): Guest {
+  const { id, game, stakesLabel } = entry;
+  const arrivalDeadlineAt = isGuestInRoom(guest) ? null : entry.arrivalDeadlineAt;
+  context.writes.update(context.refs.waitlist.doc(id), {
+    status: 'waiting',
+    calledAt: null,
+    arrivalDeadlineAt,
+    removalReason: null,
+    closedAt: null,
+  });
+  incrementEntryCount(context, entry, 1);
+  const guestEntry = { entryId: id, game, stakesLabel, arrivalDeadlineAt };
   return { ...guest, activeEntries: [...guest.activeEntries, guestEntry] };
 }
 

@@ -1,5 +1,8 @@
 export const PROJECT_ID = 'demo-floorcall';
 
+/** Lists the emulator projects that function tests created, for the index check. */
+export const TEST_PROJECTS_PATH = 'test-projects.log';
+
 const DEFAULT_PORTS = {
   app: 8081,
   auth: 9099,

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
 
 import type { CommandInput } from '@floorcall/domain/api';
 
 import { readDocument, readDocuments } from './documents';
 import { createRoom } from './room';
 import { LocalBackend } from '../../dev/backend/LocalBackend';
+import { TEST_PROJECTS_PATH } from '../../dev/emulatorConfig';
 
 const openBackends: LocalBackend[] = [];
 
@@ -16,6 +18,7 @@ afterEach(async () => {
 export function createTestBackend(projectId = `demo-${randomUUID().slice(0, 18)}`) {
   const backend = new LocalBackend(projectId);
   openBackends.push(backend);
+  appendFileSync(TEST_PROJECTS_PATH, `${projectId}\n`);
   return backend;
 }
 

@@ -1,4 +1,6 @@
-import { DEFAULT_VENUE_SETTINGS } from './rules';
+import type { NumberSchema } from 'yup';
+
+import { VENUE_SETTING_RANGES } from './rules';
 import { isTimeZone } from '../time/calendar';
 import {
   booleanSchema,
@@ -7,6 +9,7 @@ import {
   createTextSchema,
   MAX_NAME_LENGTH,
   organizationInputSchema,
+  venueInputSchema,
 } from '../validation/fields';
 
 export const venueFieldsSchema = createObjectSchema({
@@ -17,13 +20,19 @@ export const venueFieldsSchema = createObjectSchema({
   addressText: createTextSchema(200).defined('Enter an address, or leave it empty.'),
 });
 
-export const venueSettingsSchema = createObjectSchema({
-  breakWarningMinutes: createIntegerSchema(5, 240),
-  arrivalTimeoutMinutes: createIntegerSchema(5, 480),
-  assignmentDurationMinutes: createIntegerSchema(5, 120),
-  minEntriesToStartGame: createIntegerSchema(2, 10),
-  minimumAge: createIntegerSchema(DEFAULT_VENUE_SETTINGS.minimumAge, 99),
-  isListed: booleanSchema.required(),
+function createSettingSchema(name: keyof typeof VENUE_SETTING_RANGES): NumberSchema {
+  const { min, max } = VENUE_SETTING_RANGES[name];
+  return createIntegerSchema(min, max).optional();
+}
+
+/** A setting that is left out keeps its value. */
+const venueSettingsSchema = createObjectSchema({
+  breakWarningMinutes: createSettingSchema('breakWarningMinutes'),
+  arrivalTimeoutMinutes: createSettingSchema('arrivalTimeoutMinutes'),
+  assignmentDurationMinutes: createSettingSchema('assignmentDurationMinutes'),
+  minEntriesToStartGame: createSettingSchema('minEntriesToStartGame'),
+  minimumAge: createSettingSchema('minimumAge'),
+  isListed: booleanSchema,
 });
 
 export const venueCommandSchemas = {
@@ -31,6 +40,10 @@ export const venueCommandSchemas = {
     name: createTextSchema(MAX_NAME_LENGTH).required('Enter the organization’s name.'),
   }),
   createVenue: organizationInputSchema.concat(venueFieldsSchema),
+  updateVenue: venueInputSchema.concat(venueFieldsSchema),
+  updateVenueSettings: venueInputSchema.shape({ settings: venueSettingsSchema.required() }),
+  deactivateVenue: venueInputSchema,
+  reactivateVenue: venueInputSchema,
 };
 
 export interface VenueCommandResults {

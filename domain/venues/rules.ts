@@ -14,6 +14,14 @@ export const DEFAULT_VENUE_SETTINGS: VenueSettings = {
   isListed: false,
 };
 
+export const VENUE_SETTING_RANGES = {
+  breakWarningMinutes: { min: 5, max: 240 },
+  arrivalTimeoutMinutes: { min: 5, max: 480 },
+  assignmentDurationMinutes: { min: 5, max: 120 },
+  minEntriesToStartGame: { min: 2, max: 10 },
+  minimumAge: { min: DEFAULT_VENUE_SETTINGS.minimumAge, max: 99 },
+};
+
 export const ZERO_VENUE_COUNTERS: VenueCounters = {
   tableCount: 0,
   openTableCount: 0,

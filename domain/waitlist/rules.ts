@@ -1,6 +1,6 @@
 import { MAX_ENTRIES_PER_GUEST, type WaitlistEntry } from './types';
 import { DomainError } from '../errors/DomainError';
-import type { Guest } from '../guests/types';
+import type { Guest, GuestEntry } from '../guests/types';
 import { formatGame, isSameGame } from '../tables/games';
 import type { GameStakes } from '../tables/types';
 import { MINUTE_MS, type EpochMs } from '../time/types';
@@ -28,6 +28,10 @@ export function getListEntries(
   return [...entries]
     .filter((entry) => isEntryActive(entry) && isSameGame(entry, game))
     .sort(compareEntries);
+}
+
+export function findGuestEntry(guest: Guest, game: GameStakes): GuestEntry | undefined {
+  return guest.activeEntries.find((entry) => isSameGame(entry, game));
 }
 
 export function hasArrived(entry: Pick<WaitlistEntry, 'arrivalDeadlineAt'>): boolean {
@@ -72,7 +76,7 @@ export function checkListJoining(
   entryCount: number,
 ): DomainError | null {
   const parameters = { firstName: guest.firstName, list: formatGame(game) };
-  if (guest.activeEntries.some((entry) => isSameGame(entry, game))) {
+  if (findGuestEntry(guest, game)) {
     return new DomainError(
       'guestAlreadyListed',
       `guestId ${guest.id} has an active entry for ${parameters.list}`,

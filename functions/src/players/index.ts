@@ -1,5 +1,9 @@
+import { getPlayerVenue } from './getPlayerVenue';
+import { getPlayerWaitlist } from './getPlayerWaitlist';
+import { searchPlayerVenues } from './searchPlayerVenues';
+
 export const playerCommands = {};
 
-export const playerQueries = {};
+export const playerQueries = { searchPlayerVenues, getPlayerVenue, getPlayerWaitlist };
 
 export const playerJobs = {};

@@ -1,0 +1,26 @@
+import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
+import { checkRequestPending } from '@floorcall/domain/seatRequests/rules';
+
+import {
+  closeSeatRequest,
+  createRequestActivity,
+  createRequestNotFoundError,
+  loadSeatRequest,
+} from './requestWrites';
+import type { AccountCommand } from '../pipeline/definitions';
+import { scopeToPlayerVenue } from '../players/playerReads';
+
+export const cancelSeatRequest: AccountCommand<'cancelSeatRequest'> = {
+  permission: 'player',
+  async execute(playerContext, { venueId, requestId }) {
+    const context = await scopeToPlayerVenue(playerContext, venueId);
+    const request = await loadSeatRequest(context, requestId);
+    // The same refusal as for a missing request, so that ids cannot be probed.
+    if (request.playerAppUserId !== context.caller.userId)
+      throw createRequestNotFoundError(requestId);
+    throwIfRefused(checkRequestPending(request));
+
+    closeSeatRequest(context, request, 'cancelled');
+    return { activity: createRequestActivity('seatRequestCancelled', request) };
+  },
+};

@@ -1,0 +1,27 @@
+import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
+import { checkRequestPending } from '@floorcall/domain/seatRequests/rules';
+import { formatGame } from '@floorcall/domain/tables/games';
+
+import {
+  closeSeatRequest,
+  createRequestActivity,
+  loadSeatRequest,
+  notifyPlayer,
+} from './requestWrites';
+import type { VenueCommand } from '../pipeline/definitions';
+
+export const declineSeatRequest: VenueCommand<'declineSeatRequest'> = {
+  permission: 'operateFloor',
+  getPrefetchRefs: (refs, { requestId }) => [refs.seatRequests.doc(requestId)],
+  async execute(context, { requestId }) {
+    const request = await loadSeatRequest(context, requestId);
+    throwIfRefused(checkRequestPending(request));
+
+    closeSeatRequest(context, request, 'declined');
+    notifyPlayer(context, request, {
+      title: 'Seat request declined',
+      body: `${context.venue.name} couldn’t add you to the ${formatGame(request)} list.`,
+    });
+    return { activity: createRequestActivity('seatRequestDeclined', request) };
+  },
+};

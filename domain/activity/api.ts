@@ -1,7 +1,40 @@
+import { ACTIVITY_KINDS } from './rules';
+import type { ActivityPage, StaffName } from './types';
+import { epochMsSchema, periodShape } from '../insights/api';
+import type { CsvFile } from '../insights/types';
+import {
+  createEnumSchema,
+  createIntegerSchema,
+  createObjectSchema,
+  idSchema,
+  venueInputSchema,
+} from '../validation/fields';
+
+const filteredInputSchema = venueInputSchema.shape({
+  kind: createEnumSchema(ACTIVITY_KINDS, 'Choose a kind of activity.').optional(),
+  actorUserId: idSchema.optional(),
+  guestId: idSchema.optional(),
+  tableId: idSchema.optional(),
+});
+
 export const activityCommandSchemas = {};
 
 export type ActivityCommandResults = Record<never, never>;
 
-export const activityQuerySchemas = {};
+export const activityQuerySchemas = {
+  getActivityLog: filteredInputSchema.shape({
+    cursor: createObjectSchema({ at: epochMsSchema, id: idSchema })
+      .nullable()
+      .optional()
+      .default(undefined),
+    pageSize: createIntegerSchema(1, 100).optional(),
+  }),
+  getActivityStaff: venueInputSchema,
+  exportActivityLog: filteredInputSchema.shape(periodShape),
+};
 
-export type ActivityQueryResults = Record<never, never>;
+export interface ActivityQueryResults {
+  getActivityLog: ActivityPage;
+  getActivityStaff: { staff: StaffName[] };
+  exportActivityLog: CsvFile;
+}

@@ -8,3 +8,16 @@ export function getActivityKind(action: ActivityAction): ActivityKind {
   if (!kind) throw new Error(`action ${action} has no ActivityKind`);
   return kind;
 }
+
+export const ACTIVITY_KIND_LABELS: Record<ActivityKind, string> = {
+  seating: 'Seating',
+  tables: 'Tables',
+  waitlist: 'Waitlist',
+  attendance: 'Attendance',
+  guests: 'Guests',
+  dealers: 'Dealers',
+  requests: 'Floor requests',
+  access: 'Staff access',
+  engage: 'Events and campaigns',
+  venue: 'Venue',
+};

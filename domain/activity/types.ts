@@ -156,3 +156,30 @@ export interface ActivityLogEntry {
   tableIds: string[];
   details: ActivityDetails;
 }
+
+/** An entry must match every field that is set. */
+export interface ActivityFilter {
+  kind?: ActivityKind;
+  actorUserId?: string;
+  guestId?: string;
+  tableId?: string;
+}
+
+/** An entry as it is read, with its names resolved. */
+export interface ActivityItem extends Pick<ActivityLogEntry, 'id' | 'at' | 'kind' | 'action'> {
+  actorName: string;
+  sentence: string;
+}
+
+export type ActivityCursor = Pick<ActivityLogEntry, 'at' | 'id'>;
+
+export interface ActivityPage {
+  items: ActivityItem[];
+  /** Null on the last page. */
+  nextCursor: ActivityCursor | null;
+}
+
+export interface StaffName {
+  userId: string;
+  name: string;
+}

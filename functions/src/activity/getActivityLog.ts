@@ -1,0 +1,30 @@
+import type { ActivityLogEntry } from '@floorcall/domain/activity/types';
+
+import { createLogQuery, describeEntries, matchesTable } from './activityReads';
+import type { VenueQuery } from '../pipeline/definitions';
+
+const DEFAULT_PAGE_SIZE = 40;
+
+export const getActivityLog: VenueQuery<'getActivityLog'> = {
+  permission: 'manageVenue',
+  async execute(context, { cursor, pageSize = DEFAULT_PAGE_SIZE, ...filter }) {
+    // One entry more than a page shows whether another page follows.
+    const limit = pageSize + 1;
+    const query = createLogQuery(context, filter).limit(limit);
+    const entries: ActivityLogEntry[] = [];
+    let position = cursor;
+    do {
+      const batch = await context.reader.query(
+        position ? query.startAfter(position.at, position.id) : query,
+      );
+      entries.push(...batch.filter((entry) => matchesTable(entry, filter)));
+      position = batch[limit - 1];
+    } while (position && entries.length < limit);
+
+    const lastEntry = entries.length > pageSize ? entries[pageSize - 1] : undefined;
+    return {
+      items: await describeEntries(context, entries.slice(0, pageSize)),
+      nextCursor: lastEntry ? { at: lastEntry.at, id: lastEntry.id } : null,
+    };
+  },
+};

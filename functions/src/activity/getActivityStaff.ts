@@ -1,0 +1,24 @@
+import { findStaffName } from '@floorcall/domain/activity/names';
+
+import { loadDirectory } from './activityReads';
+import type { VenueQuery } from '../pipeline/definitions';
+
+/** The people by whom the log can be filtered. Revoked members stay, since their entries do. */
+export const getActivityStaff: VenueQuery<'getActivityStaff'> = {
+  permission: 'manageVenue',
+  async execute(context) {
+    const { reader, rootRefs, venue } = context;
+    const memberships = await reader.query(
+      rootRefs.memberships.where('organizationId', '==', venue.organizationId),
+    );
+    const userIds = memberships
+      .filter(({ role, venueIds }) => role === 'owner' || venueIds.includes(venue.id))
+      .flatMap((membership) => membership.userId ?? []);
+    const directory = await loadDirectory(context, { userIds });
+    const staff = userIds.flatMap((userId) => {
+      const name = findStaffName(directory, userId);
+      return name ? { userId, name } : [];
+    });
+    return { staff: staff.sort((first, second) => first.name.localeCompare(second.name)) };
+  },
+};

@@ -1,8 +1,10 @@
 import type { InferType } from 'yup';
 
+import { RESTRICTION_TYPES } from './types';
 import { normalizeText } from '../text/normalize';
 import {
   calendarDateSchema,
+  createEnumSchema,
   createMultilineTextSchema,
   createObjectSchema,
   createTextSchema,
@@ -10,6 +12,8 @@ import {
   MAX_NAME_LENGTH,
   venueInputSchema,
 } from '../validation/fields';
+
+export const MAX_NOTE_LENGTH = 2000;
 
 function isPhoneNumber(phone: string): boolean {
   const digitCount = phone.replace(/\D/g, '').length;
@@ -32,7 +36,7 @@ export const guestFieldsSchema = createObjectSchema({
       (phone) => !phone || isPhoneNumber(phone),
     ),
   birthDate: calendarDateSchema.nullable(),
-  privateNote: createMultilineTextSchema(2000).nullable(),
+  privateNote: createMultilineTextSchema(MAX_NOTE_LENGTH).nullable(),
 });
 
 export type GuestFields = InferType<typeof guestFieldsSchema>;
@@ -41,6 +45,12 @@ export const guestInputSchema = venueInputSchema.shape({ guestId: idSchema });
 
 export const guestCommandSchemas = {
   createGuest: venueInputSchema.concat(guestFieldsSchema),
+  updateGuest: guestInputSchema.concat(guestFieldsSchema.partial()),
+  restrictGuest: guestInputSchema.shape({
+    type: createEnumSchema(RESTRICTION_TYPES, 'Choose barred or self-excluded.'),
+    endDate: calendarDateSchema.nullable(),
+  }),
+  liftGuestRestriction: guestInputSchema,
 };
 
 export interface GuestCommandResults {

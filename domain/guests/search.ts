@@ -1,4 +1,5 @@
-import type { GuestIndexFields, GuestProfile } from './types';
+import type { GuestFields } from './api';
+import type { GuestIdentity, GuestIndexFields, GuestProfile } from './types';
 import { getSearchWords, matchesWordPrefixes } from '../text/normalize';
 import { getPrefixes, truncatePrefix } from '../text/prefixes';
 
@@ -14,6 +15,22 @@ export function getNameKey(guest: Pick<GuestProfile, 'firstName' | 'lastName'>):
 
 export function getPhoneKey(phone: string | null): string | null {
   return phone ? phone.replace(/\D/g, '').slice(-PHONE_KEY_LENGTH) : null;
+}
+
+export function getGuestIdentity(fields: GuestFields): GuestIdentity {
+  return {
+    nameKey: getNameKey(fields),
+    phoneKey: getPhoneKey(fields.phone ?? null),
+    birthDate: fields.birthDate ?? null,
+  };
+}
+
+export function isSameIdentity(first: GuestIdentity, second: GuestIdentity): boolean {
+  return (
+    first.nameKey === second.nameKey &&
+    first.phoneKey === second.phoneKey &&
+    first.birthDate === second.birthDate
+  );
 }
 
 function getSearchTerms(guest: SearchableGuest): string[] {

@@ -58,6 +58,9 @@ export interface Guest extends GuestProfile, GuestIndexFields {
   createdAt: EpochMs;
 }
 
+/** The fields by which one person is recognized under two records. */
+export type GuestIdentity = Pick<Guest, 'nameKey' | 'phoneKey' | 'birthDate'>;
+
 /** AES-256-GCM output in base64. Its id is the guest's id. */
 export interface GuestNote {
   id: string;

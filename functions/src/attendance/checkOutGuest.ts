@@ -1,7 +1,21 @@
+import type { Guest } from '@floorcall/domain/guests/types';
+
 import { dismissGuest } from './attendanceWrites';
+import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+/** Takes the guest as they were before the check-out. */
+export function getCheckOutActivity({ id, seat }: Guest): Activity {
+  return {
+    action: 'guestCheckedOut',
+    targetId: id,
+    guestIds: [id],
+    tableIds: seat ? [seat.tableId] : [],
+    details: seat ? { tableLabel: seat.tableLabel, seatNo: seat.seatNo } : {},
+  };
+}
 
 export const checkOutGuest: VenueCommand<'checkOutGuest'> = {
   permission: 'operateFloor',
@@ -11,15 +25,6 @@ export const checkOutGuest: VenueCommand<'checkOutGuest'> = {
     if (!guest.isOnFloor) return { activity: null };
 
     saveGuest(context, dismissGuest(context, guest));
-    const { seat } = guest;
-    return {
-      activity: {
-        action: 'guestCheckedOut',
-        targetId: guestId,
-        guestIds: [guestId],
-        tableIds: seat ? [seat.tableId] : [],
-        details: seat ? { tableLabel: seat.tableLabel, seatNo: seat.seatNo } : {},
-      },
-    };
+    return { activity: getCheckOutActivity(guest) };
   },
 };

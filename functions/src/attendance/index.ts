@@ -1,8 +1,10 @@
 import { checkInGuest } from './checkInGuest';
 import { checkOutGuest } from './checkOutGuest';
+import { resolveCutoffReview } from './resolveCutoffReview';
+import { runCutoffs } from './runCutoffs';
 
-export const attendanceCommands = { checkInGuest, checkOutGuest };
+export const attendanceCommands = { checkInGuest, checkOutGuest, resolveCutoffReview };
 
 export const attendanceQueries = {};
 
-export const attendanceJobs = {};
+export const attendanceJobs = { runCutoffs };

@@ -1,5 +1,8 @@
-export const guestImportCommands = {};
+import { decodeGuestFile } from './decodeGuestFile';
+import { importGuests } from './importGuests';
 
-export const guestImportQueries = {};
+export const guestImportCommands = { importGuests };
+
+export const guestImportQueries = { decodeGuestFile };
 
 export const guestImportJobs = {};

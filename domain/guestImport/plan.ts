@@ -1,0 +1,60 @@
+import Papa from 'papaparse';
+
+import { hasGarbledText, readOptionalCell } from './cells';
+import { OUTCOME_LABELS } from './labels';
+import { MAX_ROWS_PER_CHUNK } from './limits';
+import { getRowName } from './parseRow';
+import type { ImportReport, ImportRow, RowIssue } from './types';
+import { splitIntoChunks } from '../arrays/splitIntoChunks';
+import { getFullName } from '../guests/rules';
+
+const PREVIEW_ROWS_PER_KIND = 2;
+
+function hasNonAsciiName({ cells }: ImportRow): boolean {
+  return /[^ -~]/.test([cells.firstName, cells.lastName, cells.fullName].join(''));
+}
+
+/** The first rows, and the rows in which a wrong encoding would show. */
+export function selectPreviewRows(rows: readonly ImportRow[]): ImportRow[] {
+  const previewRows = [rows, rows.filter(hasNonAsciiName), rows.filter(hasGarbledText)].flatMap(
+    (candidates) => candidates.slice(0, PREVIEW_ROWS_PER_KIND),
+  );
+  return [...new Set(previewRows)].sort((first, second) => first.rowNumber - second.rowNumber);
+}
+
+/** Rows with a member number go first, so that no generated number takes one that the file uses. */
+export function planChunks(rows: readonly ImportRow[]): ImportRow[][] {
+  const hasMemberNo = (row: ImportRow): boolean => readOptionalCell(row.cells.memberNo) !== '';
+  const orderedRows = [...rows.filter(hasMemberNo), ...rows.filter((row) => !hasMemberNo(row))];
+  return splitIntoChunks(orderedRows, MAX_ROWS_PER_CHUNK);
+}
+
+export interface NamedIssue extends RowIssue {
+  name: string;
+}
+
+/** The issues of all chunks in the file's order, each with the name in its row. */
+export function listIssues(
+  reports: readonly ImportReport[],
+  rows: readonly ImportRow[],
+): NamedIssue[] {
+  const issuesByRowNumber = new Map(
+    reports.flatMap((report) => report.issues).map((issue) => [issue.rowNumber, issue]),
+  );
+  return rows.flatMap((row) => {
+    const issue = issuesByRowNumber.get(row.rowNumber);
+    return issue ? { ...issue, name: getFullName(getRowName(row)).trim() } : [];
+  });
+}
+
+/** The byte order mark makes Excel read the file as UTF-8. */
+export function formatIssuesCsv(issues: readonly NamedIssue[]): string {
+  const data = issues.map(({ rowNumber, name, outcome, cause }) => [
+    rowNumber,
+    name,
+    OUTCOME_LABELS[outcome],
+    cause,
+  ]);
+  const fields = ['Row', 'Name', 'Outcome', 'Cause'];
+  return `\uFEFF${Papa.unparse({ fields, data }, { escapeFormulae: true })}`;
+}

@@ -1,0 +1,22 @@
+import { loadGuest } from './guestReads';
+import { saveGuest } from './guestWrites';
+import type { VenueCommand } from '../pipeline/definitions';
+
+export const liftGuestRestriction: VenueCommand<'liftGuestRestriction'> = {
+  permission: 'manageVenue',
+  getPrefetchRefs: (refs, { guestId }) => [refs.guests.doc(guestId)],
+  async execute(context, { guestId }) {
+    const guest = await loadGuest(context, guestId);
+    if (!guest.restriction) return { activity: null };
+
+    saveGuest(context, { ...guest, restriction: null });
+    return {
+      activity: {
+        action: 'guestRestrictionLifted',
+        targetId: guestId,
+        guestIds: [guestId],
+        details: { restrictionType: guest.restriction.type },
+      },
+    };
+  },
+};

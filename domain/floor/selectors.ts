@@ -1,11 +1,22 @@
 import type { Floor } from './types';
 import type { DealerShift } from '../dealers/types';
+import { sortOldestFirst } from '../floorRequests/rules';
+import type { FloorRequest } from '../floorRequests/types';
 import type { Guest } from '../guests/types';
 import { getSeatId } from '../seating/rules';
 import type { Seat } from '../seating/types';
-import { getSeatNumbers, isTableRunning } from '../tables/rules';
+import { getSeatNumbers, isTableRunning, sortTables } from '../tables/rules';
 import type { Table } from '../tables/types';
 import type { VenueCounters } from '../venues/types';
+
+const sortedTablesCache = new WeakMap<Floor['tables'], readonly Table[]>();
+
+/** The tables in label order. The result is cached, so a seat change does not sort them again. */
+export function getSortedTables({ tables }: Pick<Floor, 'tables'>): readonly Table[] {
+  const sortedTables = sortedTablesCache.get(tables) ?? sortTables(tables.values());
+  sortedTablesCache.set(tables, sortedTables);
+  return sortedTables;
+}
 
 /** The seats in use at `table`, by seat number. */
 export function getTableSeats(floor: Pick<Floor, 'seats'>, table: Table): Seat[] {
@@ -41,6 +52,17 @@ export function findDealerShift(
   userId: string | null,
 ): DealerShift | undefined {
   return [...floor.shifts.values()].find((shift) => shift.userId === userId);
+}
+
+/** The table's unresolved request that matters most: a floor call, or else the oldest. */
+export function findTableRequest(
+  floor: Pick<Floor, 'floorRequests'>,
+  tableId: string,
+): FloorRequest | undefined {
+  const requests = sortOldestFirst(
+    [...floor.floorRequests.values()].filter((request) => request.tableId === tableId),
+  );
+  return requests.find((request) => request.type === 'callFloor') ?? requests[0];
 }
 
 export function countFloor(floor: Floor): VenueCounters {

@@ -1,6 +1,12 @@
 import { guestInputSchema } from '../guests/api';
+import { tableInputSchema } from '../tables/api';
 import { MAX_SEATS } from '../tables/rules';
-import { createIntegerSchema, createListSchema, idSchema } from '../validation/fields';
+import {
+  createIntegerSchema,
+  createListSchema,
+  createObjectSchema,
+  idSchema,
+} from '../validation/fields';
 import { MAX_ENTRIES_PER_GUEST } from '../waitlist/types';
 
 export const seatNoSchema = createIntegerSchema(1, MAX_SEATS);
@@ -16,6 +22,16 @@ export const seatingCommandSchemas = {
   restoreSeat: guestInputSchema,
   startGuestBreak: guestInputSchema,
   endGuestBreak: guestInputSchema,
+  swapGuests: guestInputSchema.shape({ otherGuestId: idSchema }),
+  createTransferRequest: guestInputSchema.shape({ toTableId: idSchema.nullable().optional() }),
+  cancelTransferRequest: guestInputSchema,
+  redistributeGuests: tableInputSchema.shape({
+    assignments: createListSchema(
+      createObjectSchema({ guestId: idSchema, tableId: idSchema, seatNo: seatNoSchema }).required(),
+      MAX_SEATS,
+    ),
+    waitlistedGuestIds: createListSchema(idSchema, MAX_SEATS),
+  }),
 };
 
 export type SeatingCommandResults = Record<never, never>;

@@ -1,7 +1,7 @@
 import type { GuestSeat, SeatLocation } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
-import { checkTableRunning } from '../tables/rules';
+import { checkTableOpen, checkTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
 
 export function getSeatId({ tableId, seatNo }: SeatLocation): string {
@@ -35,16 +35,14 @@ export function checkSeatOffered(
   fromTableId: string | null,
 ): DomainError | null {
   const { label, maxSeats } = table;
-  if (table.status === 'breaking' && fromTableId !== table.id) {
-    return new DomainError('tableBreaking', `tableId ${table.id} is breaking`, { label });
-  }
+
   if (seatNo > maxSeats) {
     return new DomainError('seatOutOfRange', `seatNo ${seatNo} exceeds maxSeats ${maxSeats}`, {
       label,
       maxSeats,
     });
   }
-  return checkTableRunning(table);
+  return fromTableId === table.id ? checkTableRunning(table) : checkTableOpen(table);
 }
 
 /** A seated guest is seated again only from a waitlist for the table's game, which is a move. */

@@ -1,10 +1,12 @@
 import { getMustMoveQueue } from './mustMove';
+import { getSeatId } from './rules';
+import { getTransferRequests } from './transfers';
 import type { SeatLocation } from './types';
-import { countSeatsByTable, getEmptySeatNumbers } from '../floor/selectors';
+import { countSeatsByTable, getEmptySeatNumbers, getSortedTables } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { isSameGame } from '../tables/games';
-import { sortTables } from '../tables/rules';
 import type { Table } from '../tables/types';
+import { compareEntries, hasArrived } from '../waitlist/rules';
 
 export interface SeatingSuggestion extends SeatLocation {
   guestId: string;
@@ -23,7 +25,8 @@ interface Projection {
   floor: SuggestionFloor;
   seatedCountsByTableId: Map<string, number>;
   /** The open tables that have an empty seat, in label order. */
-  availableTables: Table[];
+  availableTables: Set<Table>;
+  suggestedSeatIds: Set<string>;
   suggestionsByGuestId: Map<string, SeatingSuggestion>;
 }
 
@@ -35,42 +38,52 @@ function changeSeatedCount(projection: Projection, tableId: string, amount: numb
   projection.seatedCountsByTableId.set(tableId, getSeatedCount(projection, tableId) + amount);
 }
 
+function findShortestTable(
+  projection: Projection,
+  isEligible: (table: Table) => boolean,
+): Table | undefined {
+  let shortestTable: Table | undefined;
+  let lowestCount = Infinity;
+  for (const table of projection.availableTables) {
+    if (!isEligible(table)) continue;
+    const seatedCount = getSeatedCount(projection, table.id);
+    if (seatedCount >= lowestCount) continue;
+    shortestTable = table;
+    lowestCount = seatedCount;
+  }
+  return shortestTable;
+}
+
 /** Suggests the guest for the eligible table with the fewest players, unless they have a suggestion. */
 function addSuggestion(
   projection: Projection,
   candidate: Omit<SeatingSuggestion, keyof SeatLocation>,
   isEligible: (table: Table) => boolean,
 ): void {
-  const { floor, suggestionsByGuestId } = projection;
+  const { floor, suggestedSeatIds, suggestionsByGuestId } = projection;
   const guest = floor.guests.get(candidate.guestId);
   if (!guest || suggestionsByGuestId.has(guest.id)) return;
-  const [table] = projection.availableTables
-    .filter((available) => available.id !== guest.seat?.tableId && isEligible(available))
-    .sort(
-      (first, second) =>
-        getSeatedCount(projection, first.id) - getSeatedCount(projection, second.id),
-    );
+  const table = findShortestTable(
+    projection,
+    (other) => isEligible(other) && other.id !== guest.seat?.tableId,
+  );
   if (!table) return;
+  const [location, ...otherLocations] = getEmptySeatNumbers(floor, table)
+    .map((seatNo) => ({ tableId: table.id, seatNo }))
+    .filter((emptyLocation) => !suggestedSeatIds.has(getSeatId(emptyLocation)));
+  if (!location) return;
 
-  const suggestedCount = [...suggestionsByGuestId.values()].filter(
-    (suggestion) => suggestion.tableId === table.id,
-  ).length;
-  const [seatNo, ...otherSeatNumbers] = getEmptySeatNumbers(floor, table).slice(suggestedCount);
-  if (seatNo === undefined) return;
-  suggestionsByGuestId.set(guest.id, { ...candidate, tableId: table.id, seatNo });
+  suggestionsByGuestId.set(guest.id, { ...candidate, ...location });
+  suggestedSeatIds.add(getSeatId(location));
   changeSeatedCount(projection, table.id, 1);
   if (guest.seat) changeSeatedCount(projection, guest.seat.tableId, -1);
-  if (otherSeatNumbers.length === 0)
-    projection.availableTables = projection.availableTables.filter((other) => other !== table);
+  if (otherLocations.length === 0) projection.availableTables.delete(table);
 }
 
 function suggestTransfers(projection: Projection): void {
-  const { tables, transferRequests } = projection.floor;
-  const requests = [...transferRequests.values()].sort(
-    (first, second) => first.createdAt - second.createdAt,
-  );
-  for (const { guestId, fromTableId, toTableId } of requests) {
-    const fromTable = tables.get(fromTableId);
+  const { floor } = projection;
+  for (const { guestId, fromTableId, toTableId } of getTransferRequests(floor)) {
+    const fromTable = floor.tables.get(fromTableId);
     if (!fromTable) continue;
     const remainingCount = getSeatedCount(projection, fromTableId) - 1;
     addSuggestion(
@@ -86,7 +99,7 @@ function suggestTransfers(projection: Projection): void {
 function suggestMustMoves(projection: Projection): void {
   const { floor, availableTables } = projection;
   const mainTableIds = new Set([...floor.tables.values()].map((table) => table.mainTableId));
-  for (const mainTable of availableTables.filter((table) => mainTableIds.has(table.id))) {
+  for (const mainTable of [...availableTables].filter((table) => mainTableIds.has(table.id))) {
     for (const guest of getMustMoveQueue(floor, mainTable.id)) {
       addSuggestion(
         projection,
@@ -99,8 +112,8 @@ function suggestMustMoves(projection: Projection): void {
 
 function suggestWaitlistEntries(projection: Projection): void {
   const arrivedEntries = [...projection.floor.entries.values()]
-    .filter((entry) => entry.arrivalDeadlineAt === null)
-    .sort((first, second) => first.position - second.position);
+    .filter(hasArrived)
+    .sort(compareEntries);
   for (const entry of arrivedEntries) {
     addSuggestion(
       projection,
@@ -116,14 +129,15 @@ function suggestWaitlistEntries(projection: Projection): void {
  */
 export function getSeatingSuggestions(floor: SuggestionFloor): SeatingSuggestion[] {
   const seatedCountsByTableId = countSeatsByTable(floor);
-  const availableTables = [...floor.tables.values()].filter(
+  const availableTables = getSortedTables(floor).filter(
     (table) =>
       table.status === 'open' && (seatedCountsByTableId.get(table.id) ?? 0) < table.maxSeats,
   );
   const projection: Projection = {
     floor,
     seatedCountsByTableId,
-    availableTables: sortTables(availableTables),
+    availableTables: new Set(availableTables),
+    suggestedSeatIds: new Set(),
     suggestionsByGuestId: new Map(),
   };
   suggestTransfers(projection);

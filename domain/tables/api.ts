@@ -27,6 +27,9 @@ export const tableCommandSchemas = {
   updateTable: tableInputSchema.concat(tableFieldsSchema.partial()),
   closeTable: tableInputSchema,
   removeTable: tableInputSchema,
+  markTableBreaking: tableInputSchema,
+  resumeTable: tableInputSchema,
+  setMainTable: tableInputSchema.shape({ mainTableId: idSchema.nullable() }),
 };
 
 export interface TableCommandResults {

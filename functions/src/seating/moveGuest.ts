@@ -3,6 +3,7 @@ import { checkSeatOffered, getRequiredSeat } from '@floorcall/domain/seating/rul
 
 import { createMoveActivity } from './seatActivity';
 import { reallocateSeat } from './seatWrites';
+import { loadSkipDetails } from './skippedEntries';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -21,8 +22,11 @@ export const moveGuest: VenueCommand<'moveGuest'> = {
     if (fromSeat.tableId === tableId && fromSeat.seatNo === seatNo) return { activity: null };
     throwIfRefused(checkSeatOffered(table, seatNo, fromSeat.tableId));
 
-    const movedGuest = reallocateSeat(context, guest, table, seatNo);
+    const skipDetails = await loadSkipDetails(context, guest, table);
+    const movedGuest = reallocateSeat(context, { guest, table, seatNo });
     saveGuest(context, movedGuest);
-    return { activity: createMoveActivity(guestId, fromSeat, getRequiredSeat(movedGuest)) };
+    return {
+      activity: createMoveActivity(guestId, fromSeat, getRequiredSeat(movedGuest), skipDetails),
+    };
   },
 };

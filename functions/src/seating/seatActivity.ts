@@ -22,10 +22,11 @@ export function createMoveActivity(
   guestId: string,
   fromSeat: GuestSeat,
   toSeat: GuestSeat,
+  details: ActivityDetails = {},
 ): Activity {
-  const details = { fromTableLabel: fromSeat.tableLabel, fromSeatNo: fromSeat.seatNo };
+  const origin = { fromTableLabel: fromSeat.tableLabel, fromSeatNo: fromSeat.seatNo };
   return {
-    ...createSeatActivity('guestMoved', guestId, toSeat, details),
+    ...createSeatActivity('guestMoved', guestId, toSeat, { ...origin, ...details }),
     tableIds: [fromSeat.tableId, toSeat.tableId],
   };
 }

@@ -8,6 +8,7 @@ import { isSameGame } from '@floorcall/domain/tables/games';
 
 import { createMoveActivity, createSeatActivity } from './seatActivity';
 import { allocateSeat, releaseSeat } from './seatWrites';
+import { loadSkipDetails } from './skippedEntries';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
@@ -42,10 +43,11 @@ export const seatGuest: VenueCommand<'seatGuest'> = {
 
     const seat = getRequiredSeat(seatedGuest);
     const hasCheckedIn = seatedGuest.openAttendance?.id !== guest.openAttendance?.id;
+    const skipDetails = await loadSkipDetails(context, guest, table);
     return {
       activity: guest.seat
-        ? createMoveActivity(guestId, guest.seat, seat)
-        : createSeatActivity('guestSeated', guestId, seat, { hasCheckedIn }),
+        ? createMoveActivity(guestId, guest.seat, seat, skipDetails)
+        : createSeatActivity('guestSeated', guestId, seat, { hasCheckedIn, ...skipDetails }),
     };
   },
 };

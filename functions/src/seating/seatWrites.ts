@@ -46,6 +46,10 @@ function vacateSeat(context: VenueWriteContext, seat: GuestSeat): void {
   incrementCounter(context, 'seatedCount', -1);
 }
 
+function endTransferRequest({ refs, writes }: VenueWriteContext, guest: Guest): void {
+  writes.delete(refs.transferRequests.doc(guest.id));
+}
+
 /** Claims an empty seat. If it is taken, the whole transaction fails with `seatOccupied`. */
 export function allocateSeat(
   context: VenueWriteContext,
@@ -78,25 +82,36 @@ export function allocateSeat(
 export function releaseSeat(context: VenueWriteContext, guest: Guest): Guest {
   if (!guest.seat) return guest;
   vacateSeat(context, guest.seat);
-  context.writes.delete(context.refs.transferRequests.doc(guest.id));
+  endTransferRequest(context, guest);
   return { ...guest, seat: null };
 }
 
-/** Moves a seated guest. Joining another table ends their entry for that table's game. */
-export function reallocateSeat(
-  context: VenueWriteContext,
-  guest: Guest,
-  table: Table,
-  seatNo: number,
-): Guest {
+export interface SeatMove {
+  guest: Guest;
+  table: Table;
+  seatNo: number;
+}
+
+function completeMove(context: VenueWriteContext, { guest, table, seatNo }: SeatMove): Guest {
   const seat = getRequiredSeat(guest);
-  if (seat.tableId === table.id) {
-    vacateSeat(context, seat);
-    return allocateSeat(context, guest, table, seatNo, seat.seatedAt);
-  }
-  const movedGuest = allocateSeat(context, releaseSeat(context, guest), table, seatNo);
+  if (seat.tableId === table.id) return allocateSeat(context, guest, table, seatNo, seat.seatedAt);
+  endTransferRequest(context, guest);
   const entries = guest.activeEntries.filter((entry) => isSameGame(entry, table));
-  return markEntriesSeated(context, movedGuest, entries, table);
+  return markEntriesSeated(context, allocateSeat(context, guest, table, seatNo), entries, table);
+}
+
+/**
+ * Moves seated guests. Every old seat is freed first, so that guests can exchange seats. Joining
+ * another table ends the guest's transfer request and their entry for that table's game.
+ */
+export function reallocateSeats(context: VenueWriteContext, moves: readonly SeatMove[]): Guest[] {
+  for (const { guest } of moves) vacateSeat(context, getRequiredSeat(guest));
+  return moves.map((move) => completeMove(context, move));
+}
+
+export function reallocateSeat(context: VenueWriteContext, move: SeatMove): Guest {
+  vacateSeat(context, getRequiredSeat(move.guest));
+  return completeMove(context, move);
 }
 
 /** Follows an edit of the guest's table. */

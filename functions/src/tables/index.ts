@@ -1,9 +1,19 @@
 import { closeTable } from './closeTable';
 import { openTable } from './openTable';
 import { removeTable } from './removeTable';
+import { setMainTable } from './setMainTable';
+import { markTableBreaking, resumeTable } from './tableStatus';
 import { updateTable } from './updateTable';
 
-export const tableCommands = { openTable, updateTable, closeTable, removeTable };
+export const tableCommands = {
+  openTable,
+  updateTable,
+  closeTable,
+  removeTable,
+  markTableBreaking,
+  resumeTable,
+  setMainTable,
+};
 
 export const tableQueries = {};
 

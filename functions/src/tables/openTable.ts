@@ -1,18 +1,15 @@
+import { createTableActivity } from './tableActivity';
 import { startTable } from './tableWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 
 export const openTable: VenueCommand<'openTable'> = {
   permission: 'operateFloor',
   async execute(context, input) {
-    const { id, label, game, stakesLabel, maxSeats } = await startTable(context, input);
+    const table = await startTable(context, input);
+    const { game, stakesLabel, maxSeats } = table;
     return {
-      result: { tableId: id },
-      activity: {
-        action: 'tableOpened',
-        targetId: id,
-        tableIds: [id],
-        details: { tableLabel: label, game, stakesLabel, maxSeats },
-      },
+      result: { tableId: table.id },
+      activity: createTableActivity('tableOpened', table, { game, stakesLabel, maxSeats }),
     };
   },
 };

@@ -1,6 +1,7 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 
+import { createTableActivity } from './tableActivity';
 import { loadTable } from './tableReads';
 import type { VenueCommand } from '../pipeline/definitions';
 import { incrementCounter } from '../venues/summaryWrites';
@@ -18,13 +19,6 @@ export const removeTable: VenueCommand<'removeTable'> = {
 
     context.writes.delete(context.refs.tables.doc(tableId));
     incrementCounter(context, 'tableCount', -1);
-    return {
-      activity: {
-        action: 'tableRemoved',
-        targetId: tableId,
-        tableIds: [tableId],
-        details: { tableLabel: table.label },
-      },
-    };
+    return { activity: createTableActivity('tableRemoved', table) };
   },
 };

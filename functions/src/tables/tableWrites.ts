@@ -8,6 +8,9 @@ import {
 import type { Table } from '@floorcall/domain/tables/types';
 
 import { findTableByLabel } from './tableReads';
+import { refreshNextSteps } from '../dealers/rotationWrites';
+import { releaseTableDealer } from '../dealers/shiftWrites';
+import { endTableRequests } from '../floorRequests/floorRequestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
 
@@ -82,7 +85,24 @@ export async function startTable(context: VenueWriteContext, fields: TableFields
     sessionId: startTableSession(context, tableId, fields),
   };
   context.writes.set(context.refs.tables.doc(tableId), table);
+  if (existingTable) await refreshNextSteps(context, table);
   return table;
+}
+
+/** Closes an empty table: releases its dealer and ends its session, requests and links. */
+export async function stopTable(context: VenueWriteContext, table: Table): Promise<void> {
+  endTableSession(context, table);
+  context.writes.update(context.refs.tables.doc(table.id), {
+    status: 'closed',
+    openedAt: null,
+    sessionId: null,
+  });
+  await Promise.all([
+    releaseTableDealer(context, table),
+    endTableRequests(context, table.id),
+    endTableLinks(context, table.id),
+  ]);
+  await refreshNextSteps(context, { ...table, status: 'closed' });
 }
 
 /** Ends the transfer requests and must-move links that lead to or from the table. */

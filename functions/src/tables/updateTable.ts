@@ -8,8 +8,10 @@ import {
 } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import { createTableActivity } from './tableActivity';
 import { findTableByLabel, loadSeats, loadTable } from './tableReads';
 import { endTableLinks, endTableSession, startTableSession } from './tableWrites';
+import { refreshNextSteps } from '../dealers/rotationWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -46,13 +48,14 @@ export const updateTable: VenueCommand<'updateTable'> = {
     for (const guest of guests)
       saveGuest(context, restartSeatSession(context, guest, updatedTable));
     if (hasGameChanged) await endTableLinks(context, tableId);
+    if (label !== table.label) await refreshNextSteps(context, updatedTable);
     return {
-      activity: {
-        action: 'tableUpdated',
-        targetId: tableId,
-        tableIds: [tableId],
-        details: { tableLabel: label, fromTableLabel: table.label, game, stakesLabel, maxSeats },
-      },
+      activity: createTableActivity('tableUpdated', updatedTable, {
+        fromTableLabel: table.label,
+        game,
+        stakesLabel,
+        maxSeats,
+      }),
     };
   },
 };

@@ -19,12 +19,14 @@ const NAME_TAG_HEIGHT = 20;
 const RAIL_WIDTH = 18;
 const BETTING_LINE_INSET = 48;
 
+export type GetSeatProps = (seatNo: number, seat: Seat | undefined) => Partial<SeatMarkerProps>;
+
 interface SeatMapProps {
   table: Table;
   seats: readonly Seat[];
   dealerName: string | null;
   /** What each seat shows and does beyond its document. Without it the map is read-only. */
-  getSeatProps?: (seatNo: number, seat: Seat | undefined) => Partial<SeatMarkerProps>;
+  getSeatProps?: GetSeatProps;
 }
 
 function getRailSize(container: Size, diameter: number): Size {

@@ -81,11 +81,10 @@ function MarkerContent({
   seat,
   guestName,
   diameter,
-  isPending,
+  isDisabled,
   onPress,
 }: SeatMarkerProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   if (seat?.state === 'onBreak') return <BreakMarker seat={seat} diameter={diameter} />;
   if (seat) {
     return (
@@ -101,15 +100,18 @@ function MarkerContent({
   }
   return (
     <>
-      <View style={[styles.circle, styles.emptyCircle, { width: diameter, height: diameter }]}>
-        {isPending ? (
-          <ActivityIndicator aria-hidden color={colors.success} />
-        ) : (
-          onPress && <Icon name="add" size={22} color="success" />
-        )}
+      <View
+        style={[
+          styles.circle,
+          styles.emptyCircle,
+          isDisabled && styles.disabledCircle,
+          { width: diameter, height: diameter },
+        ]}
+      >
+        {onPress && !isDisabled && <Icon name="add" size={22} color="success" />}
       </View>
       <NameTag>
-        <TagText color="success">Open</TagText>
+        <TagText color={isDisabled ? 'textSecondary' : 'success'}>Open</TagText>
       </NameTag>
     </>
   );
@@ -122,13 +124,19 @@ function describeSeat({ seatNo, seat, guestName }: SeatMarkerProps): string {
 
 export function SeatMarker(props: SeatMarkerProps): ReactNode {
   const styles = useStyles();
-  const { seatNo, seat, diameter, isSelected, isDisabled, onPress } = props;
+  const colors = useColors();
+  const { seatNo, seat, diameter, isSelected, isPending, isDisabled, onPress } = props;
   const content = (
     <>
       {isSelected && (
         <View style={[styles.selectionRing, { width: diameter + 8, height: diameter + 8 }]} />
       )}
       <MarkerContent {...props} />
+      {isPending && (
+        <View style={[styles.circle, styles.pendingCircle, { width: diameter, height: diameter }]}>
+          <ActivityIndicator aria-hidden color={colors.success} />
+        </View>
+      )}
       <View style={[styles.seatNumber, { left: (MARKER_WIDTH - diameter) / 2 - 6 }]}>
         <TagText>{seatNo}</TagText>
       </View>
@@ -147,7 +155,7 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
       isDisabled={isDisabled}
       onPress={onPress}
       onLongPress={() => void onPress()}
-      style={[styles.marker, seat && isDisabled && styles.opaque]}
+      style={[styles.marker, isDisabled && styles.opaque]}
     >
       {content}
     </Touchable>
@@ -198,6 +206,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   emptyCircle: { borderStyle: 'dashed', borderColor: colors.success },
+  disabledCircle: { borderColor: colors.textSecondary },
+  pendingCircle: { position: 'absolute', borderColor: colors.success },
   avatarRing: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.background },
   selectionRing: {
     position: 'absolute',

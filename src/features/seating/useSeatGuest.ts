@@ -8,10 +8,11 @@ import { useRetainedEntriesStore } from './retainedEntriesStore';
 import { showToast } from '../../components/toast';
 import { useAction, type ActionOptions } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
+import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 
 export interface Seating {
-  guest: Guest;
+  guest: Pick<Guest, 'id' | 'firstName'>;
   table: Table;
   seatNo: number;
 }
@@ -33,7 +34,7 @@ export function useSeatGuest(options?: ActionOptions): SeatGuestAction {
   const seatGuest = useCommand('seatGuest', options);
   const moveGuest = useCommand('moveGuest', options);
 
-  async function askRetainedEntryIds({ guest, table }: Seating): Promise<string[] | null> {
+  async function askRetainedEntryIds(guest: Guest, table: Table): Promise<string[] | null> {
     const entries = guest.activeEntries.filter((entry) => !isSameGame(entry, table));
     if (entries.length === 0) return [];
     return new Promise((resolve) => {
@@ -42,11 +43,13 @@ export function useSeatGuest(options?: ActionOptions): SeatGuestAction {
     });
   }
 
-  async function sendCommand(seating: Seating): Promise<object | null> {
-    const { guest, table, seatNo } = seating;
+  async function sendCommand(
+    { guest, table, seatNo }: Seating,
+    floorGuest: Guest | undefined,
+  ): Promise<object | null> {
     const input = { venueId: venue.id, guestId: guest.id, tableId: table.id, seatNo };
-    if (guest.seat) return moveGuest.execute(input);
-    const retainedEntryIds = await askRetainedEntryIds(seating);
+    if (floorGuest?.seat) return moveGuest.execute(input);
+    const retainedEntryIds = floorGuest ? await askRetainedEntryIds(floorGuest, table) : [];
     return retainedEntryIds && seatGuest.execute({ ...input, retainedEntryIds });
   }
 
@@ -57,10 +60,14 @@ export function useSeatGuest(options?: ActionOptions): SeatGuestAction {
 
   const action = useAction(async (seating: Seating) => {
     clearError();
-    if (!(await sendCommand(seating))) return false;
     const { guest, table, seatNo } = seating;
+    // A guest who is not in the floor store has no seat and no entries.
+    const floorGuest = useFloorStore.getState().guests.get(guest.id);
+    if (!(await sendCommand(seating, floorGuest))) return false;
     const seat = formatSeat({ tableLabel: table.label, seatNo });
-    showToast({ message: `${guest.firstName} ${guest.seat ? 'moved to' : 'seated at'} ${seat}` });
+    showToast({
+      message: `${guest.firstName} ${floorGuest?.seat ? 'moved to' : 'seated at'} ${seat}`,
+    });
     return true;
   });
 

@@ -1,22 +1,38 @@
-import { getTableSeats } from '@floorcall/domain/floor/selectors';
+import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
+import { ClosedTableView } from './ClosedTableView';
+import { RunningTableView } from './RunningTableView';
+import { useTable } from './useTable';
+import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { SeatMap } from '../../components/table/SeatMap';
+import { FloorContent } from '../../components/LoadStates';
+import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/routes';
-import { useFloorStore } from '../../stores/floorStore';
 
-export function TableDetailScreen({ route }: RouteProps<'TableDetail'>): ReactNode {
-  const table = useFloorStore((floor) => floor.tables.get(route.params.tableId));
-  const seats = useFloorStore(useShallow((floor) => (table ? getTableSeats(floor, table) : [])));
-  if (!table) return null;
+export function TableDetailScreen({ route, navigation }: RouteProps<'TableDetail'>): ReactNode {
+  const table = useTable(route.params.tableId);
+  if (table)
+    return isTableRunning(table) ? (
+      <RunningTableView table={table} />
+    ) : (
+      <ClosedTableView table={table} />
+    );
   return (
-    <Screen header={<BackHeader title={`Table ${table.label}`} />}>
-      <ScreenScrollView>
-        <SeatMap table={table} seats={seats} dealerName={null} />
-      </ScreenScrollView>
+    <Screen header={<BackHeader title="Table" />}>
+      <FloorContent>
+        <EmptyState
+          picture="trash-outline"
+          tone="textSecondary"
+          title="This table was removed"
+          message="Its history stays in Insights."
+          action={{
+            label: 'Back to the floor',
+            variant: 'secondary',
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      </FloorContent>
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
+import { getSortedTables } from '@floorcall/domain/floor/selectors';
 import { tableFieldsSchema } from '@floorcall/domain/tables/api';
-import { MAX_SEATS, MIN_SEATS, suggestTableLabel } from '@floorcall/domain/tables/rules';
+import {
+  isTableRunning,
+  MAX_SEATS,
+  MIN_SEATS,
+  suggestTableLabel,
+} from '@floorcall/domain/tables/rules';
+import type { Table } from '@floorcall/domain/tables/types';
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
@@ -14,48 +21,79 @@ import { Sheet, useClose } from '../../components/Sheet';
 import { StepperRow } from '../../components/StepperRow';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
+import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 
-export function TableFormSheet(): ReactNode {
-  const venue = useVenue();
+type TableFields = InferType<typeof tableFieldsSchema>;
+
+function getDefaultFields(table: Table | undefined): TableFields {
+  if (table)
+    return {
+      label: table.label,
+      game: table.game,
+      stakesLabel: table.stakesLabel,
+      maxSeats: table.maxSeats,
+    };
+  const label = suggestTableLabel(getSortedTables(useFloorStore.getState()));
+  return { label, game: 'holdem', stakesLabel: '', maxSeats: 9 };
+}
+
+function getTitle(table: Table | undefined): string {
+  if (!table) return 'Open a table';
+  return `${isTableRunning(table) ? 'Edit' : 'Reopen'} ${table.label}`;
+}
+
+export function TableFormSheet({ route }: RouteProps<'TableForm'>): ReactNode {
+  const venueId = useVenue().id;
   const closeSheet = useClose();
-  const tables = useFloorStore((floor) => floor.tables);
+  // Read once, so that reopening the table does not turn the sheet into its editor.
+  const [table] = useState(() => {
+    const tableId = route.params?.tableId;
+    return tableId ? useFloorStore.getState().tables.get(tableId) : undefined;
+  });
+  const isEditing = table !== undefined && isTableRunning(table);
   const openTable = useCommand('openTable', { errorDisplay: 'inline' });
-  const form = useForm<InferType<typeof tableFieldsSchema>>({
+  const updateTable = useCommand('updateTable', { errorDisplay: 'inline' });
+  const { errorMessage, buttonProps } = isEditing ? updateTable : openTable;
+  const form = useForm<TableFields>({
     resolver: yupResolver(tableFieldsSchema),
-    defaultValues: {
-      label: suggestTableLabel([...tables.values()]),
-      game: 'holdem',
-      stakesLabel: '',
-      maxSeats: 9,
-    },
+    defaultValues: getDefaultFields(table),
   });
 
   const submitForm = form.handleSubmit(async (fields) => {
-    if (!(await openTable.execute({ venueId: venue.id, ...fields }))) return;
+    const result = isEditing
+      ? await updateTable.execute({ venueId, tableId: table.id, ...fields })
+      : await openTable.execute({ venueId, ...fields });
+    if (!result) return;
     closeSheet();
-    showToast({ message: `${fields.label} is open` });
+    showToast({ message: isEditing ? `${fields.label} saved` : `${fields.label} is open` });
   });
 
   return (
     <Sheet
-      title="Open a table"
+      title={getTitle(table)}
       footer={
         <>
-          <Notice message={openTable.errorMessage} />
-          <Button label="Open table" onPress={submitForm} {...openTable.buttonProps} />
+          <Notice message={errorMessage} />
+          <Button
+            label={isEditing ? 'Save changes' : 'Open table'}
+            onPress={submitForm}
+            {...buttonProps}
+          />
         </>
       }
     >
-      <FormTextField
-        control={form.control}
-        name="label"
-        label="Table label"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      {(!table || isEditing) && (
+        <FormTextField
+          control={form.control}
+          name="label"
+          label="Table label"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      )}
       <Controller
         control={form.control}
         name="game"

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { MainTableSheet } from './MainTableSheet';
+import { TableActionsSheet } from './TableActionsSheet';
 import { TableDetailScreen } from './TableDetailScreen';
 import { TableFormSheet } from './TableFormSheet';
 import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
@@ -8,6 +10,9 @@ export type TableRouteParams = {
   TableDetail: { tableId: string };
   /** Opens a new table, or with `tableId` edits or reopens that one. */
   TableForm: { tableId?: string } | undefined;
+  TableActions: { tableId: string };
+  /** Picks the table that this one is must-move to. */
+  MainTable: { tableId: string };
 };
 
 export function renderTableScreens({ canOperateFloor }: VenueAccess): ReactNode {
@@ -15,7 +20,11 @@ export function renderTableScreens({ canOperateFloor }: VenueAccess): ReactNode 
     canOperateFloor && (
       <>
         <Stack.Screen name="TableDetail" component={TableDetailScreen} />
-        <Stack.Screen name="TableForm" component={TableFormSheet} options={SHEET_OPTIONS} />
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="TableForm" component={TableFormSheet} />
+          <Stack.Screen name="TableActions" component={TableActionsSheet} />
+          <Stack.Screen name="MainTable" component={MainTableSheet} />
+        </Stack.Group>
       </>
     )
   );

@@ -1,0 +1,101 @@
+import { getGivenName } from '@floorcall/domain/dealers/rules';
+import { formatSeat } from '@floorcall/domain/seating/rules';
+import { formatGame } from '@floorcall/domain/tables/games';
+import type { Table } from '@floorcall/domain/tables/types';
+import { useState, type ReactNode } from 'react';
+
+import { SeatCandidates } from './SeatCandidates';
+import { useSeatGuest, type Seating } from './useSeatGuest';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { Sheet, useClose } from '../../components/Sheet';
+import { useConfirm } from '../../hooks/useConfirm';
+import type { RouteProps } from '../../navigation/routes';
+import { useFloorStore } from '../../stores/floorStore';
+import { GuestSearchResults } from '../guests/GuestSearchResults';
+import { QuickGuestForm } from '../guests/QuickGuestForm';
+import { useRunningTableSubject } from '../tables/useSheetSubject';
+
+function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): ReactNode {
+  const closeSheet = useClose();
+  const confirm = useConfirm();
+  const seatGuest = useSeatGuest({ errorDisplay: 'inline' });
+  const [query, setQuery] = useState('');
+  const [isRegistering, setIsRegistering] = useState(false);
+  const title = `Seat ${seatNo} at ${table.label}`;
+  const rowProps = {
+    pendingGuestId: seatGuest.pendingInput?.guest.id,
+    isDisabled: seatGuest.isDisabled,
+  };
+
+  async function selectGuest(guest: Seating['guest']): Promise<void> {
+    if (await seatGuest.execute({ guest, table, seatNo })) closeSheet();
+  }
+
+  /** A search can find a player by mistake, so taking one from their seat needs a second look. */
+  async function selectFoundGuest(guest: Seating['guest']): Promise<void> {
+    const currentSeat = useFloorStore.getState().guests.get(guest.id)?.seat;
+    const isConfirmed =
+      !currentSeat ||
+      (await confirm({
+        title: `Move ${guest.firstName}?`,
+        message: `${guest.firstName} is at ${formatSeat(currentSeat)}, which becomes open.`,
+        confirmLabel: `Move to ${formatSeat({ tableLabel: table.label, seatNo })}`,
+      }));
+    if (isConfirmed) await selectGuest(guest);
+  }
+
+  if (isRegistering) {
+    return (
+      <Sheet
+        title={title}
+        subtitle={`${formatGame(table)} · new guest`}
+        header={<Notice message={seatGuest.errorMessage} />}
+        isTall
+      >
+        <QuickGuestForm
+          initialQuery={query}
+          submitLabel="Register and seat"
+          isSubmitting={seatGuest.buttonProps.isLoading}
+          onCreated={(id, fullName) => selectFoundGuest({ id, firstName: getGivenName(fullName) })}
+        />
+        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={`${formatGame(table)} · tap a guest to seat them`}
+      isTall
+      header={
+        <>
+          <SearchField label="Name or member number" value={query} onChange={setQuery} />
+          <Notice message={seatGuest.errorMessage} />
+        </>
+      }
+      footer={
+        <Button
+          label="Register a new guest"
+          icon="person-add-outline"
+          variant="secondary"
+          isDisabled={seatGuest.isDisabled}
+          onPress={() => setIsRegistering(true)}
+        />
+      }
+    >
+      {query.trim() === '' ? (
+        <SeatCandidates table={table} onSelect={selectGuest} {...rowProps} />
+      ) : (
+        <GuestSearchResults query={query} onSelect={selectFoundGuest} {...rowProps} />
+      )}
+    </Sheet>
+  );
+}
+
+export function SeatGuestSheet({ route }: RouteProps<'SeatGuest'>): ReactNode {
+  const table = useRunningTableSubject(route.params.tableId);
+  return table && <GuestPicker table={table} seatNo={route.params.seatNo} />;
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { selectSuggestions } from './suggestionSelectors';
+import { SuggestionSummary } from './SuggestionSummary';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { Sheet } from '../../components/Sheet';
+import { useFloorStore } from '../../stores/floorStore';
+
+export function SuggestionsSheet(): ReactNode {
+  const suggestions = useFloorStore(selectSuggestions);
+  return (
+    <Sheet title="Next up" subtitle="Table changes first, then must-moves, then the lists" isTall>
+      {suggestions.length === 0 ? (
+        <EmptyState
+          picture="checkmark-done"
+          title="All caught up"
+          message="Nobody in the room is waiting for a seat that is open."
+        />
+      ) : (
+        <ListGroup>
+          {suggestions.map((suggestion) => (
+            <SuggestionSummary
+              key={suggestion.guestId}
+              suggestion={suggestion}
+              errorDisplay="inline"
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}

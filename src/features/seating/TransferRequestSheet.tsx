@@ -1,0 +1,102 @@
+import { getSortedTables } from '@floorcall/domain/floor/selectors';
+import type { Guest } from '@floorcall/domain/guests/types';
+import { checkTransferTarget } from '@floorcall/domain/seating/transfers';
+import { formatGame } from '@floorcall/domain/tables/games';
+import type { Table } from '@floorcall/domain/tables/types';
+import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useSeatedGuestSubject } from './useSeatedGuestSubject';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Sheet, useClose } from '../../components/Sheet';
+import { showToast } from '../../components/toast';
+import { useCommand } from '../../hooks/useCommand';
+import type { RouteProps } from '../../navigation/routes';
+import { useFloorStore } from '../../stores/floorStore';
+import { TableOptionRow } from '../tables/TableOptionRow';
+import { useTable } from '../tables/useTable';
+
+function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }): ReactNode {
+  const closeSheet = useClose();
+  const createRequest = useCommand('createTransferRequest', { errorDisplay: 'inline' });
+  const cancelRequest = useCommand('cancelTransferRequest', { errorDisplay: 'inline' });
+  const request = useFloorStore((floor) => floor.transferRequests.get(guest.id));
+  const targets = useFloorStore(
+    useShallow((floor) =>
+      getSortedTables(floor).filter((other) => !checkTransferTarget(table, other)),
+    ),
+  );
+  const input = { venueId: guest.venueId, guestId: guest.id };
+
+  async function requestTable(target: Table | null): Promise<void> {
+    if (!(await createRequest.execute({ ...input, toTableId: target?.id ?? null }))) return;
+    closeSheet();
+    showToast({
+      message: `${guest.firstName} is waiting for ${target?.label ?? 'a table change'}`,
+    });
+  }
+
+  async function withdrawRequest(): Promise<void> {
+    if (!(await cancelRequest.execute(input))) return;
+    closeSheet();
+    showToast({ message: 'Table change cancelled' });
+  }
+
+  return (
+    <Sheet
+      title={`Table change for ${guest.firstName}`}
+      subtitle={`Offered before the list, unless ${table.label} would end up the shorter table`}
+      header={<Notice message={createRequest.errorMessage ?? cancelRequest.errorMessage} />}
+      footer={
+        request && (
+          <Button
+            label="Cancel table change"
+            variant="secondary"
+            onPress={withdrawRequest}
+            {...cancelRequest.buttonProps}
+          />
+        )
+      }
+    >
+      {targets.length === 0 ? (
+        <EmptyState
+          picture="swap-horizontal"
+          tone="info"
+          title="No other table"
+          message={`No other ${formatGame(table)} table takes players. For another game, add ${guest.firstName} to its waitlist.`}
+        />
+      ) : (
+        <ListGroup>
+          <ListRow
+            title="Any table"
+            subtitle={`The first open ${formatGame(table)} seat`}
+            isSelected={request?.toTableId === null}
+            isLoading={createRequest.pendingInput?.toTableId === null}
+            isDisabled={createRequest.isDisabled}
+            onPress={() => requestTable(null)}
+          />
+          {targets.map((target) => (
+            <TableOptionRow
+              key={target.id}
+              table={target}
+              isSelected={request?.toTableId === target.id}
+              isLoading={createRequest.pendingInput?.toTableId === target.id}
+              isDisabled={createRequest.isDisabled}
+              onPress={() => requestTable(target)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
+
+export function TransferRequestSheet({ route }: RouteProps<'TransferRequest'>): ReactNode {
+  const guest = useSeatedGuestSubject(route.params.guestId);
+  const table = useTable(guest?.seat?.tableId);
+  return guest && table && <TransferTargetPicker guest={guest} table={table} />;
+}

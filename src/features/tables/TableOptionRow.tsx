@@ -1,0 +1,29 @@
+import { getTableSeats } from '@floorcall/domain/floor/selectors';
+import type { Table } from '@floorcall/domain/tables/types';
+import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { describeTableStatus } from './tableStatus';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { TableDiagram } from '../../components/table/TableDiagram';
+import { useFloorStore } from '../../stores/floorStore';
+
+interface TableOptionRowProps extends Pick<
+  ListRowProps,
+  'isSelected' | 'isLoading' | 'isDisabled' | 'onPress'
+> {
+  table: Table;
+}
+
+/** A table to choose from a list, with its live occupancy. */
+export function TableOptionRow({ table, ...rowProps }: TableOptionRowProps): ReactNode {
+  const seats = useFloorStore(useShallow((floor) => getTableSeats(floor, table)));
+  return (
+    <ListRow
+      leading={<TableDiagram maxSeats={table.maxSeats} seats={seats} width={64} />}
+      title={table.label}
+      subtitle={`${seats.length}/${table.maxSeats} · ${describeTableStatus(table, seats.length).label}`}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { getDealerName, getGivenName } from '@floorcall/domain/dealers/rules';
+import { findDealerShift } from '@floorcall/domain/floor/selectors';
+import type { Table } from '@floorcall/domain/tables/types';
+
+import { useFloorStore } from '../../stores/floorStore';
+
+/** Undefined without `tableId`, and once the table has been removed. */
+export function useTable(tableId: string | null | undefined): Table | undefined {
+  return useFloorStore((floor) => (tableId ? floor.tables.get(tableId) : undefined));
+}
+
+export function useMainTable(table: Table): Table | undefined {
+  return useTable(table.mainTableId);
+}
+
+/** The given name of the table's dealer, or null without one. */
+export function useDealerName(table: Table): string | null {
+  const shift = useFloorStore((floor) => findDealerShift(floor, table.dealerUserId));
+  return shift ? getGivenName(getDealerName(shift)) : null;
+}

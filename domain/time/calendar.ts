@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, differenceInCalendarDays, format, isValid, parseISO } from 'date-fns';
 
-import type { CalendarDate, EpochMs, TimeRange } from './types';
+import { MINUTE_MS, type CalendarDate, type EpochMs, type TimeRange } from './types';
 
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 
@@ -17,8 +17,24 @@ export function isTimeZone(value: string): boolean {
   return /^(UTC|[A-Za-z]+(\/[A-Za-z_-]+)+)$/.test(value) && !isNaN(tzOffset(value, new Date()));
 }
 
+const MAX_CACHED_TEXTS = 2000;
+const zonedTextsByKey = new Map<string, string>();
+
+/**
+ * Formats `time` in `timeZone` with a date-fns pattern, to the minute. Results are cached, since
+ * on a phone each conversion runs through the slow Intl polyfill.
+ */
+export function formatZonedTime(time: EpochMs, timeZone: string, pattern: string): string {
+  const minuteStart = Math.floor(time / MINUTE_MS) * MINUTE_MS;
+  const key = `${minuteStart} ${timeZone} ${pattern}`;
+  const text = zonedTextsByKey.get(key) ?? format(new TZDate(minuteStart, timeZone), pattern);
+  if (zonedTextsByKey.size >= MAX_CACHED_TEXTS) zonedTextsByKey.clear();
+  zonedTextsByKey.set(key, text);
+  return text;
+}
+
 export function getCalendarDate(time: EpochMs, timeZone: string): CalendarDate {
-  return format(new TZDate(time, timeZone), CALENDAR_DATE_FORMAT);
+  return formatZonedTime(time, timeZone, CALENDAR_DATE_FORMAT);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -49,7 +65,9 @@ export function getZonedTime(
 
 export function getBusinessDate(time: EpochMs, timeZone: string): CalendarDate {
   const date = getCalendarDate(time, timeZone);
-  return new TZDate(time, timeZone).getHours() < CUTOFF_HOUR ? addCalendarDays(date, -1) : date;
+  return Number(formatZonedTime(time, timeZone, 'H')) < CUTOFF_HOUR
+    ? addCalendarDays(date, -1)
+    : date;
 }
 
 /** The range is 23 or 25 hours long on a daylight-saving day. */

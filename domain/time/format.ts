@@ -1,13 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { format, parseISO } from 'date-fns';
 
-import { countDaysBetween, getCalendarDate } from './calendar';
+import { countDaysBetween, formatZonedTime, getCalendarDate } from './calendar';
 import { MINUTE_MS, SECOND_MS, type CalendarDate, type EpochMs } from './types';
 
-/** Formats `time` in `timeZone` with a date-fns pattern. */
-export function formatZonedTime(time: EpochMs, timeZone: string, pattern: string): string {
-  return format(new TZDate(time, timeZone), pattern);
-}
+export { formatZonedTime };
 
 /** `9:41 PM` */
 export function formatClockTime(time: EpochMs, timeZone: string): string {

@@ -102,6 +102,7 @@ async function fetchDocuments(
 }
 
 export function createDatabase(firestore: Firestore): Database {
+  let pendingRestart: Promise<void> | null = null;
   return {
     listen<Name extends CollectionName>(
       description: DatabaseQuery<Name>,
@@ -121,9 +122,12 @@ export function createDatabase(firestore: Firestore): Database {
       );
       return (await applyTimeout(request, 'unreachable')) as Documents[Name][];
     },
-    async restartNetwork() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    restartNetwork() {
+      // Overlapping restarts would enable the network twice, which breaks Firestore's client for good.
+      pendingRestart ??= disableNetwork(firestore)
+        .then(() => enableNetwork(firestore))
+        .finally(() => (pendingRestart = null));
+      return pendingRestart;
     },
   };
 }

@@ -140,6 +140,17 @@ describe('silent listeners', () => {
     expect(await findTile('T2')).toBeOnTheScreen();
   });
 
+  it('keeps listening after two reconnections at once', async () => {
+    const { room, tableId, supervisor } = await createFloor();
+    const { services } = await launchApp(supervisor);
+    await waitUntilWritable();
+
+    await Promise.all([services.database.restartNetwork(), services.database.restartNetwork()]);
+    await room.seatNewGuest(tableId, 1);
+
+    expect(await findTile('T1', 1)).toBeOnTheScreen();
+  });
+
   it('reconnects on returning from the background', async () => {
     const { room, tableId, supervisor } = await createFloor();
     jest.mocked(AppState.addEventListener).mockClear();

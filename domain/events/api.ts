@@ -1,7 +1,39 @@
-export const eventCommandSchemas = {};
+import type { PlayerEvent } from './types';
+import { publicationShape } from '../engage/schemas';
+import {
+  booleanSchema,
+  createMultilineTextSchema,
+  createObjectSchema,
+  idSchema,
+  venueInputSchema,
+} from '../validation/fields';
 
-export type EventCommandResults = Record<never, never>;
+export const MAX_DESCRIPTION_LENGTH = 2000;
 
-export const eventQuerySchemas = {};
+export const eventFieldsSchema = createObjectSchema({
+  ...publicationShape,
+  description: createMultilineTextSchema(MAX_DESCRIPTION_LENGTH).defined(
+    'Enter a description, or leave it empty.',
+  ),
+});
 
-export type EventQueryResults = Record<never, never>;
+const eventInputSchema = venueInputSchema.shape({ eventId: idSchema });
+const saveInputSchema = eventFieldsSchema.shape({ shouldPublish: booleanSchema });
+
+export const eventCommandSchemas = {
+  createEvent: venueInputSchema.concat(saveInputSchema),
+  updateEvent: eventInputSchema.concat(saveInputSchema),
+  publishEvent: eventInputSchema,
+  cancelEvent: eventInputSchema,
+  deleteEvent: eventInputSchema,
+};
+
+export interface EventCommandResults {
+  createEvent: { eventId: string };
+}
+
+export const eventQuerySchemas = { getPlayerEvents: venueInputSchema };
+
+export interface EventQueryResults {
+  getPlayerEvents: { events: PlayerEvent[] };
+}

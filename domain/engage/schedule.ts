@@ -1,0 +1,72 @@
+import { parseISO } from 'date-fns';
+
+import type { Schedule, ScheduleInput } from './types';
+import { addCalendarDays, countDaysBetween, getCalendarDate, getZonedTime } from '../time/calendar';
+import { formatClockTime, formatZonedTime } from '../time/format';
+import { DAY_MS, type CalendarDate, type EpochMs } from '../time/types';
+
+const DAYS_PER_WEEK = 7;
+
+/** What the clocks of a time zone show at an instant. */
+export interface LocalDateTime {
+  date: CalendarDate;
+  /** `HH:mm` */
+  time: string;
+}
+
+export function parseSchedule({ startsAt, endsAt }: ScheduleInput): Schedule {
+  return { startsAt: parseISO(startsAt).getTime(), endsAt: parseISO(endsAt).getTime() };
+}
+
+export function serializeSchedule({ startsAt, endsAt }: Schedule): ScheduleInput {
+  return { startsAt: new Date(startsAt).toISOString(), endsAt: new Date(endsAt).toISOString() };
+}
+
+export function getLocalDateTime(instant: EpochMs, timeZone: string): LocalDateTime {
+  return {
+    date: getCalendarDate(instant, timeZone),
+    time: formatZonedTime(instant, timeZone, 'HH:mm'),
+  };
+}
+
+export function getInstant({ date, time }: LocalDateTime, timeZone: string): EpochMs {
+  return getZonedTime(date, timeZone, Number(time.slice(0, 2)), Number(time.slice(3)));
+}
+
+/** Keeps the time of day, also across a daylight-saving change. */
+function addLocalDays(instant: EpochMs, dayCount: number, timeZone: string): EpochMs {
+  const { date, time } = getLocalDateTime(instant, timeZone);
+  return getInstant({ date: addCalendarDays(date, dayCount), time }, timeZone);
+}
+
+function shiftSchedule(schedule: Schedule, dayCount: number, timeZone: string): Schedule {
+  return {
+    startsAt: addLocalDays(schedule.startsAt, dayCount, timeZone),
+    endsAt: addLocalDays(schedule.endsAt, dayCount, timeZone),
+  };
+}
+
+/** Moves the start, and moves the end with it only if it would otherwise not be later. */
+export function moveScheduleStart(schedule: Schedule, startsAt: EpochMs): Schedule {
+  if (startsAt < schedule.endsAt) return { ...schedule, startsAt };
+  return { startsAt, endsAt: schedule.endsAt + startsAt - schedule.startsAt };
+}
+
+/** The same weekday and times, at least a week later and after today. It is for a duplicate. */
+export function getRepeatedSchedule(schedule: Schedule, timeZone: string, now: EpochMs): Schedule {
+  const elapsedDayCount = countDaysBetween(
+    getCalendarDate(schedule.startsAt, timeZone),
+    getCalendarDate(now, timeZone),
+  );
+  const weekCount = Math.max(0, Math.floor(elapsedDayCount / DAYS_PER_WEEK)) + 1;
+  return shiftSchedule(schedule, weekCount * DAYS_PER_WEEK, timeZone);
+}
+
+/** `Thu, Jan 14 · 7:00 PM – 11:00 PM`, or `Jan 14 – Jan 31` from a day's length on. */
+export function formatSchedule({ startsAt, endsAt }: Schedule, timeZone: string): string {
+  if (endsAt - startsAt >= DAY_MS) {
+    return [startsAt, endsAt].map((time) => formatZonedTime(time, timeZone, 'MMM d')).join(' – ');
+  }
+  const clockTimes = [startsAt, endsAt].map((time) => formatClockTime(time, timeZone));
+  return `${formatZonedTime(startsAt, timeZone, 'EEE, MMM d')} · ${clockTimes.join(' – ')}`;
+}

@@ -1,4 +1,5 @@
 import type { Identity, User } from './types';
+import type { EpochMs } from '../time/types';
 import { MAX_NAME_LENGTH } from '../validation/fields';
 
 export function createUser({ userId, email, displayName }: Identity): User {
@@ -10,5 +11,17 @@ export function createUser({ userId, email, displayName }: Identity): User {
     email,
     mutedVenueIds: [],
     deletedAt: null,
+  };
+}
+
+/** The profile that replaces a deleted account's. It keeps that account's token refused. */
+export function createDeletedUser(userId: string, deletedAt: EpochMs): User {
+  return {
+    id: userId,
+    authSubject: userId,
+    displayName: 'Deleted user',
+    email: '',
+    mutedVenueIds: [],
+    deletedAt,
   };
 }

@@ -1,9 +1,25 @@
 import type { ReactNode } from 'react';
 
+import { AppearanceSheet } from './AppearanceSheet';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
+
 export type SettingsRouteParams = {
   Settings: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  Appearance: undefined;
 };
 
 export function renderSettingsScreens(): ReactNode {
-  return null;
+  return (
+    <>
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceSheet} options={SHEET_OPTIONS} />
+    </>
+  );
 }

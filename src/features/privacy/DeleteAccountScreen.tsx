@@ -1,0 +1,69 @@
+import type { OrganizationOption } from '@floorcall/domain/privacy/types';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { DeleteAccountForm } from './DeleteAccountForm';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BackHeader } from '../../components/Headers';
+import { FetchedContent } from '../../components/LoadStates';
+import { Notice } from '../../components/Notice';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useServerQuery } from '../../hooks/useFetch';
+import { useIsWritable } from '../../hooks/useIsWritable';
+
+function SoleOwnedOrganizationCard({
+  organization,
+}: {
+  organization: OrganizationOption;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Text variant="title">{organization.name}</Text>
+      <Text color="textSecondary">
+        To keep it running, open one of its venues and make someone an owner under Manage, then
+        Team. Or close it, which deletes all of its data.
+      </Text>
+      <Button
+        label="Close organization"
+        accessibilityLabel={`Close ${organization.name}`}
+        variant="danger"
+        isDisabled={!useIsWritable()}
+        onPress={() => navigation.navigate('CloseOrganization', organization)}
+      />
+    </Card>
+  );
+}
+
+/** A sole owner first sees the organizations that stand in the way. */
+export function DeleteAccountScreen(): ReactNode {
+  const result = useServerQuery('listSoleOwnedOrganizations', {});
+  const header = <BackHeader title="Delete account" />;
+  if (result.data?.organizations.length === 0) return <DeleteAccountForm header={header} />;
+  return (
+    <Screen header={header}>
+      <ScreenScrollView>
+        <FetchedContent result={result} skeleton={<ListSkeleton rowCount={3} />}>
+          {({ organizations }) => (
+            <>
+              <Notice
+                tone="warning"
+                title="You’re the only owner"
+                message="An organization always needs one. Hand it over or close it, and then you can delete your account."
+              />
+              {organizations.map((organization) => (
+                <SoleOwnedOrganizationCard
+                  key={organization.organizationId}
+                  organization={organization}
+                />
+              ))}
+            </>
+          )}
+        </FetchedContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { hasPermission } from '@floorcall/domain/memberships/permissions';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useAccess } from '../../stores/sessionStore';
+import { ReceivedPrivacyRequestsRow } from '../privacy/ReceivedPrivacyRequestsRow';
+
+export function OrganizationsSection(): ReactNode {
+  const navigation = useNavigation();
+  const { memberships, organizations } = useAccess();
+  const ownedOrganizations = organizations.filter(({ id }) =>
+    memberships.some(
+      ({ organizationId, role }) => organizationId === id && hasPermission(role, 'ownOrganization'),
+    ),
+  );
+  return (
+    <>
+      <SectionLabel label="Organizations" />
+      <ListGroup>
+        {ownedOrganizations.map((organization) => (
+          <ReceivedPrivacyRequestsRow key={organization.id} organization={organization} />
+        ))}
+        <ListRow
+          title="Join with an invite code"
+          leading={<IconTile icon="ticket-outline" />}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+        <ListRow
+          title="Create an organization"
+          leading={<IconTile icon="add-circle-outline" />}
+          onPress={() => navigation.navigate('CreateOrganization')}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -14,6 +14,11 @@ export interface PlayerStanding {
   linkedGuest: Guest | undefined;
 }
 
+/** An account can lack a name. */
+export function getPlayerName(request: SeatRequest): string {
+  return request.playerName || 'Unnamed player';
+}
+
 /** Oldest first. */
 export function sortSeatRequests(requests: Iterable<SeatRequest>): SeatRequest[] {
   return [...requests].sort((first, second) => first.createdAt - second.createdAt);

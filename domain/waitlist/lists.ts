@@ -1,4 +1,4 @@
-import { compareEntries, isEntryActive } from './rules';
+import { compareEntries, hasArrived, isEntryActive } from './rules';
 import type { WaitlistEntry } from './types';
 import { getEmptySeatNumbers } from '../floor/selectors';
 import type { Floor } from '../floor/types';
@@ -45,12 +45,33 @@ export function getWaitlists(floor: Pick<Floor, 'tables' | 'seats' | 'entries'>)
     });
 }
 
-/** True if the names that the running tables cannot take are enough for another table. */
 export function canStartGame(list: Waitlist, settings: VenueSettings): boolean {
-  return list.entries.length - list.emptySeatCount >= settings.minEntriesToStartGame;
+  return list.entries.length >= settings.minEntriesToStartGame;
 }
 
 /** `4 tables` or `No table yet` */
 export function formatTableCount({ tableCount }: Pick<Waitlist, 'tableCount'>): string {
   return tableCount === 0 ? 'No table yet' : formatCount(tableCount, 'table');
+}
+
+/** The first entries whose guests are in the room, as the players of a new table. */
+export function suggestPlayerEntries(
+  entries: readonly WaitlistEntry[],
+  maxSeats: number,
+): WaitlistEntry[] {
+  return entries.filter(hasArrived).slice(0, maxSeats);
+}
+
+/** The entries for other games that seating these guests would end. A move ends none of them. */
+export function getOtherEntryIds(
+  entries: readonly WaitlistEntry[],
+  guests: Floor['guests'],
+): string[] {
+  return entries.flatMap((entry) => {
+    const guest = guests.get(entry.guestId);
+    if (!guest || guest.seat) return [];
+    return guest.activeEntries
+      .map(({ entryId }) => entryId)
+      .filter((entryId) => entryId !== entry.id);
+  });
 }

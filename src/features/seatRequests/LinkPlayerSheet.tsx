@@ -1,0 +1,91 @@
+import { getFullName } from '@floorcall/domain/guests/rules';
+import type { Guest } from '@floorcall/domain/guests/types';
+import { getPlayerName } from '@floorcall/domain/seatRequests/rules';
+import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useAcceptRequest } from './useAcceptRequest';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { Sheet, useClose } from '../../components/Sheet';
+import { useConfirm } from '../../hooks/useConfirm';
+import type { RouteProps } from '../../navigation/routes';
+import { useFloorStore } from '../../stores/floorStore';
+import { GuestSearchResults } from '../guests/GuestSearchResults';
+import { QuickGuestForm } from '../guests/QuickGuestForm';
+
+function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
+  const confirm = useConfirm();
+  const acceptRequest = useAcceptRequest(request);
+  const [query, setQuery] = useState(request.playerName ?? '');
+  const [isRegistering, setIsRegistering] = useState(false);
+  const playerName = getPlayerName(request);
+  const notice = <Notice message={acceptRequest.errorMessage} />;
+
+  async function confirmAndLink(guest: Guest): Promise<void> {
+    const guestName = getFullName(guest);
+    const isConfirmed = await confirm({
+      title: `Link to ${guestName}?`,
+      message: `This player’s account will stand for member #${guest.memberNo} from now on. Make sure it’s the same person: two people can share a name.`,
+      confirmLabel: 'Link and accept',
+    });
+    if (isConfirmed) await acceptRequest.execute(guest.id, guestName);
+  }
+
+  if (isRegistering) {
+    return (
+      <Sheet
+        title="Register a new guest"
+        subtitle={`For ${playerName}’s request`}
+        isTall
+        footer={notice}
+      >
+        <QuickGuestForm
+          initialQuery={query}
+          submitLabel="Register and accept"
+          isSubmitting={acceptRequest.pendingGuestId !== undefined}
+          onCreated={acceptRequest.execute}
+        />
+        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={`Who is ${playerName}?`}
+      subtitle="This is their first request. Link it to a guest to accept it."
+      isTall
+      header={<SearchField label="Name or member number" value={query} onChange={setQuery} />}
+      footer={
+        <>
+          {notice}
+          <Button
+            label="Register a new guest"
+            icon="person-add-outline"
+            variant="secondary"
+            isDisabled={acceptRequest.isDisabled}
+            onPress={() => setIsRegistering(true)}
+          />
+        </>
+      }
+    >
+      <GuestSearchResults
+        query={query}
+        pendingGuestId={acceptRequest.pendingGuestId}
+        isDisabled={acceptRequest.isDisabled}
+        onSelect={confirmAndLink}
+      />
+    </Sheet>
+  );
+}
+
+/** Closes by itself once the request is answered or cancelled. */
+export function LinkPlayerSheet({ route }: RouteProps<'LinkPlayer'>): ReactNode {
+  const closeSheet = useClose();
+  const request = useFloorStore((floor) => floor.seatRequests.get(route.params.requestId));
+  useEffect(() => {
+    if (!request) closeSheet();
+  }, [request, closeSheet]);
+  return request ? <LinkPlayerForm request={request} /> : null;
+}

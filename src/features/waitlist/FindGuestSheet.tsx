@@ -1,0 +1,119 @@
+import type { Floor } from '@floorcall/domain/floor/types';
+import { getFullName } from '@floorcall/domain/guests/rules';
+import type { Guest } from '@floorcall/domain/guests/types';
+import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { JoinFields } from './JoinFields';
+import { useJoinForm } from './useJoinForm';
+import { useSelectedList, useWaitlists } from './useWaitlists';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Sheet } from '../../components/Sheet';
+import { useFloorStore } from '../../stores/floorStore';
+import { GuestRow } from '../guests/GuestRow';
+import { GuestSearchResults } from '../guests/GuestSearchResults';
+import { QuickGuestForm } from '../guests/QuickGuestForm';
+
+const MAX_IDLE_GUESTS = 5;
+
+/** Guests who are checked in and neither seated nor listed, the latest arrival first. */
+function selectIdleGuests(floor: Floor): Guest[] {
+  return [...floor.guests.values()]
+    .filter((guest) => !guest.seat && guest.activeEntries.length === 0)
+    .sort((first, second) => (second.lastVisitAt ?? 0) - (first.lastVisitAt ?? 0))
+    .slice(0, MAX_IDLE_GUESTS);
+}
+
+/** A tap on a guest adds them to the chosen lists, which start as the one that the tab shows. */
+export function FindGuestSheet(): ReactNode {
+  const lists = useWaitlists();
+  const selectedList = useSelectedList(lists);
+  const form = useJoinForm(selectedList);
+  const idleGuests = useFloorStore(useShallow(selectIdleGuests));
+  const [query, setQuery] = useState('');
+  const [isRegistering, setIsRegistering] = useState(false);
+  const { command } = form;
+  const isDisabled = command.isDisabled || !form.hasChosenList;
+  const games = selectedList
+    ? [selectedList, ...lists.filter((list) => list !== selectedList)]
+    : [];
+
+  function addGuest(guest: Guest): Promise<void> {
+    return form.addGuest(guest.id, getFullName(guest));
+  }
+
+  function changeQuery(text: string): void {
+    command.clearError();
+    setQuery(text);
+  }
+
+  if (isRegistering) {
+    return (
+      <Sheet title="Register a new guest" isTall footer={<Notice message={command.errorMessage} />}>
+        <JoinFields form={form} games={games} />
+        <QuickGuestForm
+          initialQuery={query}
+          submitLabel="Register and add"
+          isSubmitting={command.isPending}
+          onCreated={form.addGuest}
+        />
+        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="Add to waitlist"
+      subtitle="Choose the lists, then tap a guest"
+      isTall
+      header={
+        <SearchField
+          label="Name or member number"
+          value={query}
+          onChange={changeQuery}
+          autoFocus={selectedList !== undefined}
+        />
+      }
+      footer={
+        <>
+          <Notice message={command.errorMessage} />
+          <Button
+            label="Register a new guest"
+            icon="person-add-outline"
+            variant="secondary"
+            isDisabled={isDisabled}
+            onPress={() => setIsRegistering(true)}
+          />
+        </>
+      }
+    >
+      <JoinFields form={form} games={games} />
+      <GuestSearchResults
+        query={query}
+        pendingGuestId={command.pendingInput?.guestId}
+        isDisabled={isDisabled}
+        onSelect={addGuest}
+      />
+      {query.trim() === '' && idleGuests.length > 0 && (
+        <>
+          <SectionLabel label="Checked in, not playing" />
+          <ListGroup>
+            {idleGuests.map((guest) => (
+              <GuestRow
+                key={guest.id}
+                guest={guest}
+                isLoading={guest.id === command.pendingInput?.guestId}
+                isDisabled={isDisabled}
+                onPress={() => addGuest(guest)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -29,9 +29,13 @@ const handles = connectEmulators(
   isBrowser ? browserLocalPersistence : createPhonePersistence(),
 );
 
+const fakePushGateway = createFakePushGateway(address);
+// Lets browser tests and the developer console read and deliver notifications.
+Object.assign(globalThis, { fakePushGateway });
+
 const services: Services = {
   ...createBackendServices(handles, randomUUID),
-  pushGateway: createFakePushGateway(address),
+  pushGateway: fakePushGateway,
   socialSignIn: fakeSocialSignIn,
   files: isBrowser ? browserFiles : phoneFiles,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : PhoneDateTimePicker,

@@ -12,6 +12,7 @@ import firebaseConfig from '../../firebase.json';
 import { prepareFunctionsBuild } from '../../scripts/buildFunctions';
 import { getLocalAddress, PROJECT_ID, type Ports } from '../emulatorConfig';
 import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
+import { startPushRelay } from '../fakes/pushRelay';
 
 const CONFIG_PATH = 'firebase.emulators.json';
 const LOG_PATH = 'emulators.log';
@@ -77,7 +78,7 @@ export async function warmFunction(functionName: string, workerCount: number): P
   }
 }
 
-/** Starts Auth, Firestore and Functions, and rebuilds the functions on change. Returns the function that stops them. */
+/** Starts Auth, Firestore, Functions and the push relay, and rebuilds the functions on change. Returns the function that stops them. */
 export async function startEmulators(host = '127.0.0.1'): Promise<() => Promise<void>> {
   const { ports } = getLocalAddress();
   assertProgramsInstalled();
@@ -88,6 +89,7 @@ export async function startEmulators(host = '127.0.0.1'): Promise<() => Promise<
   );
   await bundler.rebuild();
   await bundler.watch();
+  const stopPushRelay = await startPushRelay(host, ports.pushRelay);
 
   console.log('Starting the Firebase emulators…');
   const cli = spawn(
@@ -120,7 +122,7 @@ export async function startEmulators(host = '127.0.0.1'): Promise<() => Promise<
 
   async function stopEmulators(): Promise<void> {
     if (!cli.killed) cli.kill('SIGINT');
-    await Promise.all([exited, bundler.dispose()]);
+    await Promise.all([exited, bundler.dispose(), stopPushRelay()]);
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -1,5 +1,5 @@
-import { INVITE_CODE_LENGTH, normalizeInviteCode } from './rules';
-import { ROLES } from './types';
+import { INVITE_CODE_LENGTH, parseInviteCode } from './invites';
+import { ROLES, type Team } from './types';
 import {
   createEnumSchema,
   createListSchema,
@@ -19,21 +19,38 @@ export const accessFieldsSchema = createObjectSchema({
   }),
 });
 
+export const inviteFieldsSchema = accessFieldsSchema.shape({ email: emailSchema });
+
+const membershipInputSchema = organizationInputSchema.shape({ membershipId: idSchema });
+
 export const membershipCommandSchemas = {
-  createInvite: organizationInputSchema.concat(accessFieldsSchema).shape({ email: emailSchema }),
+  createInvite: organizationInputSchema.concat(inviteFieldsSchema),
+  reissueInvite: membershipInputSchema,
+  cancelInvite: membershipInputSchema,
   acceptInvite: createObjectSchema({
-    inviteCode: createStringSchema(normalizeInviteCode)
+    inviteCode: createStringSchema(parseInviteCode)
       .required('Enter the code from your invite.')
       .length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} letters and digits.`),
   }),
+  updateMembership: membershipInputSchema.concat(accessFieldsSchema),
+  transferOwnership: membershipInputSchema,
+  revokeMembership: membershipInputSchema,
 };
 
+export interface IssuedInvite {
+  /** Null in the reply to a repeated `commandId`, since the code is never stored. */
+  inviteCode: string | null;
+  membershipId: string;
+}
+
 export interface MembershipCommandResults {
-  /** `inviteCode` is null in the reply to a repeated `commandId`, since the code is never stored. */
-  createInvite: { inviteCode: string | null; membershipId: string };
+  createInvite: IssuedInvite;
+  reissueInvite: IssuedInvite;
   acceptInvite: { membershipId: string };
 }
 
-export const membershipQuerySchemas = {};
+export const membershipQuerySchemas = { getTeam: organizationInputSchema };
 
-export type MembershipQueryResults = Record<never, never>;
+export interface MembershipQueryResults {
+  getTeam: Team;
+}

@@ -1,54 +1,75 @@
 import { hasPermission } from './permissions';
-import type { Membership, Role } from './types';
+import type { AccessGrant, Role, TeamEntry } from './types';
 import { DomainError } from '../errors/DomainError';
-import { DAY_MS } from '../time/types';
-
-export const INVITE_LIFETIME_MS = 7 * DAY_MS;
-
-/** Crockford's Base32. Sixteen of its characters hold 80 bits. */
-export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const INVITE_CODE_LENGTH = 16;
-
-/** Ignores case and separators, and reads the letters I, L and O as the digits they resemble. */
-export function normalizeInviteCode(inviteCode: string): string {
-  return inviteCode
-    .toUpperCase()
-    .replace(/[^0-9A-Z]/g, '')
-    .replace(/[IL]/g, '1')
-    .replace(/O/g, '0');
-}
-
-/** `ABCD-EFGH-JKMN-PQRS` */
-export function formatInviteCode(inviteCode: string): string {
-  return normalizeInviteCode(inviteCode).replace(/(.{4})(?=.)/g, '$1-');
-}
 
 export function getAssignableRoles(actorRole: Role): Role[] {
   if (actorRole === 'owner') return ['owner', 'manager', 'supervisor', 'dealer'];
   return hasPermission(actorRole, 'manageTeam') ? ['supervisor', 'dealer'] : [];
 }
 
-/** Checks that `actor` may grant or withdraw `role` in every one of `venueIds`. */
-export function checkAccessGrant(
-  actor: Membership,
-  role: Role,
-  venueIds: readonly string[],
-): DomainError | null {
-  if (!getAssignableRoles(actor.role).includes(role)) {
-    return new DomainError('roleNotAssignable', `role ${actor.role} cannot manage role ${role}`);
-  }
-  const foreignVenueId = venueIds.find((venueId) => !actor.venueIds.includes(venueId));
-  if (actor.role !== 'owner' && foreignVenueId !== undefined) {
-    return new DomainError(
-      'venueNotAssignable',
-      `membershipId ${actor.id} does not cover venueId ${foreignVenueId}`,
-    );
-  }
-  return null;
+/** Drops repeated venues, and all of an owner's, who covers every venue. */
+export function normalizeAccessGrant({ role, venueIds }: AccessGrant): AccessGrant {
+  return { role, venueIds: role === 'owner' ? [] : [...new Set(venueIds)] };
 }
 
-/** Apple's private relay hides the address that the invite was sent to. */
-export function matchesInvitedEmail(accountEmail: string, invitedEmail: string): boolean {
-  const email = accountEmail.toLowerCase();
-  return email === invitedEmail || email.endsWith('@privaterelay.appleid.com');
+/** Divides `venueIds` into those that `actor` covers and the rest. */
+export function partitionVenueIds(
+  actor: AccessGrant,
+  venueIds: readonly string[],
+): { sharedVenueIds: string[]; otherVenueIds: string[] } {
+  const isCovered = (venueId: string): boolean =>
+    actor.role === 'owner' || actor.venueIds.includes(venueId);
+  return {
+    sharedVenueIds: venueIds.filter(isCovered),
+    otherVenueIds: venueIds.filter((venueId) => !isCovered(venueId)),
+  };
+}
+
+/** A manager sees the owners, and the people who share a venue with them. */
+export function isVisibleTo(actor: AccessGrant, subject: AccessGrant): boolean {
+  return (
+    actor.role === 'owner' ||
+    subject.role === 'owner' ||
+    partitionVenueIds(actor, subject.venueIds).sharedVenueIds.length > 0
+  );
+}
+
+export function checkRoleAssignable(actor: AccessGrant, role: Role): DomainError | null {
+  if (getAssignableRoles(actor.role).includes(role)) return null;
+  return new DomainError('roleNotAssignable', `role ${actor.role} cannot manage role ${role}`);
+}
+
+/** Checks that `actor` may give or withdraw the whole of `grant`. */
+export function checkAccessGrant(actor: AccessGrant, grant: AccessGrant): DomainError | null {
+  const roleRefusal = checkRoleAssignable(actor, grant.role);
+  if (roleRefusal) return roleRefusal;
+  if (partitionVenueIds(actor, grant.venueIds).otherVenueIds.length === 0) return null;
+  return new DomainError('venueNotAssignable', 'venueIds holds a venue that the caller lacks');
+}
+
+/** A role applies in all of a member's venues, so changing it needs authority over all of them. */
+export function checkAccessChange(
+  actor: AccessGrant,
+  member: Pick<TeamEntry, 'role' | 'hasOtherVenues'>,
+  grant: AccessGrant,
+): DomainError | null {
+  const refusal = checkRoleAssignable(actor, member.role) ?? checkAccessGrant(actor, grant);
+  if (refusal) return refusal;
+  if (grant.role === member.role || !member.hasOtherVenues) return null;
+  return new DomainError(
+    'memberHasOtherVenues',
+    `role ${member.role} also applies in a venue that the caller lacks`,
+  );
+}
+
+export function isSameAccessGrant(first: AccessGrant, second: AccessGrant): boolean {
+  return (
+    first.role === second.role &&
+    first.venueIds.length === second.venueIds.length &&
+    first.venueIds.every((venueId) => second.venueIds.includes(venueId))
+  );
+}
+
+export function canManageInvite(actor: AccessGrant, invite: TeamEntry): boolean {
+  return !invite.hasOtherVenues && checkRoleAssignable(actor, invite.role) === null;
 }

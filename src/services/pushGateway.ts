@@ -1,5 +1,6 @@
 import type { PushMessage } from '@floorcall/domain/notifications/types';
 
+/** `undetermined` means that `register` can still ask; after `denied` only the system settings can. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface IncomingPushMessage extends PushMessage {
@@ -10,6 +11,9 @@ export interface IncomingPushMessage extends PushMessage {
 export interface PushGateway {
   /** Asks for permission if needed. Resolves to the device's token, or null if there is none. */
   register(): Promise<string | null>;
+  /** Stops delivery to this device until the next `register`, and clears its notifications. */
+  unregister(): Promise<void>;
   getPermission(): Promise<PushPermission>;
+  /** Also reports, once, a tap that came before the subscription, such as the one that launched the app. */
   onMessage(handler: (message: IncomingPushMessage) => void): () => void;
 }

@@ -1,3 +1,4 @@
+import { removeDeviceToken } from './pushRegistration';
 import { useSessionStore, type SignOutReason } from './sessionStore';
 import type { Services } from '../services/services';
 
@@ -6,6 +7,9 @@ export async function signOutUser(
   services: Services,
   signOutReason: SignOutReason | null = null,
 ): Promise<void> {
-  useSessionStore.setState({ signOutReason });
+  const { identity, signOutReason: earlierReason } = useSessionStore.getState();
+  // Deleting an account also revokes its memberships, and is the better explanation of the two.
+  if (earlierReason !== 'accountDeleted') useSessionStore.setState({ signOutReason });
+  if (identity) await removeDeviceToken(services, identity.userId);
   await services.auth.signOut();
 }

@@ -1,27 +1,33 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
+import { isInvited, matchesInvitedEmail } from '@floorcall/domain/memberships/invites';
 import { getMembershipId } from '@floorcall/domain/memberships/permissions';
-import { matchesInvitedEmail } from '@floorcall/domain/memberships/rules';
 import type { Membership } from '@floorcall/domain/memberships/types';
 
 import { hashInviteCode } from './inviteCodes';
-import { loadCoveredVenues } from './membershipReads';
+import { loadCoveredVenueIds, loadInviteStatus } from './membershipReads';
 import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
 import { ensureUser } from '../users/userWrites';
 
 async function loadPendingInvite(
-  { now, reader, rootRefs }: AccountCommandContext,
+  context: AccountCommandContext,
   codeHash: string,
 ): Promise<Membership> {
+  const { reader, rootRefs } = context;
   const code = await reader.get(rootRefs.inviteCodes.doc(codeHash));
   if (!code) throw new DomainError('inviteNotFound', 'inviteCode matches no invite');
-  if (code.status === 'used')
+  if (code.status === 'used') {
     throw new DomainError('inviteUsed', 'inviteCode was already accepted');
+  }
   const invitation = await reader.get(rootRefs.memberships.doc(code.membershipId));
-  if (code.status === 'cancelled' || !invitation?.invite) {
+  if (!isInvited(invitation) || invitation.invite.codeHash !== codeHash) {
     throw new DomainError('inviteCancelled', 'inviteCode was cancelled or reissued');
   }
-  if (invitation.invite.expiresAt <= now) {
+  const status = await loadInviteStatus(context, invitation);
+  if (status === 'expired') {
     throw new DomainError('inviteExpired', `inviteCode expired at ${invitation.invite.expiresAt}`);
+  }
+  if (status === 'unauthorized') {
+    throw new DomainError('inviteUnauthorized', 'invitedByUserId can no longer grant this access');
   }
   return invitation;
 }
@@ -43,7 +49,6 @@ export const acceptInvite: AccountCommand<'acceptInvite'> = {
     if (previousMembership?.status === 'active') {
       throw new DomainError('alreadyMember', `membershipId ${membershipId} is already active`);
     }
-    const venues = await loadCoveredVenues(context, invitation);
     await ensureUser(context);
 
     writes.set(rootRefs.memberships.doc(membershipId), {
@@ -62,7 +67,7 @@ export const acceptInvite: AccountCommand<'acceptInvite'> = {
       activity: {
         action: 'inviteAccepted',
         targetId: membershipId,
-        venueIds: venues.map((venue) => venue.id),
+        venueIds: await loadCoveredVenueIds(context, invitation),
         details: { role: invitation.role, subjectUserId: caller.userId },
       },
     };

@@ -1,56 +1,60 @@
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
-import { checkAccessGrant, INVITE_LIFETIME_MS } from '@floorcall/domain/memberships/rules';
+import { isInvited } from '@floorcall/domain/memberships/invites';
+import { checkAccessGrant, normalizeAccessGrant } from '@floorcall/domain/memberships/rules';
 
-import { generateInviteCode, hashInviteCode } from './inviteCodes';
-import { loadCoveredVenues } from './membershipReads';
-import type { OrganizationCommand } from '../pipeline/definitions';
+import { getInviteMembershipId } from './inviteCodes';
+import { cancelInviteCode, issueInvite } from './inviteWrites';
+import { assertVenuesInOrganization, loadInviteStatus } from './membershipReads';
+import type { OrganizationCommand, OrganizationCommandContext } from '../pipeline/definitions';
+
+/** Needs no lock, since `acceptInvite` also refuses an active member. */
+async function assertNotMember(
+  { lockFreeReader, membership, rootRefs }: OrganizationCommandContext,
+  email: string,
+): Promise<void> {
+  const members = await lockFreeReader.query(
+    rootRefs.memberships
+      .where('organizationId', '==', membership.organizationId)
+      .where('invitedEmail', '==', email)
+      .where('status', '==', 'active'),
+  );
+  if (members.length > 0) {
+    throw new DomainError('inviteeAlreadyMember', 'email belongs to an active Membership');
+  }
+}
+
+/** A valid invite is replaced only by someone who could have cancelled it. */
+async function cancelPreviousInvite(
+  context: OrganizationCommandContext,
+  membershipId: string,
+): Promise<void> {
+  const previousInvite = await context.reader.get(context.rootRefs.memberships.doc(membershipId));
+  if (!isInvited(previousInvite)) return;
+  const isManagedByCaller = checkAccessGrant(context.membership, previousInvite) === null;
+  if (!isManagedByCaller && (await loadInviteStatus(context, previousInvite)) === 'pending') {
+    throw new DomainError(
+      'inviteeAlreadyInvited',
+      'email has an invite that the caller cannot cancel',
+    );
+  }
+  cancelInviteCode(context, previousInvite);
+}
 
 export const createInvite: OrganizationCommand<'createInvite'> = {
   permission: 'manageTeam',
   async execute(context, input) {
-    const { caller, membership, now, rootRefs, writes } = context;
-    const { organizationId, email, role } = input;
-    const venueIds = role === 'owner' ? [] : [...new Set(input.venueIds)];
-    throwIfRefused(checkAccessGrant(membership, role, venueIds));
-    const venues = await loadCoveredVenues(context, { organizationId, role, venueIds });
-    if (venues.length < venueIds.length) {
-      throw new DomainError(
-        'venueNotAssignable',
-        `venueIds are not all in organizationId ${organizationId}`,
-      );
-    }
+    const { organizationId, email } = input;
+    const grant = { organizationId, ...normalizeAccessGrant(input) };
+    const membershipId = getInviteMembershipId(organizationId, email);
+    throwIfRefused(checkAccessGrant(context.membership, grant));
+    await assertVenuesInOrganization(context, grant);
+    await assertNotMember(context, email);
 
-    const inviteCode = generateInviteCode();
-    const codeHash = hashInviteCode(inviteCode);
-    const membershipRef = rootRefs.memberships.doc();
-    const membershipId = membershipRef.id;
-    writes.set(membershipRef, {
-      id: membershipId,
-      userId: null,
-      organizationId,
-      venueIds,
-      role,
-      status: 'invited',
-      invitedEmail: email,
-      invite: { codeHash, expiresAt: now + INVITE_LIFETIME_MS, invitedByUserId: caller.userId },
-      createdAt: now,
-      revokedAt: null,
-    });
-    writes.set(rootRefs.inviteCodes.doc(codeHash), {
-      id: codeHash,
-      organizationId,
-      membershipId,
-      status: 'pending',
-    });
-    return {
-      result: { inviteCode, membershipId },
-      replayResult: { inviteCode: null, membershipId },
-      activity: {
-        action: 'inviteCreated',
-        targetId: membershipId,
-        venueIds: venues.map((venue) => venue.id),
-        details: { role },
-      },
-    };
+    await cancelPreviousInvite(context, membershipId);
+    return issueInvite(
+      context,
+      { ...grant, id: membershipId, invitedEmail: email },
+      'inviteCreated',
+    );
   },
 };

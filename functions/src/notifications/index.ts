@@ -1,4 +1,6 @@
-export const notificationCommands = {};
+import { releasePushToken } from './releasePushToken';
+
+export const notificationCommands = { releasePushToken };
 
 export const notificationQueries = {};
 

@@ -2,6 +2,7 @@ import { coversVenue } from '@floorcall/domain/memberships/permissions';
 import type { PushMessage } from '@floorcall/domain/notifications/types';
 import type { Venue } from '@floorcall/domain/venues/types';
 
+import { applyPushTimeout } from './pushTimeout';
 import { getUserRefs } from '../database/refs';
 import type { Context } from '../pipeline/context';
 import { runIsolated } from '../pipeline/runIsolated';
@@ -16,14 +17,15 @@ export async function notifyUsers(
   const deviceLists = await Promise.all(
     userIds.map((userId) => reader.query(getUserRefs(rootRefs, userId).devices)),
   );
+  const pushTokens = new Set(deviceLists.flat().map((device) => device.pushToken));
   await Promise.all(
-    deviceLists
-      .flat()
-      .map((device) =>
-        runIsolated(context, `push to deviceId ${device.id}`, () =>
-          dependencies.pushSender.send(device.pushToken, message.title, message.body, message.data),
+    [...pushTokens].map((pushToken) =>
+      runIsolated(context, 'PushSender.send', () =>
+        applyPushTimeout(
+          dependencies.pushSender.send(pushToken, message.title, message.body, message.data),
         ),
       ),
+    ),
   );
 }
 

@@ -1,6 +1,5 @@
+import { PUSH_TIMEOUT_MS } from './pushTimeout';
 import type { PushSender } from '../dependencies';
-
-export const PUSH_TIMEOUT_MS = 3000;
 
 /** Deploy parameters are readable only while a function runs, hence the getters. */
 interface RelayOptions {
@@ -24,6 +23,8 @@ export function createRelayPushSender({ getUrl, getSecret, logInfo }: RelayOptio
         body: JSON.stringify({ token, title, body, data }),
         signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
       });
+      // An unread body keeps its connection busy.
+      await response.body?.cancel();
       if (!response.ok) throw new Error(`push relay answered with status ${response.status}`);
     },
   };

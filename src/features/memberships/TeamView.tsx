@@ -1,5 +1,117 @@
-import type { ReactNode } from 'react';
+import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
+import { getTeamSections } from '@floorcall/domain/memberships/team';
+import type { Team } from '@floorcall/domain/memberships/types';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TeamList } from './TeamList';
+import { useManagedVenues, useTeam } from './useTeam';
+import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { VenueHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { FetchedContent } from '../../components/LoadStates';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useIsWritable } from '../../hooks/useIsWritable';
+import { useVenue } from '../../stores/sessionStore';
+import { spacing } from '../../theme/layout';
 
 export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
-  return switcher;
+  const navigation = useNavigation();
+  const venue = useVenue();
+  const teamResult = useTeam();
+  const hasSeveralVenues = useManagedVenues().length > 1;
+  const [searchText, setSearchText] = useState('');
+  const [showsAllVenues, setShowsAllVenues] = useState(false);
+  const inviteAction = {
+    label: 'Invite someone',
+    icon: 'person-add',
+    isDisabled: !useIsWritable(),
+    onPress: () => navigation.navigate('InviteForm'),
+  } as const;
+
+  function renderNoMatches(): ReactElement {
+    const widenAction = { label: 'Search all venues', onPress: () => setShowsAllVenues(true) };
+    return (
+      <EmptyState
+        picture="search-outline"
+        tone="textSecondary"
+        title="Nobody matches"
+        message="Try part of a name, an email address or a role."
+        action={
+          hasSeveralVenues && !showsAllVenues ? { ...widenAction, variant: 'secondary' } : undefined
+        }
+      />
+    );
+  }
+
+  function renderFooter(entryCount: number): ReactElement | null {
+    if (searchText.trim() !== '') return entryCount === 0 ? renderNoMatches() : null;
+    if (entryCount > 1) return null;
+    return (
+      <EmptyState
+        picture="people-outline"
+        title="It’s just you so far"
+        message="Invite your floor staff and dealers. Each gets a code to join from their own phone."
+        action={{ ...inviteAction, label: 'Invite your team' }}
+      />
+    );
+  }
+
+  function renderTeam(team: Team): ReactNode {
+    const sections = getTeamSections(team, {
+      searchText,
+      venueId: showsAllVenues ? null : venue.id,
+    });
+    const { invites, floorStaff, dealers } = sections;
+    return (
+      <TeamList
+        sections={sections}
+        onRefresh={teamResult.refetch}
+        footer={renderFooter(invites.length + floorStaff.length + dealers.length)}
+        header={
+          <View style={styles.filters}>
+            <Notice
+              tone="warning"
+              title="This list may be out of date"
+              message={teamResult.error && getErrorMessage(teamResult.error)}
+            />
+            <SearchField label="Search the team" value={searchText} onChange={setSearchText} />
+            {hasSeveralVenues && (
+              <ChipRow>
+                <Chip
+                  label="This venue"
+                  isSelected={!showsAllVenues}
+                  onPress={() => setShowsAllVenues(false)}
+                />
+                <Chip
+                  label="All venues"
+                  isSelected={showsAllVenues}
+                  onPress={() => setShowsAllVenues(true)}
+                />
+              </ChipRow>
+            )}
+          </View>
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <VenueHeader title="Manage" actions={<IconButton variant="primary" {...inviteAction} />} />
+      }
+    >
+      {switcher}
+      <FetchedContent result={teamResult}>{renderTeam}</FetchedContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md },
+});

@@ -1,18 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { PushPermission } from '../../services/pushGateway';
 import { useServices } from '../../services/services';
+import { refreshPushPermission, usePushPermissionStore } from '../../stores/pushRegistration';
 
 /** The system's notification permission, or null until it has been read. */
 export function usePushPermission(): PushPermission | null {
   const { pushGateway } = useServices();
-  const [permission, setPermission] = useState<PushPermission | null>(null);
   useEffect(() => {
-    const readPermission = (): void => void pushGateway.getPermission().then(setPermission);
-    readPermission();
-    const subscription = AppState.addEventListener('change', readPermission);
+    void refreshPushPermission(pushGateway);
+    // The user may come back from the system settings.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshPushPermission(pushGateway);
+    });
     return () => subscription.remove();
   }, [pushGateway]);
-  return permission;
+  return usePushPermissionStore((state) => state.permission);
 }

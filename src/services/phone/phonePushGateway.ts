@@ -11,6 +11,10 @@ function convertNotification(
   return { title: title ?? '', body: body ?? '', data: data as PushData | undefined, isOpened };
 }
 
+/**
+ * Sets no notification handler, so the system shows nothing while the app is in front. The app
+ * decides what to show, and nothing appears over the lobby board.
+ */
 export const phonePushGateway: PushGateway = {
   async register() {
     try {
@@ -26,18 +30,33 @@ export const phonePushGateway: PushGateway = {
       return null;
     }
   },
+  async unregister() {
+    // Android needs a network to delete its token, and sign-out goes on without one.
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
   async getPermission() {
-    return (await Notifications.getPermissionsAsync()).status;
+    // Android reports the status `denied` before it has ever asked, so `canAskAgain` decides.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
   },
   onMessage(handler) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      handler(convertNotification(notification, true));
+    }
+
     const subscriptions = [
       Notifications.addNotificationReceivedListener((notification) =>
         handler(convertNotification(notification, false)),
       ),
-      Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-        handler(convertNotification(notification, true)),
-      ),
+      Notifications.addNotificationResponseReceivedListener(handleResponse),
     ];
+    const earlierResponse = Notifications.getLastNotificationResponse();
+    if (earlierResponse) handleResponse(earlierResponse);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

@@ -1,0 +1,78 @@
+import { SECOND_MS } from '@floorcall/domain/time/types';
+import * as yup from 'yup';
+import { create } from 'zustand';
+
+import { getServerTime } from './clockStore';
+import { useConnectionStore } from './connectionStore';
+import { useSessionStore } from './sessionStore';
+import { readStoredJson, writeStoredJson } from './sync/userStorage';
+import type { PushGateway, PushPermission } from '../services/pushGateway';
+import type { Services } from '../services/services';
+import { applyTimeout } from '../services/timeout';
+
+// Neither is a snapshot key: both describe the phone, and outlive a sign-out.
+const HAS_PROMPTED_KEY = 'floorcall/push/hasPrompted';
+const REGISTRATION_KEY = 'floorcall/push/registration';
+
+const REMOVAL_TIMEOUT_MS = 2 * SECOND_MS;
+
+const registrationSchema = yup
+  .object({ userId: yup.string().required(), pushToken: yup.string().required() })
+  .required();
+
+/** The token that this phone last saved, and the user it was saved for. */
+type Registration = yup.InferType<typeof registrationSchema>;
+
+/** The system's notification permission, or null until it has been read. */
+export const usePushPermissionStore = create<{ permission: PushPermission | null }>(() => ({
+  permission: null,
+}));
+
+function loadRegistration(): Promise<Registration | null> {
+  return readStoredJson<Registration>(REGISTRATION_KEY, registrationSchema);
+}
+
+function getDeviceId(pushToken: string): string {
+  return encodeURIComponent(pushToken);
+}
+
+export async function refreshPushPermission(pushGateway: PushGateway): Promise<void> {
+  usePushPermissionStore.setState({ permission: await pushGateway.getPermission() });
+}
+
+export async function requestPushPermission(pushGateway: PushGateway): Promise<void> {
+  await pushGateway.register();
+  await refreshPushPermission(pushGateway);
+}
+
+/** Prompts once per installation, since Android would otherwise prompt again after a refusal. */
+export async function requestPushPermissionOnce(pushGateway: PushGateway): Promise<void> {
+  if (await readStoredJson<boolean>(HAS_PROMPTED_KEY, yup.boolean().required())) return;
+  await writeStoredJson([[HAS_PROMPTED_KEY, true]]);
+  await requestPushPermission(pushGateway);
+}
+
+/** Makes `userId` the only account that this phone receives notifications for. */
+export async function saveDeviceToken(services: Services, userId: string): Promise<void> {
+  const pushToken = await services.pushGateway.register();
+  const previous = await loadRegistration();
+  if (previous && (previous.userId !== userId || previous.pushToken !== pushToken)) {
+    await services.api.executeCommand('releasePushToken', { pushToken: previous.pushToken });
+  }
+  if (!pushToken || useSessionStore.getState().identity?.userId !== userId) return;
+  await writeStoredJson([[REGISTRATION_KEY, { userId, pushToken }]]);
+  await services.userDocuments.saveDevice(userId, {
+    id: getDeviceId(pushToken),
+    pushToken,
+    updatedAt: getServerTime(),
+  });
+}
+
+/** Never rejects. A token that it could not delete is released by the next `saveDeviceToken`. */
+export async function removeDeviceToken(services: Services, userId: string): Promise<void> {
+  void services.pushGateway.unregister();
+  const registration = await loadRegistration();
+  if (registration?.userId !== userId || useConnectionStore.getState().status !== 'online') return;
+  const removal = services.userDocuments.deleteDevice(userId, getDeviceId(registration.pushToken));
+  await applyTimeout(removal, 'timeout', REMOVAL_TIMEOUT_MS).catch(() => undefined);
+}

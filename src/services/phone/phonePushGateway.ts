@@ -39,8 +39,8 @@ export const phonePushGateway: PushGateway = {
   },
   async getPermission() {
     // Android reports the status `denied` before it has ever asked, so `canAskAgain` decides.
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
     return canAskAgain ? 'undetermined' : 'denied';
   },
   onMessage(handler) {

@@ -1,0 +1,273 @@
+import { INVITE_LIFETIME_MS, normalizeInviteCode } from '@floorcall/domain/memberships/invites';
+import { SECOND_MS } from '@floorcall/domain/time/types';
+
+import { addMember } from '../../../dev/backend/account';
+import { readDocuments } from '../../support/documents';
+import { createAccount, createRoom } from '../../support/room';
+import { createTeamRoom } from './teamRoom';
+
+const email = 'noor@example.com';
+
+describe('createInvite', () => {
+  it('stores the code nowhere', async () => {
+    const room = await createTeamRoom();
+
+    const { inviteCode } = await room.createInvite({ email });
+
+    const collections = await room.backend.dependencies.firestore.listCollections();
+    const storedText = JSON.stringify(
+      await Promise.all([...collections.map(readDocuments), readDocuments(room.refs.activityLog)]),
+    );
+    expect(storedText).not.toContain(inviteCode);
+    expect(storedText).not.toContain(normalizeInviteCode(inviteCode));
+  });
+
+  it.each(['manager', 'owner'] as const)('refuses a manager who invites a %s', async (role) => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+
+    await expect(room.createInvite({ email, role }, manager)).rejects.toMatchObject({
+      code: 'roleNotAssignable',
+    });
+  });
+
+  it('refuses a venue that the manager lacks', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+
+    await expect(
+      room.createInvite({ email, venueIds: [room.otherVenueId] }, manager),
+    ).rejects.toMatchObject({ code: 'venueNotAssignable' });
+  });
+
+  it('refuses a venue of another organization', async () => {
+    const room = await createTeamRoom();
+    const otherRoom = await createRoom(room.backend);
+
+    await expect(room.createInvite({ email, venueIds: [otherRoom.venueId] })).rejects.toMatchObject(
+      { code: 'venueNotAssignable' },
+    );
+  });
+
+  it('refuses the address of an active member, in any case', async () => {
+    const room = await createTeamRoom();
+    const dealer = await room.addStaff('dealer');
+
+    await expect(
+      room.createInvite({ email: ` ${dealer.email.toUpperCase()}` }),
+    ).rejects.toMatchObject({ code: 'inviteeAlreadyMember' });
+  });
+
+  it('replaces an earlier invite to the same address', async () => {
+    const room = await createTeamRoom();
+    const first = await room.inviteAccount();
+
+    await room.createInvite({ email: first.invitee.email, role: 'supervisor' });
+
+    await expect(first.acceptInvite()).rejects.toMatchObject({ code: 'inviteCancelled' });
+    expect((await room.getTeam()).invites).toMatchObject([{ role: 'supervisor' }]);
+  });
+
+  it('leaves one valid code when one address is invited twice at once', async () => {
+    const room = await createTeamRoom();
+
+    await Promise.all([room.createInvite({ email }), room.createInvite({ email })]);
+
+    expect(
+      await readDocuments(room.backend.rootRefs.inviteCodes.where('status', '==', 'pending')),
+    ).toHaveLength(1);
+  });
+
+  it('does not let a manager replace an invite to another venue', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+    await room.createInvite({ email, venueIds: [room.otherVenueId] });
+
+    await expect(room.createInvite({ email }, manager)).rejects.toMatchObject({
+      code: 'inviteeAlreadyInvited',
+    });
+  });
+
+  it('lets a manager replace an expired invite to another venue', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+    await room.createInvite({ email, venueIds: [room.otherVenueId] });
+    room.backend.advanceTime(INVITE_LIFETIME_MS);
+
+    await room.createInvite({ email }, manager);
+
+    expect((await room.getTeam()).invites).toMatchObject([
+      { venueIds: [room.venueId], status: 'pending' },
+    ]);
+  });
+});
+
+describe('acceptInvite', () => {
+  it('grants the invited role and venues', async () => {
+    const room = await createTeamRoom();
+    const { acceptInvite, invitee } = await room.inviteAccount({ role: 'supervisor' });
+
+    expect(await room.readMembership(await acceptInvite())).toMatchObject({
+      userId: invitee.userId,
+      status: 'active',
+      role: 'supervisor',
+      venueIds: [room.venueId],
+      invite: null,
+    });
+  });
+
+  it('accepts a code in lowercase with other separators', async () => {
+    const { acceptInvite, inviteCode } = await (await createTeamRoom()).inviteAccount();
+
+    await expect(
+      acceptInvite(inviteCode.toLowerCase().replaceAll('-', ' ')),
+    ).resolves.toBeDefined();
+  });
+
+  it('refuses an unknown code', async () => {
+    const { acceptInvite } = await (await createTeamRoom()).inviteAccount();
+
+    await expect(acceptInvite('AAAA-AAAA-AAAA-AAAA')).rejects.toMatchObject({
+      code: 'inviteNotFound',
+    });
+  });
+
+  it('refuses a used code', async () => {
+    const { acceptInvite } = await (await createTeamRoom()).inviteAccount();
+    await acceptInvite();
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteUsed' });
+  });
+
+  it('refuses a code after 7 days', async () => {
+    const room = await createTeamRoom();
+    const { acceptInvite } = await room.inviteAccount();
+    room.backend.advanceTime(INVITE_LIFETIME_MS);
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteExpired' });
+  });
+
+  it('refuses another address, and keeps the invite', async () => {
+    const room = await createTeamRoom();
+    const { acceptInvite, inviteCode } = await room.inviteAccount();
+    const otherAccount = await createAccount(room.backend);
+
+    await expect(otherAccount.executeCommand('acceptInvite', { inviteCode })).rejects.toMatchObject(
+      { code: 'inviteEmailMismatch' },
+    );
+    await expect(acceptInvite()).resolves.toBeDefined();
+  });
+
+  it('never changes an active membership', async () => {
+    const room = await createTeamRoom();
+    const relayAccount = await room.backend.createAccount({
+      email: 'x7k2@privaterelay.appleid.com',
+      displayName: 'Noor',
+    });
+    const acceptInvite = ({ inviteCode }: { inviteCode: string }) =>
+      relayAccount.executeCommand('acceptInvite', { inviteCode });
+    await acceptInvite(await room.createInvite({ email }));
+    const secondInvite = await room.createInvite({ email: 'noor.work@example.com', role: 'owner' });
+
+    await expect(acceptInvite(secondInvite)).rejects.toMatchObject({ code: 'alreadyMember' });
+  });
+
+  it('refuses the invite of a manager who lost the venue', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+    const { acceptInvite } = await room.inviteAccount({}, manager);
+    await room.updateMember(manager, 'manager', [room.otherVenueId]);
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteUnauthorized' });
+  });
+
+  it('refuses the invite of a manager who was demoted', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+    const { acceptInvite } = await room.inviteAccount({}, manager);
+    await room.updateMember(manager, 'supervisor', [room.venueId]);
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteUnauthorized' });
+  });
+
+  it('refuses the invite of a revoked manager, even after they rejoin', async () => {
+    const room = await createTeamRoom();
+    const manager = await room.addStaff('manager');
+    const { acceptInvite } = await room.inviteAccount({}, manager);
+    room.backend.advanceTime(SECOND_MS);
+    await room.revokeMember(manager);
+    await addMember(room.owner, manager, {
+      organizationId: room.organizationId,
+      role: 'manager',
+      venueIds: [room.venueId],
+    });
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteUnauthorized' });
+  });
+});
+
+describe('reissueInvite', () => {
+  it('cancels the earlier code', async () => {
+    const { owner, organizationId, inviteAccount } = await createTeamRoom();
+    const { membershipId, acceptInvite } = await inviteAccount();
+
+    await owner.executeCommand('reissueInvite', { organizationId, membershipId });
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteCancelled' });
+  });
+
+  it('renews an expired invite', async () => {
+    const { backend, owner, organizationId, inviteAccount } = await createTeamRoom();
+    const { membershipId, acceptInvite } = await inviteAccount();
+    backend.advanceTime(INVITE_LIFETIME_MS);
+
+    const { inviteCode } = await owner.executeCommand('reissueInvite', {
+      organizationId,
+      membershipId,
+    });
+
+    await expect(acceptInvite(String(inviteCode))).resolves.toBeDefined();
+  });
+
+  it('refuses a manager the code of an owner’s invite', async () => {
+    const { addStaff, organizationId, createInvite } = await createTeamRoom();
+    const manager = await addStaff('manager');
+    const { membershipId } = await createInvite({ email, role: 'owner' });
+
+    await expect(
+      manager.executeCommand('reissueInvite', { organizationId, membershipId }),
+    ).rejects.toMatchObject({ code: 'roleNotAssignable' });
+  });
+});
+
+describe('cancelInvite', () => {
+  it('voids the code', async () => {
+    const { owner, organizationId, inviteAccount } = await createTeamRoom();
+    const { membershipId, acceptInvite } = await inviteAccount();
+
+    await owner.executeCommand('cancelInvite', { organizationId, membershipId });
+
+    await expect(acceptInvite()).rejects.toMatchObject({ code: 'inviteCancelled' });
+  });
+
+  it('refuses an invite that was accepted', async () => {
+    const { owner, organizationId, inviteAccount } = await createTeamRoom();
+    const { membershipId, acceptInvite } = await inviteAccount();
+    await acceptInvite();
+
+    await expect(
+      owner.executeCommand('cancelInvite', { organizationId, membershipId }),
+    ).rejects.toMatchObject({ code: 'inviteNotPending' });
+  });
+
+  it('refuses a manager an invite that also covers another venue', async () => {
+    const { addStaff, organizationId, createInvite, venueId, otherVenueId } =
+      await createTeamRoom();
+    const manager = await addStaff('manager');
+    const { membershipId } = await createInvite({ email, venueIds: [venueId, otherVenueId] });
+
+    await expect(
+      manager.executeCommand('cancelInvite', { organizationId, membershipId }),
+    ).rejects.toMatchObject({ code: 'venueNotAssignable' });
+  });
+});

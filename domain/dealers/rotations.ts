@@ -34,6 +34,24 @@ export function sortRotations(rotations: Iterable<Rotation>): Rotation[] {
   return [...rotations].sort((first, second) => compareNaturally(first.name, second.name));
 }
 
+/** The first of `Rotation A` to `Rotation Z` that is unused, or an empty name. */
+export function suggestRotationName(rotations: readonly Rotation[]): string {
+  const names = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].map((letter) => `Rotation ${letter}`);
+  return names.find((name) => rotations.every((rotation) => rotation.name !== name)) ?? '';
+}
+
+export function createBreakStep(steps: readonly RotationStep[]): RotationStep {
+  const usedIds = new Set(steps.map((step) => step.id));
+  let breakNumber = 1;
+  while (usedIds.has(`break-${breakNumber}`)) breakNumber += 1;
+  return { type: 'break', id: `break-${breakNumber}` };
+}
+
+export function getSlotLabel({ step, table }: RotationSlot): string {
+  if (step.type === 'break') return 'Break';
+  return table?.label ?? 'Removed table';
+}
+
 export function getRotationSlots(
   rotation: Pick<Rotation, 'id' | 'steps'>,
   tables: ReadonlyMap<string, Table>,

@@ -1,8 +1,7 @@
 import type { DealerShift, NextStepFields } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Table } from '../tables/types';
-import { MINUTE_MS, type EpochMs } from '../time/types';
-import type { VenueSettings } from '../venues/types';
+import { MINUTE_MS } from '../time/types';
 
 export const NO_NEXT_STEP: NextStepFields = { nextTableLabel: null, isBreakNext: false };
 
@@ -38,20 +37,17 @@ export interface AssignmentProgress {
   /** From 0 to 1. */
   elapsedFraction: number;
   isOverdue: boolean;
-  /** Whole minutes that remain, rounded up; once overdue, whole minutes past the end. */
-  minuteCount: number;
+  /** Negative once the assignment has run over. */
+  remainingMs: number;
 }
 
 export function getAssignmentProgress(
-  startedAt: EpochMs,
-  now: EpochMs,
-  settings: Pick<VenueSettings, 'assignmentDurationMinutes'>,
+  elapsedMinutes: number,
+  durationMinutes: number,
 ): AssignmentProgress {
-  const durationMs = settings.assignmentDurationMinutes * MINUTE_MS;
-  const elapsedMs = Math.max(0, now - startedAt);
   return {
-    elapsedFraction: Math.min(1, elapsedMs / durationMs),
-    isOverdue: elapsedMs >= durationMs,
-    minuteCount: Math.abs(settings.assignmentDurationMinutes - Math.floor(elapsedMs / MINUTE_MS)),
+    elapsedFraction: Math.min(1, elapsedMinutes / durationMinutes),
+    isOverdue: elapsedMinutes >= durationMinutes,
+    remainingMs: (durationMinutes - elapsedMinutes) * MINUTE_MS,
   };
 }

@@ -4,19 +4,21 @@ import { seatNoSchema } from '../seating/api';
 import {
   booleanSchema,
   createEnumSchema,
+  createObjectSchema,
   createTextSchema,
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
 
-export const requestNoteSchema = createTextSchema(MAX_REQUEST_NOTE_LENGTH);
+export const requestFieldsSchema = createObjectSchema({
+  note: createTextSchema(MAX_REQUEST_NOTE_LENGTH),
+});
 
 const requestInputSchema = venueInputSchema.shape({ requestId: idSchema });
 
 export const floorRequestCommandSchemas = {
-  createFloorRequest: venueInputSchema.shape({
+  createFloorRequest: venueInputSchema.concat(requestFieldsSchema).shape({
     type: createEnumSchema(FLOOR_REQUEST_TYPES, 'Choose what you need.'),
-    note: requestNoteSchema,
     seatNo: seatNoSchema.optional(),
   }),
   acknowledgeFloorRequest: requestInputSchema,

@@ -1,4 +1,5 @@
 import { FLOOR_REQUEST_LABELS, type FloorRequest } from './types';
+import { getGivenName } from '../dealers/rules';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import type { Table } from '../tables/types';
@@ -17,6 +18,11 @@ export function formatRequestTitle(request: Pick<FloorRequest, 'type' | 'tableLa
 /** `Seat 7 · Leaving after this hand`; empty if the request has neither a seat nor a note. */
 export function formatRequestDetails({ seatNo, note }: FloorRequest): string {
   return [seatNo && `Seat ${seatNo}`, note].filter(Boolean).join(' · ');
+}
+
+/** `Maya is on the way`, for an acknowledged request. */
+export function formatAcknowledgement({ acknowledgedByName }: FloorRequest): string {
+  return `${acknowledgedByName ? getGivenName(acknowledgedByName) : 'Floor'} is on the way`;
 }
 
 export function sortOldestFirst(requests: Iterable<FloorRequest>): FloorRequest[] {

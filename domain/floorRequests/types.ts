@@ -34,7 +34,8 @@ export interface FloorRequest {
   status: 'open' | 'acknowledged' | 'resolved';
   createdAt: EpochMs;
   acknowledgedAt: EpochMs | null;
-  /** Null once the request is resolved. */
+  acknowledgedBy: string | null;
+  /** Null once the request is resolved, or the account of `acknowledgedBy` is deleted. */
   acknowledgedByName: string | null;
   resolvedAt: EpochMs | null;
   /** Only `handled` is a response by floor staff. */

@@ -10,6 +10,10 @@ import { incrementCounter } from '../venues/summaryWrites';
 
 export const startShift: VenueCommand<'startShift'> = {
   permission: 'deal',
+  getPrefetchRefs: (_refs, _input, rootRefs, callerUserId) => [
+    rootRefs.openShifts.doc(callerUserId),
+    rootRefs.users.doc(callerUserId),
+  ],
   async execute(context, { venueId }) {
     const { now, refs, rootRefs, writes } = context;
     if (await findOwnShift(context)) return { activity: null };

@@ -32,6 +32,9 @@ function notifyOfRequest(
 /** Repeating an unresolved request returns that request, and a new `note` replaces its note. */
 export const createFloorRequest: VenueCommand<'createFloorRequest'> = {
   permission: 'deal',
+  getPrefetchRefs: (_refs, _input, rootRefs, callerUserId) => [
+    rootRefs.openShifts.doc(callerUserId),
+  ],
   async execute(context, { venueId, type, note = '', seatNo = null }) {
     const { actorUserId, reader, refs, rootRefs, writes } = context;
     const openShiftRef = rootRefs.openShifts.doc(actorUserId);
@@ -70,6 +73,7 @@ export const createFloorRequest: VenueCommand<'createFloorRequest'> = {
       status: 'open',
       createdAt: context.now,
       acknowledgedAt: null,
+      acknowledgedBy: null,
       acknowledgedByName: null,
       resolvedAt: null,
       resolution: null,

@@ -35,7 +35,10 @@ async function freeRequestSeat(context: VenueCommandContext, request: FloorReque
 /** The first acknowledgement stands. */
 export const acknowledgeFloorRequest: VenueCommand<'acknowledgeFloorRequest'> = {
   permission: 'operateFloor',
-  getPrefetchRefs: (refs, { requestId }) => [refs.floorRequests.doc(requestId)],
+  getPrefetchRefs: (refs, { requestId }, rootRefs, callerUserId) => [
+    refs.floorRequests.doc(requestId),
+    rootRefs.users.doc(callerUserId),
+  ],
   async execute(context, { requestId }) {
     const request = await loadRequest(context, requestId);
     throwIfRefused(checkRequestUnresolved(request));
@@ -45,6 +48,7 @@ export const acknowledgeFloorRequest: VenueCommand<'acknowledgeFloorRequest'> = 
     context.writes.update(context.refs.floorRequests.doc(requestId), {
       status: 'acknowledged',
       acknowledgedAt: context.now,
+      acknowledgedBy: user.id,
       acknowledgedByName: user.displayName,
     });
     return { activity: createRequestActivity('floorRequestAcknowledged', request) };

@@ -1,5 +1,60 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-export function DealerHomeScreen(): ReactNode {
+import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
+import { AssignmentTimer } from './AssignmentTimer';
+import { BreakState, OffDutyState, WaitingState } from './DutyStates';
+import { DutySwitch } from './DutySwitch';
+import { useDealerDuty, type DealerDuty } from './useDealerDuty';
+import { VenueHeader } from '../../components/Headers';
+import { LoadingState, NoAccessState } from '../../components/LoadStates';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { OwnRequestList } from '../floorRequests/OwnRequestList';
+import { RequestButtons } from '../floorRequests/RequestButtons';
+
+/** Keeps the screen on while it is mounted. */
+function KeepAwake(): ReactNode {
+  // Releasing the lock rejects if the system never granted it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
+}
+
+function DutyContent({ duty }: { duty: DealerDuty }): ReactNode {
+  switch (duty.status) {
+    case 'loading':
+      return <LoadingState skeleton={<DealerTableSkeleton />} />;
+    case 'denied':
+      return <NoAccessState />;
+    case 'offDuty':
+      return <OffDutyState />;
+    case 'waiting':
+      return <WaitingState shift={duty.shift} />;
+    case 'onBreak':
+      return <BreakState shift={duty.shift} />;
+    case 'atTable':
+      return <DealerSeatMap table={duty.table} />;
+  }
+}
+
+export function DealerHomeScreen(): ReactNode {
+  const duty = useDealerDuty();
+  const { shift, table } = duty;
+  return (
+    <Screen
+      header={
+        <VenueHeader
+          title={table ? `Table ${table.label}` : 'Dealer'}
+          actions={<DutySwitch duty={duty} />}
+        />
+      }
+      footer={table && <RequestButtons tableId={table.id} />}
+    >
+      {shift && <KeepAwake />}
+      <ScreenScrollView>
+        {shift && table && <AssignmentTimer shift={shift} />}
+        {shift && <OwnRequestList tableId={shift.tableId} />}
+        <DutyContent duty={duty} />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

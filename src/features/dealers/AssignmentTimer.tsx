@@ -1,0 +1,56 @@
+import { formatNextStep } from '@floorcall/domain/dealers/format';
+import type { AssignmentProgress } from '@floorcall/domain/dealers/rules';
+import type { DealerShift } from '@floorcall/domain/dealers/types';
+import { formatDuration } from '@floorcall/domain/time/format';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAssignmentProgress } from './useAssignmentProgress';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/layout';
+
+function formatProgress(
+  { isOverdue, remainingMs }: AssignmentProgress,
+  isOnBreak: boolean,
+): string {
+  if (!isOverdue)
+    return `${formatDuration(remainingMs)} left in this ${isOnBreak ? 'break' : 'down'}`;
+  return remainingMs === 0 ? 'Push is due' : `Push is ${formatDuration(-remainingMs)} late`;
+}
+
+/** The time left at the dealer's table or rotation break, and where they go next. */
+export function AssignmentTimer({ shift }: { shift: DealerShift }): ReactNode {
+  const progress = useAssignmentProgress(shift.since);
+  const nextStep = formatNextStep(shift);
+  return (
+    <Card tone={progress.isOverdue ? 'warning' : undefined} style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="headline" isTabular>
+          {formatProgress(progress, shift.isOnBreak)}
+        </Text>
+        {nextStep && (
+          <Text variant="caption" color="textSecondary">
+            Next: {nextStep}
+          </Text>
+        )}
+      </View>
+      <ProgressBar
+        ratio={progress.elapsedFraction}
+        tone={progress.isOverdue ? 'warning' : 'accent'}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -35,7 +35,7 @@ export const createFloorRequest: VenueCommand<'createFloorRequest'> = {
   getPrefetchRefs: (_refs, _input, rootRefs, callerUserId) => [
     rootRefs.openShifts.doc(callerUserId),
   ],
-  async execute(context, { venueId, type, note = '', seatNo = null }) {
+  async execute(context, { venueId, type, note, seatNo = null }) {
     const { actorUserId, reader, refs, rootRefs, writes } = context;
     const openShiftRef = rootRefs.openShifts.doc(actorUserId);
     const openShift = await reader.get(openShiftRef);
@@ -59,7 +59,7 @@ export const createFloorRequest: VenueCommand<'createFloorRequest'> = {
 
     const repeatedRequest = findRepeatedRequest(unresolvedRequests, subject);
     if (repeatedRequest) {
-      if (note) writes.update(refs.floorRequests.doc(repeatedRequest.id), { note });
+      if (note !== undefined) writes.update(refs.floorRequests.doc(repeatedRequest.id), { note });
       return { activity: null, result: { requestId: repeatedRequest.id } };
     }
     const request: FloorRequest = {
@@ -68,7 +68,7 @@ export const createFloorRequest: VenueCommand<'createFloorRequest'> = {
       venueId,
       tableLabel: table.label,
       raisedBy: actorUserId,
-      note,
+      note: note ?? '',
       guestId: seat?.guestId ?? null,
       status: 'open',
       createdAt: context.now,

@@ -20,7 +20,8 @@ import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 
-type DealerCommand = Command<'unassignDealer' | 'endDealerBreak' | 'endDealerShift'>;
+/** Any command whose input is a venue and a dealer. */
+type DealerCommand = Pick<Command<'unassignDealer'>, 'execute' | 'isPending' | 'isDisabled'>;
 
 const INLINE_ERRORS = { errorDisplay: 'inline' } as const;
 

@@ -58,7 +58,9 @@ export function RequestFormSheet({ route }: RouteProps<'RequestForm'>): ReactNod
   });
 
   const submitForm = form.handleSubmit(async ({ note }) => {
-    if (!(await createRequest.execute({ venueId, type, note, seatNo }))) return;
+    // Repeating a request with an empty form must not erase the note that was sent with it.
+    const input = { venueId, type, seatNo, note: sentRequest ? note : note || undefined };
+    if (!(await createRequest.execute(input))) return;
     closeSheet();
     showToast({ message: 'Sent to the floor' });
   });

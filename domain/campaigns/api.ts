@@ -1,3 +1,5 @@
+import type { InferType } from 'yup';
+
 import { MAX_MIN_VISITS, MAX_WINDOW_DAYS } from './rules';
 import type { EligibleGuestPage, PlayerCampaign } from './types';
 import { publicationShape } from '../engage/schemas';
@@ -22,11 +24,16 @@ const cursorSchema = createObjectSchema({
   visitCount: createIntegerSchema(1, Number.MAX_SAFE_INTEGER),
 });
 
+export const campaignMessageSchema =
+  createMultilineTextSchema(MAX_MESSAGE_LENGTH).required('Enter a message.');
+
 export const campaignFieldsSchema = createObjectSchema({
   ...publicationShape,
-  message: createMultilineTextSchema(MAX_MESSAGE_LENGTH).required('Enter a message.'),
+  message: campaignMessageSchema,
   rule: ruleSchema,
 });
+
+export type CampaignFields = InferType<typeof campaignFieldsSchema>;
 
 const campaignInputSchema = venueInputSchema.shape({ campaignId: idSchema });
 const saveInputSchema = campaignFieldsSchema.shape({ shouldPublish: booleanSchema });

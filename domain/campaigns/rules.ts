@@ -1,5 +1,6 @@
-import type { CampaignRule } from './types';
-import { getInstant } from '../engage/schedule';
+import type { CampaignFields } from './api';
+import type { Campaign, CampaignRule } from './types';
+import { getInstant, serializeSchedule } from '../engage/schedule';
 import type { Schedule } from '../engage/types';
 import { formatCount } from '../text/format';
 import { addCalendarDays, getCalendarDate } from '../time/calendar';
@@ -19,6 +20,11 @@ export function getDefaultCampaignSchedule(timeZone: string, now: EpochMs): Sche
     startsAt: getInstant({ date: today, time: '00:00' }, timeZone),
     endsAt: getInstant({ date: endDate, time: '23:59' }, timeZone),
   };
+}
+
+export function getCampaignFields(campaign: Campaign): CampaignFields {
+  const { title, message, rule } = campaign;
+  return { title, message, rule, ...serializeSchedule(campaign) };
 }
 
 /** `3+ visits in 30 days` */

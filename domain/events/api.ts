@@ -1,3 +1,5 @@
+import type { InferType } from 'yup';
+
 import type { PlayerEvent } from './types';
 import { publicationShape } from '../engage/schemas';
 import {
@@ -16,6 +18,8 @@ export const eventFieldsSchema = createObjectSchema({
     'Enter a description, or leave it empty.',
   ),
 });
+
+export type EventFields = InferType<typeof eventFieldsSchema>;
 
 const eventInputSchema = venueInputSchema.shape({ eventId: idSchema });
 const saveInputSchema = eventFieldsSchema.shape({ shouldPublish: booleanSchema });

@@ -1,5 +1,6 @@
+import type { EventFields } from './api';
 import type { VenueEvent } from './types';
-import { getInstant } from '../engage/schedule';
+import { getInstant, serializeSchedule } from '../engage/schedule';
 import type { Schedule } from '../engage/types';
 import type { PushMessage } from '../notifications/types';
 import { addCalendarDays, getCalendarDate } from '../time/calendar';
@@ -14,6 +15,10 @@ export function getDefaultEventSchedule(timeZone: string, now: EpochMs): Schedul
     startsAt: getInstant({ date, time: '19:00' }, timeZone),
     endsAt: getInstant({ date, time: '23:00' }, timeZone),
   };
+}
+
+export function getEventFields(event: VenueEvent): EventFields {
+  return { title: event.title, description: event.description, ...serializeSchedule(event) };
 }
 
 export function createCancellationNotice(event: VenueEvent, venue: Venue): PushMessage {

@@ -1,9 +1,15 @@
+import type { EventFields } from '@floorcall/domain/events/api';
+import type { VenueEvent } from '@floorcall/domain/events/types';
 import type { ReactNode } from 'react';
 
-import type { VenueAccess } from '../../navigation/stack';
+import { EventEditorScreen } from './EventEditorScreen';
+import { Stack, type VenueAccess } from '../../navigation/stack';
 
-export type EventRouteParams = Record<never, never>;
+export type EventRouteParams = {
+  /** Edits `event`, or starts a new one, from `initialFields` for a duplicate. */
+  EventEditor: { event?: VenueEvent; initialFields?: EventFields } | undefined;
+};
 
-export function renderEventScreens(_access: VenueAccess): ReactNode {
-  return null;
+export function renderEventScreens({ canManageVenue }: VenueAccess): ReactNode {
+  return canManageVenue && <Stack.Screen name="EventEditor" component={EventEditorScreen} />;
 }

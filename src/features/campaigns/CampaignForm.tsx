@@ -1,0 +1,103 @@
+import { MAX_MESSAGE_LENGTH, type CampaignFields } from '@floorcall/domain/campaigns/api';
+import { campaignFormSchema } from '@floorcall/domain/campaigns/formSchema';
+import type { Campaign } from '@floorcall/domain/campaigns/types';
+import { parseSchedule, serializeSchedule } from '@floorcall/domain/engage/schedule';
+import { MAX_TITLE_LENGTH } from '@floorcall/domain/engage/schemas';
+import type { Schedule } from '@floorcall/domain/engage/types';
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { CampaignRuleFields } from './CampaignRuleFields';
+import { useCampaignRemoval } from './useCampaignRemoval';
+import { FormTextField } from '../../components/FormTextField';
+import { useCommand } from '../../hooks/useCommand';
+import { useVenue } from '../../stores/sessionStore';
+import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor';
+import { PublicationPreview } from '../engage/PublicationPreview';
+import { ScheduleFields } from '../engage/ScheduleFields';
+
+interface CampaignFormProps {
+  /** Undefined for a new campaign. */
+  campaign: Campaign | undefined;
+  defaultValues: CampaignFields;
+  onDuplicate: () => void;
+}
+
+export function CampaignForm({
+  campaign,
+  defaultValues,
+  onDuplicate,
+}: CampaignFormProps): ReactNode {
+  const venueId = useVenue().id;
+  const createCampaign = useCommand('createCampaign', { errorDisplay: 'inline' });
+  const updateCampaign = useCommand('updateCampaign', { errorDisplay: 'inline' });
+  const removal = useCampaignRemoval(campaign);
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
+    resolver: yupResolver(campaignFormSchema),
+    defaultValues,
+    mode: 'onChange',
+  });
+  const [title, message, rule, startsAt, endsAt] = useWatch({
+    control,
+    name: ['title', 'message', 'rule', 'startsAt', 'endsAt'],
+  });
+  const schedule = parseSchedule({ startsAt, endsAt });
+
+  function setSchedule(nextSchedule: Schedule): void {
+    const values = serializeSchedule(nextSchedule);
+    setValue('startsAt', values.startsAt, { shouldDirty: true });
+    setValue('endsAt', values.endsAt, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function saveCampaign({ shouldPublish, onSaved }: SaveRequest): Promise<void> {
+    return handleSubmit(async (fields) => {
+      const input = { venueId, ...fields, shouldPublish };
+      const result = await (campaign
+        ? updateCampaign.execute({ ...input, campaignId: campaign.id })
+        : createCampaign.execute(input));
+      if (result) onSaved();
+    })();
+  }
+
+  return (
+    <PublicationEditor
+      noun="Campaign"
+      publication={campaign}
+      hasChanges={formState.isDirty}
+      saving={campaign ? updateCampaign : createCampaign}
+      onSave={saveCampaign}
+      removal={removal}
+      onDuplicate={onDuplicate}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Regulars’ night"
+        lengthLimit={MAX_TITLE_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('message')}
+      />
+      <FormTextField
+        control={control}
+        name="message"
+        label="Message"
+        placeholder="A thank-you or an invitation, with no money or chips"
+        lengthLimit={MAX_MESSAGE_LENGTH}
+        multiline
+      />
+      <CampaignRuleFields
+        rule={rule}
+        onChange={(nextRule) => setValue('rule', nextRule, { shouldDirty: true })}
+      />
+      <ScheduleFields
+        schedule={schedule}
+        errorMessage={formState.errors.endsAt?.message}
+        onChange={setSchedule}
+      />
+      <PublicationPreview title={title} body={message} schedule={schedule} />
+    </PublicationEditor>
+  );
+}

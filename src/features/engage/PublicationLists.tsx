@@ -1,0 +1,71 @@
+import type { Publication } from '@floorcall/domain/engage/types';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { Fragment, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { FetchedContent } from '../../components/LoadStates';
+import { SectionLabel } from '../../components/SectionLabel';
+
+export const EARLIEST_END_FIRST = {
+  orderBy: [
+    ['endsAt', 'asc'],
+    ['id', 'asc'],
+  ],
+  limit: 20,
+} as const;
+
+export const LATEST_END_FIRST = {
+  orderBy: [
+    ['endsAt', 'desc'],
+    ['id', 'desc'],
+  ],
+  limit: 10,
+} as const;
+
+interface PublicationSection<Item> {
+  label: string;
+  result: UseInfiniteQueryResult<Item[]>;
+}
+
+interface PublicationListsProps<Item> {
+  sections: PublicationSection<Item>[];
+  renderRow: (item: Item) => ReactNode;
+  /** Shown when every section is empty. */
+  emptyState: ReactNode;
+}
+
+/** Paged lists under their labels, with one loading, error or empty state for all of them. */
+export function PublicationLists<Item extends Publication>({
+  sections,
+  renderRow,
+  emptyState,
+}: PublicationListsProps<Item>): ReactNode {
+  const results = sections.map((section) => section.result);
+  const unloadedResult = results.find((result) => result.data === undefined);
+  if (unloadedResult) {
+    const refetch = (): unknown => results.map((result) => result.refetch());
+    return <FetchedContent result={{ ...unloadedResult, refetch }}>{() => null}</FetchedContent>;
+  }
+
+  const filledSections = sections.filter(({ result }) => result.data?.length);
+  if (filledSections.length === 0) return emptyState;
+  return filledSections.map(({ label, result }) => (
+    <Fragment key={label}>
+      <SectionLabel label={label} />
+      <ListGroup>
+        {result.data?.map((item) => (
+          <Fragment key={item.id}>{renderRow(item)}</Fragment>
+        ))}
+      </ListGroup>
+      {result.hasNextPage && (
+        <Button
+          label={result.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show more'}
+          variant="secondary"
+          isLoading={result.isFetchingNextPage}
+          onPress={() => result.fetchNextPage()}
+        />
+      )}
+    </Fragment>
+  ));
+}

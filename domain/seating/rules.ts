@@ -1,8 +1,10 @@
-import type { GuestSeat, SeatLocation } from './types';
+import type { GuestSeat, Seat, SeatLocation } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import { checkTableOpen, checkTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
+import { MINUTE_MS, type EpochMs } from '../time/types';
+import type { VenueSettings } from '../venues/types';
 
 export function getSeatId({ tableId, seatNo }: SeatLocation): string {
   return `${tableId}_${seatNo}`;
@@ -14,6 +16,10 @@ export function formatSeat({
   seatNo,
 }: Pick<GuestSeat, 'tableLabel' | 'seatNo'>): string {
   return `${tableLabel} seat ${seatNo}`;
+}
+
+export function isBreakOverdue(seat: Seat, settings: VenueSettings, now: EpochMs): boolean {
+  return seat.state === 'onBreak' && now - seat.since >= settings.breakWarningMinutes * MINUTE_MS;
 }
 
 export function createSeatOccupiedError({ tableId, seatNo }: SeatLocation): DomainError {

@@ -1,3 +1,4 @@
+import { isBreakOverdue } from '@floorcall/domain/seating/rules';
 import type { Seat } from '@floorcall/domain/seating/types';
 import { countMinutes } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
@@ -53,12 +54,16 @@ function TagText({
   );
 }
 
+function useIsBreakOverdue(seat: Seat | undefined): boolean {
+  const { settings } = useVenue();
+  return useNow((now) => seat !== undefined && isBreakOverdue(seat, settings, now));
+}
+
 function BreakMarker({ seat, diameter }: { seat: Seat; diameter: number }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { breakWarningMinutes } = useVenue().settings;
   const minutes = useNow((now) => countMinutes(now - seat.since));
-  const isOverdue = minutes >= breakWarningMinutes;
+  const isOverdue = useIsBreakOverdue(seat);
   const tone = isOverdue ? 'danger' : 'warning';
   return (
     <>
@@ -117,15 +122,21 @@ function MarkerContent({
   );
 }
 
-function describeSeat({ seatNo, seat, guestName }: SeatMarkerProps): string {
-  if (!seat) return `Seat ${seatNo}, open`;
-  return `Seat ${seatNo}, ${guestName ?? seat.firstName}${seat.state === 'onBreak' ? ', on break' : ''}`;
+function describeSeat({ seatNo, seat, guestName }: SeatMarkerProps, isOverdue: boolean): string {
+  const parts = [
+    `Seat ${seatNo}`,
+    seat ? (guestName ?? seat.firstName) : 'open',
+    seat?.state === 'onBreak' && 'on break',
+    isOverdue && 'overdue',
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
 export function SeatMarker(props: SeatMarkerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { seatNo, seat, diameter, isSelected, isPending, isDisabled, onPress } = props;
+  const spokenLabel = describeSeat(props, useIsBreakOverdue(seat));
   const content = (
     <>
       {isSelected && (
@@ -144,14 +155,14 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
   );
   if (!onPress) {
     return (
-      <View accessible role="img" aria-label={describeSeat(props)} style={styles.marker}>
+      <View accessible role="img" aria-label={spokenLabel} style={styles.marker}>
         {content}
       </View>
     );
   }
   return (
     <Touchable
-      aria-label={describeSeat(props)}
+      aria-label={spokenLabel}
       isDisabled={isDisabled}
       onPress={onPress}
       onLongPress={() => void onPress()}

@@ -1,3 +1,4 @@
+import { errorMessages } from '@floorcall/domain/errors/errorMessages';
 import { getEmptySeatNumbers } from '@floorcall/domain/floor/selectors';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
@@ -22,8 +23,10 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+import { useVenue } from '../../stores/sessionStore';
 import { TableSeatMap } from '../tables/TableSeatMap';
 
 function TableChip({
@@ -146,7 +149,11 @@ function SeatPicker({
 
 export function PickSeatScreen({ route }: RouteProps<'PickSeat'>): ReactNode {
   const { guestId, tableId } = route.params;
-  const guest = useFloorStore((floor) => floor.guests.get(guestId));
+  const parentPath = `venues/${useVenue().id}`;
+  const floorGuest = useFloorStore((floor) => floor.guests.get(guestId));
+  // The floor store lacks a guest who is not in the room yet.
+  const result = useLiveQuery({ collection: 'guests', parentPath, documentId: guestId });
+  const guest = floorGuest ?? result.documents.get(guestId);
   return (
     <Screen
       header={
@@ -156,7 +163,16 @@ export function PickSeatScreen({ route }: RouteProps<'PickSeat'>): ReactNode {
         />
       }
     >
-      {guest ? <SeatPicker guest={guest} initialTableId={tableId} /> : <LoadingState />}
+      {guest && <SeatPicker guest={guest} initialTableId={tableId} />}
+      {!guest && result.status === 'loading' && <LoadingState />}
+      {!guest && result.status !== 'loading' && (
+        <EmptyState
+          picture="person-outline"
+          tone="textSecondary"
+          title="Guest not found"
+          message={errorMessages.guestNotFound}
+        />
+      )}
     </Screen>
   );
 }

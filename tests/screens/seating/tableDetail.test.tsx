@@ -1,0 +1,127 @@
+import { MINUTE_MS } from '@floorcall/domain/time/types';
+import { act, screen } from '@testing-library/react-native';
+
+import { useClockStore } from '../../../src/stores/clockStore';
+import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { createRoom, type Room } from '../../support/room';
+import { addWaitingGuest, HOLDEM, OMAHA } from '../../support/waitingGuests';
+
+/** T1, with Ana Ruiz in seat 1. */
+async function createRoomWithPlayer() {
+  const room = await createRoom(remoteAccounts);
+  const tableId = await room.openTable();
+  return { ...room, tableId, guestId: await room.seatNewGuest(tableId, 1) };
+}
+
+async function openTableDetail(room: Room) {
+  await launchApp(await room.addStaff('supervisor'));
+  await pressControl(/^Table T1/);
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+describe('Table Detail', () => {
+  it('seats a guest who is found by search', async () => {
+    const room = await createRoomWithPlayer();
+    await room.createGuest({ firstName: 'Theo', lastName: 'Brandt' });
+    await openTableDetail(room);
+
+    await pressControl('Seat 4, open');
+    await fillField('Name or member number', 'bran');
+    await pressControl(/Theo Brandt/);
+
+    expect(await findButton('Seat 4, Theo Brandt')).toBeOnTheScreen();
+  });
+
+  it('asks whether a guest keeps their entry for another game', async () => {
+    const room = await createRoomWithPlayer();
+    await addWaitingGuest(room, { firstName: 'Sofia' }, [HOLDEM, OMAHA]);
+    await openTableDetail(room);
+
+    await pressControl('Seat 4, open');
+    await pressControl(/^Sofia Ruiz/);
+    await pressControl('Seat Sofia');
+
+    expect(await findButton('Seat 4, Sofia Ruiz')).toBeOnTheScreen();
+    await pressControl('Back');
+    expect(await screen.findByLabelText('Waiting: 1')).toBeOnTheScreen();
+  });
+
+  it('returns an unseated player to their seat with Undo', async () => {
+    await openTableDetail(await createRoomWithPlayer());
+    await pressControl('Seat 1, Ana Ruiz');
+    await pressControl('Unseat');
+    await findButton('Seat 1, open');
+
+    await pressControl('Undo');
+
+    expect(await findButton('Seat 1, Ana Ruiz')).toBeOnTheScreen();
+  });
+
+  it('warns of a break that has lasted 30 minutes', async () => {
+    await openTableDetail(await createRoomWithPlayer());
+    await pressControl('Seat 1, Ana Ruiz');
+    await pressControl(/^Mark on break/);
+    await findButton('Seat 1, Ana Ruiz, on break');
+
+    act(() => useClockStore.setState({ offsetMs: 31 * MINUTE_MS }));
+
+    expect(await findButton('Seat 1, Ana Ruiz, on break, overdue')).toBeOnTheScreen();
+  });
+
+  it('swaps two players from the seat map', async () => {
+    const room = await createRoomWithPlayer();
+    await room.seatNewGuest(await room.openTable(), 7, { firstName: 'Ben' });
+    await openTableDetail(room);
+
+    await pressControl('Seat 1, Ana Ruiz');
+    await pressControl(/^Move or swap/);
+    await pressControl('T2 · 8 open', 'radio');
+    await pressControl('Seat 7, Ben Ruiz');
+    await pressControl('Swap seats');
+
+    expect(await findButton('Seat 1, Ben Ruiz')).toBeOnTheScreen();
+  });
+
+  it('lists a player’s table change under the map', async () => {
+    const room = await createRoomWithPlayer();
+    await room.openTable();
+    await openTableDetail(room);
+
+    await pressControl('Seat 1, Ana Ruiz');
+    await pressControl(/^Table change/);
+    await pressControl(/^T2/, 'radio');
+
+    expect(await screen.findByText('Wants a table change · to T2')).toBeOnTheScreen();
+  });
+
+  it('closes a player’s actions when another device unseats them', async () => {
+    const { guestId, ...room } = await createRoomWithPlayer();
+    await openTableDetail(room);
+    await pressControl('Seat 1, Ana Ruiz');
+    await findButton('Unseat');
+
+    await room.owner.executeCommand('unseatGuest', { venueId: room.venueId, guestId });
+
+    expect(await findButton('Seat 1, open')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Unseat' })).toBeNull();
+  });
+
+  it('offers a new draw when a drawn seat was just taken', async () => {
+    const room = await createRoomWithPlayer();
+    const otherTableId = await room.openTable({ maxSeats: 2 });
+    await room.seatNewGuest(otherTableId, 1);
+    await openTableDetail(room);
+    await pressControl('Table actions');
+    await pressControl(/^Break table/);
+    await screen.findByText('T2 seat 2');
+    await room.seatNewGuest(otherTableId, 2);
+
+    await pressControl('Move 1 player and close T1');
+    await pressControl('Draw again');
+
+    expect(await screen.findByText('List no. 1')).toBeOnTheScreen();
+  });
+});

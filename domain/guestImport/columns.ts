@@ -48,19 +48,20 @@ export function suggestColumnMapping(headers: readonly string[]): ColumnMapping 
   return { firstName: fullName, ...splitMapping };
 }
 
-/** Gives `field` the column, which no other field then has. Null leaves `field` out. */
+export function findColumnField(mapping: ColumnMapping, columnIndex: number): ImportField | null {
+  return IMPORT_FIELDS.find((field) => mapping[field] === columnIndex) ?? null;
+}
+
+/** Makes the column the source of `field` alone. A null `field` leaves the column out. */
 export function assignColumn(
   mapping: ColumnMapping,
-  field: ImportField,
-  columnIndex: number | null,
+  columnIndex: number,
+  field: ImportField | null,
 ): ColumnMapping {
-  const otherEntries = Object.entries(mapping).filter(
-    ([otherField, otherIndex]) => otherField !== field && otherIndex !== columnIndex,
+  const otherColumns: ColumnMapping = Object.fromEntries(
+    Object.entries(mapping).filter(([, index]) => index !== columnIndex),
   );
-  return {
-    ...Object.fromEntries(otherEntries),
-    ...(columnIndex !== null && { [field]: columnIndex }),
-  };
+  return field ? { ...otherColumns, [field]: columnIndex } : otherColumns;
 }
 
 export function checkColumnMapping(mapping: ColumnMapping): DomainError | null {

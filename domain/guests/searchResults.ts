@@ -12,9 +12,9 @@ const OFF_FLOOR_FIELDS: Partial<Guest> = {
   activeEntries: [],
 };
 
-/** Brings a fetched guest up to date. One whom `floorGuests` lacks has left since the fetch. */
-export function overlayFloorGuest(guest: Guest, floorGuests: ReadonlyMap<string, Guest>): Guest {
-  return floorGuests.get(guest.id) ?? (guest.isOnFloor ? { ...guest, ...OFF_FLOOR_FIELDS } : guest);
+/** Brings a fetched guest up to date. One whom the live floor lacks has left since the fetch. */
+export function overlayFloorGuest(guest: Guest, floorGuest: Guest | undefined): Guest {
+  return floorGuest ?? (guest.isOnFloor ? { ...guest, ...OFF_FLOOR_FIELDS } : guest);
 }
 
 export function sortGuests(guests: Iterable<Guest>): Guest[] {
@@ -33,7 +33,7 @@ export function mergeSearchResults(
 ): Guest[] {
   const guestsById = new Map(floorGuests);
   for (const guest of fetchedGuests)
-    guestsById.set(guest.id, overlayFloorGuest(guest, floorGuests));
+    guestsById.set(guest.id, overlayFloorGuest(guest, floorGuests.get(guest.id)));
 
   const matches = sortGuests(
     [...guestsById.values()].filter((guest) => matchesGuestSearch(guest, query)),

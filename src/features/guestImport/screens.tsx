@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { VenueAccess } from '../../navigation/stack';
+import { GuestImportScreen } from './GuestImportScreen';
+import { Stack, type VenueAccess } from '../../navigation/stack';
 
 export type GuestImportRouteParams = {
   GuestImport: undefined;
 };
 
-export function renderGuestImportScreens(_access: VenueAccess): ReactNode {
-  return null;
+export function renderGuestImportScreens({ canManageVenue }: VenueAccess): ReactNode {
+  return canManageVenue && <Stack.Screen name="GuestImport" component={GuestImportScreen} />;
 }

@@ -1,5 +1,6 @@
 import { getActiveRestriction, RESTRICTION_LABELS } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
+import { formatGame } from '@floorcall/domain/tables/games';
 import { formatRelativeDay } from '@floorcall/domain/time/format';
 import type { EpochMs } from '@floorcall/domain/time/types';
 
@@ -9,6 +10,16 @@ export interface GuestStatus {
   label: string;
   /** Absent for a guest who is away and may be admitted. */
   tone?: Tone;
+}
+
+/** What checking the guest out would clear. Null if it clears nothing. */
+export function describeCheckOut({ seat, activeEntries }: Guest): string | null {
+  const effects = [
+    seat && `frees ${seat.tableLabel} seat ${seat.seatNo}`,
+    activeEntries.length > 0 &&
+      `takes them off the waitlist for ${activeEntries.map(formatGame).join(', ')}`,
+  ].filter(Boolean);
+  return effects.length > 0 ? `This ${effects.join(' and ')}.` : null;
 }
 
 export function getGuestStatus(guest: Guest, timeZone: string, now: EpochMs): GuestStatus {

@@ -1,0 +1,10 @@
+import type { Guest } from '../guests/types';
+
+/** Checked in, or still seated or waiting after the cutoff. A call-in who has not arrived is not. */
+export function isInRoom(guest: Guest): boolean {
+  return (
+    guest.openAttendance !== null ||
+    guest.seat !== null ||
+    guest.activeEntries.some((entry) => entry.arrivalDeadlineAt === null)
+  );
+}

@@ -1,0 +1,22 @@
+import type { Guest } from '@floorcall/domain/guests/types';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CutoffReviewButtons } from './CutoffReviewButtons';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+
+export function CutoffReviewCard({ guests }: { guests: readonly Guest[] }): ReactNode {
+  return (
+    <Card tone="warning">
+      <View>
+        <Text variant="headline">Still seated or listed at 6:00 AM</Text>
+        <Text variant="caption" color="textSecondary">
+          Check-ins closed when the gaming day ended. “Still here” starts a new one. “Gone” clears
+          seats and waitlists.
+        </Text>
+      </View>
+      <CutoffReviewButtons guests={guests} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { GuestDetails, PrivateNote } from './GuestDetails';
+import { GuestFloorActions } from './GuestFloorActions';
+import { GuestSummaryCard } from './GuestSummaryCard';
+import { RestrictionActions } from './RestrictionActions';
+import { useLiveGuest } from './useLiveGuest';
+import { RecentVisits } from './VisitHistory';
+import { BackHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { useClose } from '../../components/Sheet';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { useIsWritable } from '../../hooks/useIsWritable';
+import type { RouteProps } from '../../navigation/routes';
+import { useFloorStore } from '../../stores/floorStore';
+import { useHasPermission } from '../../stores/sessionStore';
+import { GuestPrivacyActions } from '../privacy/GuestPrivacyActions';
+
+const PROFILE_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={170} />
+    <SkeletonBlock height={52} />
+    <SkeletonBlock height={124} />
+  </Skeleton>
+);
+
+export function GuestProfileScreen({ route }: RouteProps<'GuestProfile'>): ReactNode {
+  const { guestId } = route.params;
+  const navigation = useNavigation();
+  const closeScreen = useClose();
+  const isDisabled = !useIsWritable();
+  const canManageVenue = useHasPermission('manageVenue');
+  const { guest: liveGuest, fallback } = useLiveGuest(guestId, PROFILE_SKELETON);
+  // The floor's copy opens at once, and is all there is offline.
+  const floorGuest = useFloorStore((floor) => floor.guests.get(guestId));
+  const guest = liveGuest ?? floorGuest;
+
+  const editButton = guest && (
+    <IconButton
+      icon="create-outline"
+      label="Edit guest"
+      isDisabled={isDisabled}
+      onPress={() => navigation.navigate('GuestEditor', { guestId })}
+    />
+  );
+
+  return (
+    <Screen header={<BackHeader title="Guest" actions={editButton} />}>
+      {guest ? (
+        <ScreenScrollView>
+          <GuestSummaryCard guest={guest} />
+          <GuestFloorActions guest={guest} />
+          <PrivateNote guest={guest} />
+          <GuestDetails guest={guest} />
+          <RecentVisits guestId={guestId} />
+          <RestrictionActions guest={guest} />
+          {canManageVenue && <GuestPrivacyActions guest={guest} onErased={closeScreen} />}
+        </ScreenScrollView>
+      ) : (
+        fallback
+      )}
+    </Screen>
+  );
+}

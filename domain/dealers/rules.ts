@@ -1,7 +1,9 @@
 import type { DealerShift, NextStepFields } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Table } from '../tables/types';
-import { MINUTE_MS } from '../time/types';
+import { countMinutes } from '../time/format';
+import { MINUTE_MS, type EpochMs } from '../time/types';
+import type { VenueSettings } from '../venues/types';
 
 export const NO_NEXT_STEP: NextStepFields = { nextTableLabel: null, isBreakNext: false };
 
@@ -41,13 +43,16 @@ export interface AssignmentProgress {
   remainingMs: number;
 }
 
+/** Counts in whole minutes. */
 export function getAssignmentProgress(
-  elapsedMinutes: number,
-  durationMinutes: number,
+  startedAt: EpochMs,
+  now: EpochMs,
+  { assignmentDurationMinutes }: Pick<VenueSettings, 'assignmentDurationMinutes'>,
 ): AssignmentProgress {
+  const elapsedMinutes = countMinutes(now - startedAt);
   return {
-    elapsedFraction: Math.min(1, elapsedMinutes / durationMinutes),
-    isOverdue: elapsedMinutes >= durationMinutes,
-    remainingMs: (durationMinutes - elapsedMinutes) * MINUTE_MS,
+    elapsedFraction: Math.min(1, elapsedMinutes / assignmentDurationMinutes),
+    isOverdue: elapsedMinutes >= assignmentDurationMinutes,
+    remainingMs: (assignmentDurationMinutes - elapsedMinutes) * MINUTE_MS,
   };
 }

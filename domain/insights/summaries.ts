@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
 
-import { getPreviousRange, getRangeDates, isDateInRange } from './periods';
+import { countRangeDays, getPreviousRange, getRangeDates, isDateInRange } from './periods';
 import { addRows, getRatio, mapHours, mergeRows, sumByHour } from './sums';
 import { computeTotals, countVisits } from './totals';
 import type {
@@ -40,6 +40,7 @@ function mergeAttendance(rows: readonly DayAttendance[], range: DateRange): DayA
 /** `history` covers `range` and the range before it. */
 export function summarizeRange(history: readonly DailyStats[], range: DateRange): InsightsSummary {
   const days = selectDays(history, range);
+  const previousDays = selectDays(history, getPreviousRange(range));
   const attendanceRows = days.map(({ businessDate, checkInCount, visitCountsByGuestId }) => ({
     businessDate,
     checkInCount,
@@ -48,7 +49,8 @@ export function summarizeRange(history: readonly DailyStats[], range: DateRange)
   return {
     range,
     totals: computeTotals(days),
-    previousTotals: computeTotals(selectDays(history, getPreviousRange(range))),
+    previousTotals: computeTotals(previousDays),
+    isPreviousRangeComplete: previousDays.length === countRangeDays(range),
     days: mergeAttendance(attendanceRows, range),
     checkInCountsByHour: sumByHour(days.map((day) => day.checkInCountsByHour)),
     games: mergeGames(days.flatMap((day) => day.games)),
@@ -69,6 +71,7 @@ export function mergeSummaries(first: InsightsSummary, second: InsightsSummary):
     range,
     totals: addRows(first.totals, second.totals),
     previousTotals: addRows(first.previousTotals, second.previousTotals),
+    isPreviousRangeComplete: first.isPreviousRangeComplete && second.isPreviousRangeComplete,
     days: mergeAttendance([...first.days, ...second.days], range),
     checkInCountsByHour: sumByHour([first.checkInCountsByHour, second.checkInCountsByHour]),
     games: mergeGames([...first.games, ...second.games]),

@@ -112,6 +112,8 @@ export interface InsightsSummary {
   totals: Totals;
   /** For the same number of days, ending the day before the range starts. */
   previousTotals: Totals;
+  /** False if a venue was created during the previous range, which makes counts incomparable. */
+  isPreviousRangeComplete: boolean;
   /** One item for every date of `range`. */
   days: DayAttendance[];
   checkInCountsByHour: number[];

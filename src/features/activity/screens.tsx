@@ -1,0 +1,25 @@
+import type { ActivityFilter } from '@floorcall/domain/activity/types';
+import type { ReactNode } from 'react';
+
+import { ActivityExportSheet } from './ActivityExportSheet';
+import { ActivityFilterSheet } from './ActivityFilterSheet';
+import { ActivityLogScreen } from './ActivityLogScreen';
+import type { FilterChoices, FilterField } from './filterChoices';
+import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
+
+export type ActivityRouteParams = {
+  ActivityLog: FilterChoices;
+  /** Returns to the log with `choices`, changed in `field`. */
+  ActivityFilter: { field: FilterField; choices: FilterChoices };
+  ActivityExport: { filter: ActivityFilter };
+};
+
+export function renderActivityScreens(): ReactNode {
+  return (
+    <>
+      <Stack.Screen name="ActivityLog" component={ActivityLogScreen} />
+      <Stack.Screen name="ActivityFilter" component={ActivityFilterSheet} options={SHEET_OPTIONS} />
+      <Stack.Screen name="ActivityExport" component={ActivityExportSheet} options={SHEET_OPTIONS} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { WaitsCard } from './cards/FloorCards';
+import { GuestMixCard } from './cards/GuestCards';
+import { AttendanceCard, AverageTiles, GameHoursCard, TotalTiles } from './cards/SummaryCards';
+import { VenueComparisonCard } from './cards/VenueComparisonCard';
+import { InsightsContent } from './InsightsContent';
+import { CustomRangeFields, PeriodChips } from './PeriodPicker';
+import { usePeriod } from './usePeriod';
+import { BackHeader } from '../../components/Headers';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { useServerQuery } from '../../hooks/useFetch';
+import type { RouteProps } from '../../navigation/routes';
+import { useAccess } from '../../stores/sessionStore';
+
+export function OrganizationInsightsScreen({
+  route,
+}: RouteProps<'OrganizationInsights'>): ReactNode {
+  const { organizationId } = route.params;
+  const { organizations, venues } = useAccess();
+  const organization = organizations.find(({ id }) => id === organizationId);
+  const firstVenue = venues.find((venue) => venue.organizationId === organizationId);
+  const selection = usePeriod(firstVenue?.timeZone ?? 'UTC');
+  const result = useServerQuery(
+    'getOrganizationInsights',
+    { organizationId, ...selection.period },
+    { isEnabled: selection.errorMessage === null },
+  );
+
+  return (
+    <Screen header={<BackHeader title="All venues" subtitle={organization?.name} />}>
+      <PeriodChips selection={selection} />
+      <ScreenScrollView>
+        <CustomRangeFields selection={selection} />
+        <InsightsContent selection={selection} result={result}>
+          {(insights) => (
+            <>
+              <TotalTiles summary={insights} />
+              <AverageTiles summary={insights} />
+              <VenueComparisonCard venues={insights.venues} />
+              <AttendanceCard summary={insights} />
+              <GameHoursCard summary={insights} />
+              <GuestMixCard summary={insights} />
+              <WaitsCard summary={insights} />
+            </>
+          )}
+        </InsightsContent>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { formatClockTime } from '@floorcall/domain/time/format';
+import { getBusinessDate } from '@floorcall/domain/time/calendar';
+import type { CalendarDate } from '@floorcall/domain/time/types';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useServerQuery } from '../../hooks/useFetch';
+import { useVenue } from '../../stores/sessionStore';
+import type { PeriodSelection } from './usePeriod';
+
+/** Leads to the activity log, and to the register of the selected period's last day. */
+export function RecordLinks({ selection }: { selection: PeriodSelection }): ReactNode {
+  const navigation = useNavigation();
+  const { id: venueId, timeZone } = useVenue();
+  const latestItem = useServerQuery('getActivityLog', { venueId, pageSize: 1 }).data?.items[0];
+  const isLatestItemToday =
+    latestItem && getBusinessDate(latestItem.at, timeZone) === selection.today;
+  const businessDate: CalendarDate | undefined = selection.customRange?.endDate;
+  return (
+    <ListGroup>
+      <ListRow
+        title="Activity log"
+        subtitle={
+          isLatestItemToday
+            ? `${latestItem.sentence} · ${formatClockTime(latestItem.at, timeZone)}`
+            : 'Who did what, and when'
+        }
+        leading={<IconTile icon="receipt-outline" tone="info" />}
+        onPress={() => navigation.navigate('ActivityLog', {})}
+      />
+      <ListRow
+        title="Attendance register"
+        subtitle="Every check-in, with corrections"
+        leading={<IconTile icon="book-outline" tone="success" />}
+        onPress={() => navigation.navigate('AttendanceRegister', { businessDate })}
+      />
+    </ListGroup>
+  );
+}

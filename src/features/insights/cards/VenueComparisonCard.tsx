@@ -1,0 +1,70 @@
+import { formatHours, formatPercent, formatWait } from '@floorcall/domain/insights/format';
+import { getAverageWaitMs, getOccupancy } from '@floorcall/domain/insights/totals';
+import type { Totals, VenueTotals } from '@floorcall/domain/insights/types';
+import { formatCount, formatNumber } from '@floorcall/domain/text/format';
+import { useState, type ReactNode } from 'react';
+
+import { FigureTable } from './FigureTable';
+import { InsightCard } from './InsightCard';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { BarRows } from '../charts/BarRows';
+
+interface Metric {
+  label: string;
+  getValue: (totals: Totals) => number | null;
+  formatValue: (totals: Totals) => string;
+}
+
+const CHECK_INS: Metric = {
+  label: 'Check-ins',
+  getValue: (totals) => totals.checkInCount,
+  formatValue: (totals) => formatNumber(totals.checkInCount),
+};
+
+const METRICS: Metric[] = [
+  CHECK_INS,
+  {
+    label: 'Guests',
+    getValue: (totals) => totals.guestCount,
+    formatValue: (totals) => formatNumber(totals.guestCount),
+  },
+  {
+    label: 'Table hours',
+    getValue: (totals) => totals.openMs,
+    formatValue: (totals) => formatHours(totals.openMs),
+  },
+];
+
+/** Ranks the venues by a chosen total, then lists their averages. */
+export function VenueComparisonCard({ venues }: { venues: VenueTotals[] }): ReactNode {
+  const [metric, setMetric] = useState(CHECK_INS);
+  const barRows = venues
+    .map(({ venueId, name, totals }) => ({
+      key: venueId,
+      label: name,
+      value: metric.getValue(totals) ?? 0,
+      valueText: metric.formatValue(totals),
+    }))
+    .sort((first, second) => second.value - first.value);
+  const averageRows = venues.map(({ venueId, name, totals }) => ({
+    key: venueId,
+    label: name,
+    cells: [formatPercent(getOccupancy(totals)), formatWait(getAverageWaitMs(totals))],
+  }));
+  return (
+    <InsightCard title="Side by side" caption={formatCount(venues.length, 'venue')}>
+      <ChipRow isWrapped>
+        {METRICS.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option === metric}
+            onPress={() => setMetric(option)}
+          />
+        ))}
+      </ChipRow>
+      <BarRows rows={barRows} />
+      <FigureTable headers={['Occupancy', 'Wait']} rows={averageRows} itemName="venues" />
+    </InsightCard>
+  );
+}

@@ -1,0 +1,56 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, getButton, openTab, test } from '../support/browser';
+import { createRoom } from '../support/room';
+
+test('check 12: a range with no data shows the empty message and no chart errors', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.seatNewGuest(await room.openTable(), 1);
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+  await expect(page.getByRole('img', { name: /^Daily attendance: 1 check-in/ })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Custom' }).tap();
+  await getButton(page, /^First day/).tap();
+  await page.getByLabel('First day picker').fill('2024-03-01');
+  await getButton(page, /^Last day/).tap();
+  await page.getByLabel('Last day picker').fill('2024-03-31');
+
+  // The `openDevice` fixture fails the test on any console warning or error.
+  await expect(page.getByText('No activity in this range')).toBeVisible();
+  await expect(page.getByRole('img', { name: /attendance/ })).toHaveCount(0);
+});
+
+test('touching a bar shows its day', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.seatNewGuest(await room.openTable(), 1);
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+
+  await page.getByRole('img', { name: /^Daily attendance/ }).tap({ position: { x: 40, y: 80 } });
+
+  await expect(page.getByText(/ · 0 check-ins · 0 guests$/)).toBeVisible();
+});
+
+test('the exported register keeps accents, and a formula as text', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.seatNewGuest(await room.openTable(), 1, { firstName: '=SUM(A1)', lastName: 'Marín' });
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+  await getButton(page, 'Export').tap();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export attendance register').tap(),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^\uFEFFGuest,.*\r\n'=SUM\(A1\) Marín,/,
+  );
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { GameStakes } from '@floorcall/domain/tables/types';
 
 import { addMember } from '../backend/account';
@@ -51,16 +53,16 @@ export async function runConcurrently<Result>(
   return results;
 }
 
+export function createUniqueAccount(
+  backend: LocalBackend,
+  displayName: string,
+): Promise<LocalAccount> {
+  return backend.createAccount({ displayName, email: `${randomUUID()}@example.com` });
+}
+
 /** Builds a room through the real commands. Seat 1 of every table fills first, then seat 2, and so on. */
 export async function createLargeRoom(backend: LocalBackend, size: RoomSize): Promise<LargeRoom> {
-  function createAccount(displayName: string): Promise<LocalAccount> {
-    return backend.createAccount({
-      displayName,
-      email: `${backend.rootRefs.users.doc().id.toLowerCase()}@example.com`,
-    });
-  }
-
-  const owner = await createAccount('Alex Moreau');
+  const owner = await createUniqueAccount(backend, 'Alex Moreau');
   const { organizationId } = await owner.executeCommand('createOrganization', {
     name: 'Harbor Card Rooms',
   });
@@ -72,10 +74,10 @@ export async function createLargeRoom(backend: LocalBackend, size: RoomSize): Pr
   });
 
   const supervisors = await runConcurrently(size.supervisorCount, (index) =>
-    createAccount(`Supervisor ${index + 1}`),
+    createUniqueAccount(backend, `Supervisor ${index + 1}`),
   );
   const dealers = await runConcurrently(size.dealerCount, (index) =>
-    createAccount(`Dealer ${index + 1}`),
+    createUniqueAccount(backend, `Dealer ${index + 1}`),
   );
   for (const account of supervisors)
     await addMember(owner, account, { organizationId, role: 'supervisor', venueIds: [venueId] });

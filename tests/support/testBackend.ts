@@ -14,11 +14,22 @@ afterEach(async () => {
   await Promise.all(openBackends.splice(0).map((backend) => backend.close()));
 });
 
-/** A server on an emulator project of its own, so that its clock and jobs touch no other test. */
-export function createTestBackend(projectId = `demo-${randomUUID().slice(0, 18)}`) {
-  const backend = new LocalBackend(projectId);
-  openBackends.push(backend);
+function createBackend(projectId = `demo-${randomUUID().slice(0, 18)}`) {
   appendFileSync(TEST_PROJECTS_PATH, `${projectId}\n`);
+  return new LocalBackend(projectId);
+}
+
+/** A server on an emulator project of its own, so that its clock and jobs touch no other test. */
+export function createTestBackend(projectId?: string) {
+  const backend = createBackend(projectId);
+  openBackends.push(backend);
+  return backend;
+}
+
+/** The same for all the tests of one file. Call it outside any test. */
+export function createSharedBackend() {
+  const backend = createBackend();
+  afterAll(() => backend.close());
   return backend;
 }
 

@@ -36,6 +36,25 @@ export interface QueryRequest {
   input: object;
 }
 
+const MAX_REQUEST_DEPTH = 8;
+
+/** yup throws on deep nesting and on a field named like an inherited one, such as `toString`. */
+function assertPlainJson(value: unknown, depth = 0): void {
+  if (typeof value !== 'object' || value === null) return;
+  const hasInheritedName = Object.keys(value).some((name) => name in Object.prototype);
+  if (depth > MAX_REQUEST_DEPTH || hasInheritedName) {
+    throw new DomainError(
+      'invalidInput',
+      `request has a reserved field name or a depth over ${MAX_REQUEST_DEPTH}`,
+      {
+        path: 'input',
+        userMessage: 'That isn’t a valid request.',
+      },
+    );
+  }
+  for (const child of Object.values(value)) assertPlainJson(child, depth + 1);
+}
+
 function validateValue<Value>(
   schema: { validateSync(value: unknown): Value },
   value: unknown,
@@ -61,6 +80,7 @@ function parseOperationName<Name extends string>(
 }
 
 export function parseCommandRequest(data: unknown): CommandRequest {
+  assertPlainJson(data);
   const request = validateValue(commandRequestSchema, data);
   const commandName = parseOperationName(commandSchemas, request.commandName);
   const input = validateValue<object>(commandSchemas[commandName], request.input);
@@ -68,6 +88,7 @@ export function parseCommandRequest(data: unknown): CommandRequest {
 }
 
 export function parseQueryRequest(data: unknown): QueryRequest {
+  assertPlainJson(data);
   const request = validateValue(queryRequestSchema, data);
   const queryName = parseOperationName(querySchemas, request.queryName);
   return { queryName, input: validateValue<object>(querySchemas[queryName], request.input) };

@@ -1,5 +1,5 @@
-import { getActiveRestriction, RESTRICTION_LABELS } from '../guests/rules';
 import { DomainError } from '../errors/DomainError';
+import { getActiveRestriction, RESTRICTION_LABELS } from '../guests/rules';
 import type { Guest } from '../guests/types';
 import { formatCount } from '../text/format';
 import { normalizeText } from '../text/normalize';

@@ -4,10 +4,10 @@ export const PRIVACY_REQUEST_TYPES = ['access', 'correction', 'erasure', 'other'
 export type PrivacyRequestType = (typeof PRIVACY_REQUEST_TYPES)[number];
 
 export const PRIVACY_REQUEST_LABELS: Record<PrivacyRequestType, string> = {
-  access: 'Access to data',
+  access: 'Access',
   correction: 'Correction',
   erasure: 'Erasure',
-  other: 'Other request',
+  other: 'Other',
 };
 
 /** A written request from a user to an organization's owners. */

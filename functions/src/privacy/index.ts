@@ -6,8 +6,8 @@ import { eraseGuest } from './eraseGuest';
 import { exportAccountData } from './exportAccountData';
 import { exportGuestData } from './exportGuestData';
 import { finishPendingDeletions } from './pendingDeletions';
-import { listReceivedPrivacyRequests, listSentPrivacyRequests } from './privacyRequestQueries';
 import { listPrivacyRecipients } from './privacyRecipients';
+import { listReceivedPrivacyRequests, listSentPrivacyRequests } from './privacyRequestQueries';
 import { listSoleOwnedOrganizations } from './soleOwnership';
 
 export const privacyCommands = {

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
 
 export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): ReactNode {
   const { auth, userDocuments } = useServices();
@@ -35,6 +36,7 @@ export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): Rea
         </>
       }
     >
+      <PendingInviteNotice />
       <Text color="textSecondary">
         Next, you’ll join your team with an invite code or set up your own card room.
       </Text>

@@ -18,6 +18,7 @@ import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { sizes, spacing } from '../../theme/layout';
+import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
 
 const FORM_WIDTH = 440;
 
@@ -52,6 +53,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactNode {
           </Text>
         </View>
         <SignOutNotice />
+        <PendingInviteNotice />
         <EmailField
           control={form.control}
           name="email"

@@ -23,8 +23,8 @@ function Consequences(): ReactNode {
   return (
     <ListGroup>
       <ListRow
-        title="Your name and email go"
-        subtitle="So do your sign-in, devices, invites and privacy requests."
+        title="Your details are deleted"
+        subtitle="Your name, email, sign-in, devices, invites and privacy requests."
         leading={<IconTile icon="person-remove-outline" tone="danger" />}
       />
       <ListRow

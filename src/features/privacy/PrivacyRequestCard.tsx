@@ -7,7 +7,6 @@ import {
 import { getCalendarDate } from '@floorcall/domain/time/calendar';
 import { formatCalendarDate } from '@floorcall/domain/time/format';
 import type { EpochMs } from '@floorcall/domain/time/types';
-
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -29,7 +28,7 @@ interface PrivacyRequestCardProps {
 }
 
 export function formatRequester({ requesterName, requesterEmail }: ReceivedPrivacyRequest): string {
-  return `From ${requesterName} · ${requesterEmail}`;
+  return `From ${requesterName}\n${requesterEmail}`;
 }
 
 function StatusBadge({ request }: { request: PrivacyRequest }): ReactNode {
@@ -66,7 +65,7 @@ export function PrivacyRequestCard({
     <Card>
       <View style={styles.heading}>
         <View style={styles.titleRow}>
-          <Text variant="headline">{PRIVACY_REQUEST_LABELS[request.type]}</Text>
+          <Text variant="headline">{PRIVACY_REQUEST_LABELS[request.type]} request</Text>
           <StatusBadge request={request} />
         </View>
         <Text variant="caption" color="textSecondary" selectable>

@@ -54,7 +54,7 @@ export function PrivacyRequestScreen({ navigation }: RouteProps<'PrivacyRequest'
               <EmptyState
                 picture="shield-checkmark-outline"
                 title="No requests yet"
-                message="Write one to have your data explained, corrected or erased. Its status shows here."
+                message="Write one to have your data explained, corrected or erased."
               />
             ) : (
               requests.map((request) => (

@@ -16,8 +16,8 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
       <ScreenScrollView>
         <ProfileCard onPress={() => navigation.navigate('Profile')} />
         <VenueSection />
-        <OrganizationsSection />
         <AccountSection />
+        <OrganizationsSection />
         <Text variant="caption" color="textSecondary" isCentered selectable>
           Floorcall {Constants.expoConfig?.version}
         </Text>

@@ -1,0 +1,82 @@
+import { expect, getButton, signIn, test } from '../support/browser';
+import { createAccount, createRoom } from '../support/room';
+import { openTeam } from '../support/team';
+
+test('check 10: a revoked supervisor’s open app returns to Sign-in within 60 seconds', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  const supervisorDevice = await openDevice(await room.addStaff('supervisor'));
+  await expect(supervisorDevice.getByText('No games running')).toBeVisible();
+  const ownerDevice = await openDevice(room.owner);
+  await openTeam(ownerDevice, 'North Room');
+
+  await getButton(ownerDevice, /^Maya Singh, Supervisor/).tap();
+  await getButton(ownerDevice, 'Revoke access, Maya Singh').tap();
+  await getButton(ownerDevice, 'Revoke access').tap();
+
+  await expect(getButton(supervisorDevice, 'Sign in')).toBeVisible({ timeout: 60_000 });
+  await expect(supervisorDevice.getByText('Your access was removed')).toBeVisible();
+  await expect(ownerDevice.getByText('It’s just you so far')).toBeVisible();
+});
+
+test('a role change from the member page shows in the team list', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.addStaff('dealer', { displayName: 'Dana Wolfe' });
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTeam(page);
+
+  await getButton(page, 'Dana Wolfe, Off duty').tap();
+  await getButton(page, 'Change role, Dealer').tap();
+  await page.getByRole('radio', { name: /^Supervisor/ }).tap();
+  await getButton(page, 'Save changes').tap();
+  await expect(getButton(page, 'Change role, Supervisor')).toBeVisible();
+  await getButton(page, 'Back').tap();
+
+  await expect(getButton(page, 'Dana Wolfe, Supervisor · North Room')).toBeVisible();
+});
+
+test('an invite opened on the wrong account is kept for the right one', async ({
+  backend,
+  openDevice,
+}) => {
+  const { owner, organizationId, venueId } = await createRoom(backend);
+  const invitee = await createAccount(backend);
+  const { inviteCode } = await owner.executeCommand('createInvite', {
+    organizationId,
+    email: invitee.email,
+    role: 'supervisor',
+    venueIds: [venueId],
+  });
+  const page = await openDevice(await createAccount(backend));
+  await getButton(page, 'Enter an invite code').tap();
+  await page.getByLabel('Invite code', { exact: true }).fill(`floorcall://invite/${inviteCode}`);
+  await getButton(page, 'Accept invite').tap();
+
+  await getButton(page, 'Use another account').tap();
+  await signIn(page, invitee);
+  await getButton(page, 'Accept invite').tap();
+
+  await expect(page.getByText('No games running')).toBeVisible();
+});
+
+test('a cancelled invite leaves the team list', async ({ backend, openDevice }) => {
+  const { owner, organizationId, venueId } = await createRoom(backend);
+  await owner.executeCommand('createInvite', {
+    organizationId,
+    email: 'noor@example.com',
+    role: 'dealer',
+    venueIds: [venueId],
+  });
+  const page = await openDevice(owner);
+  await openTeam(page, 'North Room');
+
+  await getButton(page, /^noor@example.com, Dealer/).tap();
+  await getButton(page, 'Cancel invite').tap();
+
+  await expect(page.getByText('It’s just you so far')).toBeVisible();
+});

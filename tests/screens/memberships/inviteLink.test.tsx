@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { createRoom, createUniqueEmail, type Room } from '../../support/room';
+
+async function createInviteLink({ owner, organizationId, venueId }: Room, email: string) {
+  const { inviteCode } = await owner.executeCommand('createInvite', {
+    organizationId,
+    email,
+    role: 'supervisor',
+    venueIds: [venueId],
+  });
+  return `floorcall://invite/${inviteCode}`;
+}
+
+describe('an invite link', () => {
+  it('that launches the app lets a revoked person rejoin', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { email, membershipId } = await room.addStaff('dealer');
+    await room.owner.executeCommand('revokeMembership', {
+      organizationId: room.organizationId,
+      membershipId,
+    });
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(await createInviteLink(room, email));
+
+    await launchApp({ email });
+    await pressControl('Accept invite');
+
+    expect(await screen.findByText('No games running')).toBeOnTheScreen();
+  });
+
+  it('is kept through account creation', async () => {
+    const email = createUniqueEmail();
+    const link = await createInviteLink(await createRoom(remoteAccounts), email);
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(link);
+    await launchApp(null);
+
+    await pressControl('Create an account');
+    await fillField('Full name', 'Noor Haddad');
+    await fillField('Email', email);
+    await fillField('Password', TEST_PASSWORD);
+    await pressControl('Create account');
+    await pressControl('Accept invite');
+
+    expect(await screen.findByLabelText('North Room, switch venue')).toBeOnTheScreen();
+  });
+
+  it('opens the new organization for someone who is working in another', async () => {
+    const supervisor = await (await createRoom(remoteAccounts)).addStaff('supervisor');
+    const url = await createInviteLink(
+      await createRoom(remoteAccounts, { name: 'Summit Club' }),
+      supervisor.email,
+    );
+    jest.mocked(Linking.addEventListener).mockClear();
+    await launchApp(supervisor);
+    await screen.findByLabelText('North Room, switch venue');
+
+    for (const [, handleUrl] of jest.mocked(Linking.addEventListener).mock.calls)
+      handleUrl({ url });
+    await pressControl('Accept invite');
+
+    expect(await screen.findByLabelText('Summit Club, switch venue')).toBeOnTheScreen();
+  });
+});

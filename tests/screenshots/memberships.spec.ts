@@ -1,0 +1,139 @@
+import { INVITE_LIFETIME_MS } from '@floorcall/domain/memberships/invites';
+
+import { expect, getButton, openTab, test } from '../support/browser';
+import { createAccount, createRoom } from '../support/room';
+import { captureScreen } from '../support/screenshots';
+import { openTeam } from '../support/team';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
+
+test('team, member and invite', async ({ evening, openDevice }) => {
+  const page = await openDevice(evening.accounts.owner);
+  await openTeam(page, 'North Room');
+  await expect(getButton(page, /^Dana Wolfe/)).toBeVisible();
+  await captureScreen(page, 'memberships/team', { isMainScreen: true });
+
+  await getButton(page, /^Dana Wolfe/).tap();
+  await expect(getButton(page, 'Change role, Dealer')).toBeVisible();
+  await captureScreen(page, 'memberships/member', { isMainScreen: true });
+
+  await getButton(page, 'Change role, Dealer').tap();
+  await page.getByRole('radio', { name: /^Supervisor/ }).tap();
+  await captureScreen(page, 'memberships/member-access', { isMainScreen: true });
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, 'Revoke access, Dana Wolfe').tap();
+  await expect(getButton(page, 'Revoke access')).toBeVisible();
+  await captureScreen(page, 'memberships/revoke');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, /^Jordan Blake/).tap();
+  await getButton(page, 'Hand over ownership').tap();
+  await expect(getButton(page, 'Hand over')).toBeVisible();
+  await captureScreen(page, 'memberships/hand-over');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, /^noor.*, Dealer/).tap();
+  await expect(getButton(page, 'Cancel invite')).toBeVisible();
+  await captureScreen(page, 'memberships/invite');
+  await getButton(page, 'Close').tap();
+
+  await page.getByLabel('Search the team').fill('Elif');
+  await expect(page.getByText('Nobody matches')).toBeVisible();
+  await captureScreen(page, 'memberships/team-no-matches');
+});
+
+test('first invite', async ({ backend, openDevice }) => {
+  const { owner } = await createRoom(backend);
+  const page = await openDevice(owner);
+  await openTeam(page, 'North Room');
+  await expect(page.getByText('It’s just you so far')).toBeVisible();
+  await captureScreen(page, 'memberships/team-empty');
+
+  await getButton(page, /^Alex Moreau/).tap();
+  await expect(page.getByText(/only owner/)).toBeVisible();
+  await captureScreen(page, 'memberships/member-only-owner');
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, 'Invite your team').tap();
+  await page.getByLabel('Email', { exact: true }).fill(owner.email);
+  await getButton(page, 'Create invite').tap();
+  await expect(page.getByText(/already on the team/)).toBeVisible();
+  await captureScreen(page, 'memberships/invite-form-refused');
+
+  await page.getByLabel('Email', { exact: true }).fill('noor@example.com');
+  await captureScreen(page, 'memberships/invite-form', { isMainScreen: true });
+
+  await getButton(page, 'Create invite').tap();
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+  await captureScreen(page, 'memberships/invite-code', { isMainScreen: true });
+});
+
+test('long names and unhappy states', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend, { name: 'The Grand Harborside Poker Room & Lounge' });
+  const { owner, organizationId, venueId } = room;
+  await room.addStaff('dealer', {
+    displayName: LONG_NAME,
+    venueIds: [venueId, await room.createVenue()],
+  });
+  await room.addStaff('supervisor', { displayName: '王芳' });
+  await room.addStaff('dealer', { displayName: 'نور الحداد' });
+  backend.advanceTime(-INVITE_LIFETIME_MS);
+  await owner.executeCommand('createInvite', {
+    organizationId,
+    email: 'maximiliana.featherstonehaugh@example.com',
+    role: 'dealer',
+    venueIds: [venueId],
+  });
+  backend.setTime(null);
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+
+  const pendingRoutes: { abort(): Promise<void> }[] = [];
+  await page.route('**/executeQuery', (route) => void pendingRoutes.push(route));
+  await openTab(page, 'Team');
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+  await captureScreen(page, 'memberships/team-loading');
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'memberships/team-error');
+
+  await page.unroute('**/executeQuery');
+  await getButton(page, 'Retry').tap();
+  await expect(getButton(page, /^Maximiliana/)).toBeVisible();
+  await captureScreen(page, 'memberships/team-long-names', { isMainScreen: true });
+
+  await getButton(page, /^Maximiliana/).tap();
+  await expect(getButton(page, /^Remove from my venues/)).toBeVisible();
+  await captureScreen(page, 'memberships/member-other-venues', { isMainScreen: true });
+  await getButton(page, 'Back').tap();
+
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Invite someone')).toBeDisabled();
+  await captureScreen(page, 'memberships/team-offline');
+});
+
+test('accept an invite', async ({ backend, openDevice }) => {
+  const { owner, organizationId, venueId } = await createRoom(backend);
+  const { inviteCode } = await owner.executeCommand('createInvite', {
+    organizationId,
+    email: 'noor@example.com',
+    role: 'dealer',
+    venueIds: [venueId],
+  });
+  const page = await openDevice(await createAccount(backend));
+  await getButton(page, 'Enter an invite code').tap();
+  await expect(getButton(page, 'Accept invite')).toBeEnabled();
+  await captureScreen(page, 'memberships/accept-invite', { isMainScreen: true });
+
+  await page.getByLabel('Invite code', { exact: true }).fill(String(inviteCode));
+  await getButton(page, 'Accept invite').tap();
+  await expect(getButton(page, 'Use another account')).toBeVisible();
+  await captureScreen(page, 'memberships/accept-invite-wrong-account');
+
+  await getButton(page, 'Use another account').tap();
+  await expect(page.getByText('You have an invite')).toBeVisible();
+  await captureScreen(page, 'memberships/sign-in-with-invite');
+});

@@ -54,6 +54,8 @@ export async function requestPushPermissionOnce(pushGateway: PushGateway): Promi
 
 /** Makes `userId` the only account that this phone receives notifications for. */
 export async function saveDeviceToken(services: Services, userId: string): Promise<void> {
+  // Without the permission `register` would prompt, and the store's value may be outdated.
+  if ((await services.pushGateway.getPermission()) !== 'granted') return;
   const pushToken = await services.pushGateway.register();
   const previous = await loadRegistration();
   if (previous && (previous.userId !== userId || previous.pushToken !== pushToken)) {

@@ -23,7 +23,6 @@ test('a push from the functions reaches the open app, and a tap on it opens Requ
 
   await dealerClient.services.api.executeCommand('createFloorRequest', {
     venueId,
-    tableId,
     type: 'callFloor',
   });
   await dealerClient.close();

@@ -16,6 +16,9 @@ import type { Venue } from '../venues/types';
 export type ParsedRow = { fields: GuestFields } | { cause: string };
 
 const SUMMARY_LABEL = /^((grand |sub)?totals?\b|page \d)|:/i;
+const FORMULA_ERROR = /^#(ref!|value!|name\?|div\/0!|num!|#+)$/i;
+/** A date that a spreadsheet saved as a count of days, from an epoch that the file does not name. */
+const DATE_SERIAL = /^\d{5}$/;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
 
 export function getRowName({ cells }: ImportRow): GuestName {
@@ -35,12 +38,26 @@ function findCellProblem(row: ImportRow): string | null {
   if (row.hasExtraCells) {
     return 'It has more cells than there are headings. Put quotation marks around text that has a comma.';
   }
-  if (SUMMARY_LABEL.test(getRowName(row).firstName))
-    return 'This is a total or a footer, not a guest.';
+  if (Object.values(row.cells).some((cell) => FORMULA_ERROR.test(unwrapCell(cell)))) {
+    return 'A cell shows a spreadsheet error instead of a value. Fix it and save again.';
+  }
+  if (DATE_SERIAL.test(unwrapCell(row.cells.birthDate))) {
+    return 'Birth date: It was saved as a number. Format that column as dates and save again.';
+  }
   if (
     [row.cells.memberNo, row.cells.phone].some((cell) => SCIENTIFIC_NOTATION.test(unwrapCell(cell)))
   ) {
     return 'The spreadsheet rounded a long number. Format that column as text and save again.';
+  }
+  return null;
+}
+
+/** One word is not split, since where a name such as `田中恵子` divides cannot be told. */
+function findNameProblem(row: ImportRow): string | null {
+  const { firstName, lastName } = getRowName(row);
+  if (SUMMARY_LABEL.test(firstName)) return 'This is a total or a footer, not a guest.';
+  if (row.cells.fullName !== undefined && lastName === '') {
+    return 'Full name: Write a first and a last name, with a space between them.';
   }
   return null;
 }
@@ -61,8 +78,8 @@ export function parseImportRow(
   venue: Venue,
   now: EpochMs,
 ): ParsedRow {
-  const cellProblem = findCellProblem(row);
-  if (cellProblem) return { cause: cellProblem };
+  const problem = findCellProblem(row) ?? findNameProblem(row);
+  if (problem) return { cause: problem };
 
   const dateText = readOptionalCell(row.cells.birthDate);
   const birthDate = parseBirthDate(dateText, dateOrder, getCalendarDate(now, venue.timeZone));

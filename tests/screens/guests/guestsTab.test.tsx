@@ -1,0 +1,159 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  fetchGuestMatches,
+  MAX_SEARCH_READS,
+} from '../../../src/features/guests/fetchGuestMatches';
+import { createVenueQuery } from '../../../src/services/database';
+import { importText } from '../../support/guestImport';
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pressControl,
+  remoteAccounts,
+  setNetworkConnected,
+} from '../../support/phone';
+import { createRoom, type Room } from '../../support/room';
+
+async function openGuestsTab(room: Room) {
+  await launchApp(room.owner);
+  await openTab('Guests');
+}
+
+describe('the Guests tab', () => {
+  it('checks in a guest found by search', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ firstName: 'Zoë', lastName: 'Kim' });
+    await openGuestsTab(room);
+
+    await fillField('Name or member number', 'kim zo');
+    await pressControl('Check in Zoë Kim');
+
+    expect(await screen.findByRole('button', { name: 'Check out Zoë Kim' })).toBeOnTheScreen();
+  });
+
+  it('asks before a check-out frees a seat', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.seatNewGuest(await room.openTable(), 4);
+    await openGuestsTab(room);
+
+    await pressControl('Check out Ana Ruiz');
+
+    expect(await screen.findByText('This frees T1 seat 4.')).toBeOnTheScreen();
+  });
+
+  it('disables check-in while offline', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest();
+    await openGuestsTab(room);
+    await screen.findByRole('button', { name: 'Check in Ana Ruiz', disabled: false });
+
+    act(() => setNetworkConnected(false));
+
+    expect(
+      await screen.findByRole('button', { name: 'Check in Ana Ruiz', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reads at most 50 documents for a search, and finds an exact member number', async () => {
+    const room = await createRoom(remoteAccounts);
+    const lines = Array.from({ length: 120 }, (_value, index) => `Ana Ruiz,10${index || ''}`);
+    await importText(room, ['Name,Member no', ...lines].join('\n'));
+
+    const { guests } = await fetchGuestMatches(room.owner.database, room.venueId, '10');
+
+    expect(guests).toHaveLength(MAX_SEARCH_READS);
+    expect(guests[0].memberNo).toBe('10');
+  });
+});
+
+describe('the guest editor', () => {
+  async function fillNewGuest(room: Room, firstName: string, lastName: string) {
+    await openGuestsTab(room);
+    await pressControl('Add guest');
+    await fillField('First name', firstName);
+    await fillField('Last name', lastName);
+  }
+
+  it('opens the profile of a guest that it registers', async () => {
+    await fillNewGuest(await createRoom(remoteAccounts), 'Ken', 'Ito');
+
+    await pressControl('Save guest');
+
+    expect(await screen.findByRole('heading', { name: 'Ken Ito' })).toBeOnTheScreen();
+  });
+
+  it('warns of a guest with the same name', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ firstName: 'Zoë', lastName: 'Kim' });
+
+    await fillNewGuest(room, 'zoe', 'KIM');
+
+    expect(await screen.findByText('Possible duplicate')).toBeOnTheScreen();
+  });
+
+  it('warns of a guest with the same phone', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ phone: '(415) 555-0100' });
+    await fillNewGuest(room, 'Ken', 'Ito');
+
+    await fillField('Phone', '+1 415 555 0100');
+
+    expect(await screen.findByText(/This phone number is already registered/)).toBeOnTheScreen();
+  });
+
+  it('keeps the form when the member number is in use', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ memberNo: '42' });
+    await fillNewGuest(room, 'Ken', 'Ito');
+
+    await fillField('Member number', '42');
+    await pressControl('Save guest');
+
+    expect(await screen.findByText(/^Member number 42 belongs to another/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('First name')).toHaveDisplayValue('Ken');
+  });
+
+  it('asks before discarding what was typed', async () => {
+    await fillNewGuest(await createRoom(remoteAccounts), 'Ken', 'Ito');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps a colleague’s change to a field that was not edited', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { owner, venueId } = room;
+    const guestId = await room.createGuest();
+    await openGuestsTab(room);
+    await pressControl(/^Ana Ruiz, member/);
+    await pressControl('Edit guest');
+    await fillField('Private note', 'Prefers seat 9');
+    await owner.executeCommand('updateGuest', { venueId, guestId, lastName: 'Kim' });
+
+    await pressControl('Save guest');
+
+    await screen.findByText('Prefers seat 9');
+    expect(await owner.database.fetch(createVenueQuery(venueId, 'guests'))).toMatchObject([
+      { lastName: 'Kim' },
+    ]);
+  });
+});
+
+describe('the guest profile', () => {
+  it('replaces the floor actions with the restriction that it sets', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest();
+    await openGuestsTab(room);
+    await pressControl(/^Ana Ruiz, member/);
+
+    await pressControl(/Bar or self-exclude/);
+    await pressControl(/Self-excluded/, 'radio');
+    await pressControl('Restrict guest');
+
+    expect(await screen.findByText('Self-excluded with no end date')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add to waitlist' })).toBeNull();
+  });
+});

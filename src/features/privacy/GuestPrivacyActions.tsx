@@ -16,18 +16,17 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../services/services';
 import { getServerTime } from '../../stores/clockStore';
-import { useHasPermission, useVenue } from '../../stores/sessionStore';
+import { useVenue } from '../../stores/sessionStore';
 
 interface GuestPrivacyActionsProps {
   guest: Guest;
   onErased: () => void;
 }
 
-/** The guest profile's section for export and erasure. Only managers and owners see it. */
+/** The guest profile's section for export and erasure, which need `manageVenue`. */
 export function GuestPrivacyActions({ guest, onErased }: GuestPrivacyActionsProps): ReactNode {
   const { api, files } = useServices();
   const venue = useVenue();
-  const canManageVenue = useHasPermission('manageVenue');
   const requestConfirmation = useConfirm();
   const input = { venueId: venue.id, guestId: guest.id };
   const eraseGuest = useCommand('eraseGuest');
@@ -36,7 +35,6 @@ export function GuestPrivacyActions({ guest, onErased }: GuestPrivacyActionsProp
     if (!guestData) throw new DomainError('commandIdReused', 'a replayed export has no guestData');
     await shareExport(files, 'floorcall-guest-data', guestData);
   });
-  if (!canManageVenue) return null;
 
   async function confirmErasure(): Promise<void> {
     const checkOutWarning = guest.isOnFloor ? ' They’ll be checked out first.' : '';

@@ -1,0 +1,85 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { useAppearanceStore } from '../../../src/stores/appearanceStore';
+import {
+  createClient,
+  fillField,
+  launchApp,
+  pressControl,
+  remoteAccounts,
+} from '../../support/phone';
+import { createAccount } from '../../support/room';
+
+async function openSettings() {
+  const account = await createAccount(remoteAccounts, 'Robin Vale');
+  const app = await launchApp(account);
+  await pressControl('Settings');
+  return { account, ...app };
+}
+
+describe('Settings', () => {
+  afterEach(() => useAppearanceStore.setState({ appearance: 'system' }));
+
+  it('shows a changed name', async () => {
+    await openSettings();
+
+    await pressControl('Robin Vale, edit profile');
+    await fillField('Full name', '  Robin  Okafor ');
+    await pressControl('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Robin Okafor, edit profile' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('changes the password', async () => {
+    const { account } = await openSettings();
+
+    await pressControl('Robin Vale, edit profile');
+    await pressControl('Change password');
+    await fillField('Current password', TEST_PASSWORD);
+    await fillField('New password', 'a new password');
+    await pressControl('Save password');
+
+    await screen.findByText('Password changed');
+    await expect(
+      createClient().services.auth.signInWithPassword(account.email, 'a new password'),
+    ).resolves.toBeUndefined();
+  });
+
+  it('changes the appearance', async () => {
+    await openSettings();
+
+    await pressControl(/^Appearance/);
+    await pressControl(/^Dark/, 'radio');
+
+    expect(await screen.findByRole('radio', { name: /^Dark/, checked: true })).toBeOnTheScreen();
+  });
+
+  it('shares a copy of the user’s data', async () => {
+    const { account, services } = await openSettings();
+
+    await pressControl('Privacy request');
+    await pressControl(/^Get a copy of your data/);
+
+    await waitFor(() =>
+      expect(services.files.shareFile).toHaveBeenCalledWith({
+        name: 'floorcall-my-data.json',
+        mimeType: 'application/json',
+        content: expect.stringContaining(account.email),
+      }),
+    );
+  });
+
+  it('keeps the account when the password is wrong', async () => {
+    await openSettings();
+
+    await pressControl('Delete account');
+    await fillField('Password', 'not my password');
+    await pressControl('Delete my account');
+    await pressControl('Delete for good');
+
+    expect(await screen.findByText('That isn’t your password. Try again.')).toBeOnTheScreen();
+  });
+});

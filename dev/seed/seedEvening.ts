@@ -5,6 +5,7 @@ import { seedGuestDetails } from './seedGuestDetails';
 import { seedGuests } from './seedGuests';
 import { seedHistory } from './seedHistory';
 import { seedOrganization } from './seedOrganization';
+import { seedPrivacy } from './seedPrivacy';
 import { seedTableLinks } from './seedTableLinks';
 import { seedTables } from './seedTables';
 import { seedTeam } from './seedTeam';
@@ -15,6 +16,7 @@ const LIVE_STEPS = [
   seedTables,
   seedGuestDetails,
   seedTeam,
+  seedPrivacy,
   seedEngage,
   seedWaitlist,
   seedTableLinks,

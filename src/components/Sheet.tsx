@@ -126,7 +126,7 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
   container: {
     flex: 1,
     alignItems: 'center',

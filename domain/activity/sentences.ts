@@ -30,7 +30,8 @@ const SENTENCES: Record<ActivityAction, (phrases: Phrases) => string> = {
   guestBreakStarted: ({ actor, guest, seat }) => `${actor} marked ${guest} on break at ${seat}`,
   guestBreakEnded: ({ actor, guest, seat }) =>
     `${actor} marked ${guest} back from break at ${seat}`,
-  transferRequested: ({ actor, guest }) => `${actor} put ${guest} down for a table change`,
+  transferRequested: ({ actor, guest, table, details }) =>
+    `${actor} put ${guest} down for a table change${details.tableLabel ? ` to ${table}` : ''}`,
   transferCancelled: ({ actor, guest }) => `${actor} cancelled the table change for ${guest}`,
 
   tableOpened: (phrases) => `${phrases.actor} opened ${phrases.table} as ${formatSetup(phrases)}`,
@@ -52,8 +53,8 @@ const SENTENCES: Record<ActivityAction, (phrases: Phrases) => string> = {
   gameStarted: ({ actor, game, table, itemCount }) =>
     `${actor} started ${game} at ${table} with ${formatCount(itemCount, 'player')}`,
 
-  entriesAdded: ({ actor, guest, list, itemCount }) =>
-    `${actor} added ${guest} to ${itemCount > 1 ? `${itemCount} lists` : list}`,
+  entriesAdded: ({ actor, guest, list, itemCount, details }) =>
+    `${actor} ${details.hasCheckedIn ? 'checked in and added' : 'added'} ${guest} to ${itemCount > 1 ? `${itemCount} lists` : list}`,
   entryCalled: ({ actor, guest, list }) => `${actor} called ${guest} from ${list}`,
   entryCallCancelled: ({ actor, guest, list }) =>
     `${actor} cancelled the call for ${guest} on ${list}`,

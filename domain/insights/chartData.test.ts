@@ -39,19 +39,19 @@ describe('getAxisValues', () => {
   it.each([
     [0, [0, 1]],
     [3, [0, 1, 2, 3]],
-    [87, [0, 50]],
-    [214, [0, 100, 200]],
+    [87, [0, 20, 40, 60, 80]],
+    [260, [0, 100, 200]],
   ])('gives round values up to %d', (maxValue, expectedValues) => {
     expect(getAxisValues(maxValue)).toEqual(expectedValues);
   });
 
-  it('gives two to four whole values within any maximum', () => {
+  it('gives two to five whole values within any maximum', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 1_000_000 }), (maxValue) => {
         const values = getAxisValues(maxValue);
         return (
           values.length >= 2 &&
-          values.length <= 4 &&
+          values.length <= 5 &&
           values.every((value) => Number.isInteger(value) && value <= maxValue)
         );
       }),

@@ -8,7 +8,7 @@ import { CUTOFF_HOUR } from '../time/calendar';
 import { formatCalendarDate } from '../time/format';
 
 const MAX_DAILY_BAR_COUNT = 62;
-const MAX_GRID_INTERVAL_COUNT = 3;
+const MAX_GRID_INTERVAL_COUNT = 4;
 
 /** The hours of the clock in the order of a business day: 6, 7, ... 23, 0, ... 5. */
 export const BUSINESS_HOURS = mapHours((index) => (index + CUTOFF_HOUR) % HOURS_PER_DAY);

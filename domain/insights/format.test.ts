@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/types';
 
 describe('the formats of Insights', () => {
   it.each([
+    [0.25, '15 min'],
     [4.54, '4.5 h'],
     [1249.6, '1,250 h'],
   ])('shows %d hours as %s', (hourCount, expectedText) => {

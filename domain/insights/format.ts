@@ -11,8 +11,9 @@ export function formatDecimal(value: number): string {
   return value < 10 ? String(Math.round(value * 10) / 10) : formatNumber(Math.round(value));
 }
 
-/** `4.5 h`, `1,250 h` */
+/** `25 min`, `4.5 h`, `1,250 h` */
 export function formatHours(durationMs: number): string {
+  if (durationMs > 0 && durationMs < HOUR_MS) return formatDuration(durationMs);
   return `${formatDecimal(durationMs / HOUR_MS)} h`;
 }
 

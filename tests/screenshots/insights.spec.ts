@@ -18,6 +18,12 @@ async function scrollToText(page: Page, text: string) {
     element.style.scrollMarginTop = '16px';
     element.scrollIntoView({ block: 'start' });
   });
+  await resetPageScroll(page);
+}
+
+/** The hidden toast makes a browser's page taller than the screen, so a script can scroll it. */
+async function resetPageScroll(page: Page) {
+  await page.evaluate(() => document.getElementById('root').scrollIntoView());
 }
 
 async function chooseDate(page: Page, label: string, date: string) {
@@ -46,6 +52,9 @@ test('insights of a venue', async ({ evening, openDevice }) => {
   await captureScreen(page, 'insights/tables', { isMainScreen: true });
   await scrollToText(page, 'Staff');
   await captureScreen(page, 'insights/staff', { isMainScreen: true });
+
+  await scrollToText(page, 'Dealer hours');
+  await captureScreen(page, 'insights/dealers', { isMainScreen: true });
 
   await page.getByRole('radio', { name: '30 days' }).tap();
   await expect(page.getByText('Daily attendance')).toBeVisible();
@@ -94,6 +103,7 @@ test('attendance register', async ({ evening, openDevice }) => {
   await page.getByLabel('Reason').fill('Left without checking out');
   await getButton(page, 'Save correction').tap();
   await expect(page.getByText(/^The check-out is before/)).toBeVisible();
+  await resetPageScroll(page);
   await captureScreen(page, 'insights/correct', { isMainScreen: true });
 });
 

@@ -1,6 +1,5 @@
 import { formatClockTime } from '@floorcall/domain/time/format';
 import { getBusinessDate } from '@floorcall/domain/time/calendar';
-import type { CalendarDate } from '@floorcall/domain/time/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -18,7 +17,7 @@ export function RecordLinks({ selection }: { selection: PeriodSelection }): Reac
   const latestItem = useServerQuery('getActivityLog', { venueId, pageSize: 1 }).data?.items[0];
   const isLatestItemToday =
     latestItem && getBusinessDate(latestItem.at, timeZone) === selection.today;
-  const businessDate: CalendarDate | undefined = selection.customRange?.endDate;
+  const businessDate = selection.customRange?.endDate;
   return (
     <ListGroup>
       <ListRow

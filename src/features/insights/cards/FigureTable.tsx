@@ -40,7 +40,14 @@ export function FigureTable({ headers, rows, itemName }: FigureTableProps): Reac
     <View style={styles.table}>
       <View aria-hidden style={styles.headerRow}>
         {headers.map((header) => (
-          <Text key={header} variant="caption" color="textSecondary" style={cellStyle}>
+          <Text
+            key={header}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            variant="caption"
+            color="textSecondary"
+            style={cellStyle}
+          >
             {header}
           </Text>
         ))}

@@ -11,28 +11,16 @@ import { BarRows } from '../charts/BarRows';
 
 interface Metric {
   label: string;
-  getValue: (totals: Totals) => number | null;
-  formatValue: (totals: Totals) => string;
+  field: keyof Totals;
+  formatValue: (value: number) => string;
 }
 
-const CHECK_INS: Metric = {
-  label: 'Check-ins',
-  getValue: (totals) => totals.checkInCount,
-  formatValue: (totals) => formatNumber(totals.checkInCount),
-};
+const CHECK_INS: Metric = { label: 'Check-ins', field: 'checkInCount', formatValue: formatNumber };
 
 const METRICS: Metric[] = [
   CHECK_INS,
-  {
-    label: 'Guests',
-    getValue: (totals) => totals.guestCount,
-    formatValue: (totals) => formatNumber(totals.guestCount),
-  },
-  {
-    label: 'Table hours',
-    getValue: (totals) => totals.openMs,
-    formatValue: (totals) => formatHours(totals.openMs),
-  },
+  { label: 'Guests', field: 'guestCount', formatValue: formatNumber },
+  { label: 'Table hours', field: 'openMs', formatValue: formatHours },
 ];
 
 /** Ranks the venues by a chosen total, then lists their averages. */
@@ -42,8 +30,8 @@ export function VenueComparisonCard({ venues }: { venues: VenueTotals[] }): Reac
     .map(({ venueId, name, totals }) => ({
       key: venueId,
       label: name,
-      value: metric.getValue(totals) ?? 0,
-      valueText: metric.formatValue(totals),
+      value: totals[metric.field],
+      valueText: metric.formatValue(totals[metric.field]),
     }))
     .sort((first, second) => second.value - first.value);
   const averageRows = venues.map(({ venueId, name, totals }) => ({
@@ -52,19 +40,23 @@ export function VenueComparisonCard({ venues }: { venues: VenueTotals[] }): Reac
     cells: [formatPercent(getOccupancy(totals)), formatWait(getAverageWaitMs(totals))],
   }));
   return (
-    <InsightCard title="Side by side" caption={formatCount(venues.length, 'venue')}>
-      <ChipRow isWrapped>
-        {METRICS.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            isSelected={option === metric}
-            onPress={() => setMetric(option)}
-          />
-        ))}
-      </ChipRow>
-      <BarRows rows={barRows} />
-      <FigureTable headers={['Occupancy', 'Wait']} rows={averageRows} itemName="venues" />
-    </InsightCard>
+    <>
+      <InsightCard title="Side by side" caption={formatCount(venues.length, 'venue')}>
+        <ChipRow isWrapped>
+          {METRICS.map((option) => (
+            <Chip
+              key={option.label}
+              label={option.label}
+              isSelected={option === metric}
+              onPress={() => setMetric(option)}
+            />
+          ))}
+        </ChipRow>
+        <BarRows rows={barRows} />
+      </InsightCard>
+      <InsightCard title="Averages by venue">
+        <FigureTable headers={['Occupancy', 'Wait']} rows={averageRows} itemName="venues" />
+      </InsightCard>
+    </>
   );
 }

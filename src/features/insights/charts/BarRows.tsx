@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/layout';
+import { MAX_FONT_SCALE } from '../../../theme/typography';
+
+const LABEL_WIDTH = 88;
+const VALUE_WIDTH = 68;
 
 export interface BarRow {
   key: string;
@@ -14,6 +18,7 @@ export interface BarRow {
 
 /** Horizontal bars, scaled to the longest. */
 export function BarRows({ rows }: { rows: BarRow[] }): ReactNode {
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const maxValue = Math.max(...rows.map((row) => row.value)) || 1;
   return (
     <View style={styles.rows}>
@@ -25,13 +30,17 @@ export function BarRows({ rows }: { rows: BarRow[] }): ReactNode {
           aria-label={`${label}: ${valueText}`}
           style={styles.row}
         >
-          <Text numberOfLines={2} style={styles.label}>
+          <Text numberOfLines={2} style={{ width: LABEL_WIDTH * textScale }}>
             {label}
           </Text>
           <View style={styles.bar}>
             <ProgressBar ratio={value / maxValue} />
           </View>
-          <Text variant="bodyStrong" isTabular style={styles.value}>
+          <Text
+            variant="bodyStrong"
+            isTabular
+            style={[styles.value, { width: VALUE_WIDTH * textScale }]}
+          >
             {valueText}
           </Text>
         </View>
@@ -43,7 +52,6 @@ export function BarRows({ rows }: { rows: BarRow[] }): ReactNode {
 const styles = StyleSheet.create({
   rows: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { width: '30%' },
   bar: { flex: 1 },
-  value: { width: '23%', textAlign: 'right' },
+  value: { textAlign: 'right' },
 });

@@ -76,7 +76,7 @@ export function AttendanceRecordSheet({
         <Notice
           tone={record.isVoided ? 'danger' : 'info'}
           title={`${record.isVoided ? 'Voided' : 'Corrected'} by ${record.amendedByName}`}
-          message={`“${amendment.reason}” · ${formatTime(amendment.amendedAt)}`}
+          message={[amendment.reason, formatTime(amendment.amendedAt)].filter(Boolean).join('\n')}
         />
       )}
       <ListGroup>

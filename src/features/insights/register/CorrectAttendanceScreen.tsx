@@ -1,4 +1,3 @@
-import { MAX_REASON_LENGTH } from '@floorcall/domain/insights/api';
 import {
   correctionFormSchema,
   createCorrectionForm,
@@ -9,10 +8,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { ReasonField } from './ReasonField';
 import { Button } from '../../../components/Button';
 import { DateTimeFields, type DateTimeField } from '../../../components/DateTimeFields';
 import { FormScreen } from '../../../components/FormScreen';
-import { FormTextField } from '../../../components/FormTextField';
 import { BackHeader } from '../../../components/Headers';
 import { Notice } from '../../../components/Notice';
 import { useClose } from '../../../components/Sheet';
@@ -83,16 +82,7 @@ export function CorrectAttendanceScreen({ route }: RouteProps<'CorrectAttendance
           },
         ]}
       />
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="It goes in the activity log with your name. Leave guests’ names out."
-        placeholder="Left without checking out"
-        lengthLimit={MAX_REASON_LENGTH}
-        autoCapitalize="sentences"
-        enterKeyHint="done"
-      />
+      <ReasonField control={form.control} name="reason" placeholder="Left without checking out" />
     </FormScreen>
   );
 }

@@ -1,11 +1,11 @@
-import { MAX_REASON_LENGTH, reasonFieldsSchema } from '@floorcall/domain/insights/api';
+import { reasonFieldsSchema } from '@floorcall/domain/insights/api';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { ReasonField } from './ReasonField';
 import { formatVisitTimes } from './RegisterRow';
 import { Button } from '../../../components/Button';
-import { FormTextField } from '../../../components/FormTextField';
 import { Notice } from '../../../components/Notice';
 import { Sheet, useClose } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -50,16 +50,7 @@ export function VoidAttendanceSheet({ route }: RouteProps<'VoidAttendance'>): Re
         It stays in the register but no longer counts in Insights or campaigns. This can’t be
         undone.
       </Text>
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="It goes in the activity log with your name. Leave guests’ names out."
-        placeholder="Checked in the wrong guest"
-        lengthLimit={MAX_REASON_LENGTH}
-        autoCapitalize="sentences"
-        enterKeyHint="done"
-      />
+      <ReasonField control={form.control} name="reason" placeholder="Checked in the wrong guest" />
     </Sheet>
   );
 }

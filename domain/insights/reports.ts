@@ -1,5 +1,6 @@
 import { formatCsv, formatCsvTime } from './csv';
 import { getRangeDates } from './periods';
+import { sumBy } from './sums';
 import {
   computeTotals,
   countReturningGuests,
@@ -11,7 +12,6 @@ import type { DailyStats, DateRange, DealerStats, RegisterRecord, Totals } from 
 import { GAME_LABELS } from '../tables/games';
 import { GAMES } from '../tables/types';
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type CalendarDate } from '../time/types';
-import { sumBy } from './sums';
 
 const PERCENT = 0.01;
 

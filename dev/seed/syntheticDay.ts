@@ -173,6 +173,7 @@ function addDealer(
       status: 'resolved',
       createdAt: time,
       acknowledgedAt,
+      acknowledgedBy: null,
       acknowledgedByName: null,
       resolvedAt: acknowledgedAt + MINUTE_MS,
       resolution: 'handled',

@@ -62,6 +62,7 @@ test('empty, overdue and offline dealers view', async ({ backend, openDevice }) 
   await addDealerOnDuty(room, { displayName: '山田 太郎', tableId: await room.openTable() });
   await room.openTable({ label: 'High Limit 1' });
   await expect(getButton(page, 'Assign a dealer to High Limit 1')).toBeVisible();
+  await expect(getButton(page, 'Edit Rotation A. Overdue: 7 min')).toBeVisible();
   await captureScreen(page, 'dealers/dealers-gaps', { isMainScreen: true });
   await captureSheet(page, 'Push now, Rotation A', 'dealers/push-with-gap');
   await captureSheet(page, 'Fill the break', 'dealers/fill-break');
@@ -80,6 +81,13 @@ test('dealer home at a table', async ({ evening, openDevice }) => {
   await page.getByRole('switch', { name: 'On duty' }).tap();
   await expect(getButton(page, 'Clock off')).toBeVisible();
   await captureScreen(page, 'dealers/home-clock-off');
+});
+
+test('dealer home on a rotation’s break', async ({ backend, openDevice }) => {
+  const { ivan } = await createStaffedRotation(await createRoom(backend));
+  const page = await openDevice(ivan);
+  await expect(page.getByText('Next: T1')).toBeVisible();
+  await captureScreen(page, 'dealers/home-rotation-break');
 });
 
 test('dealer home in its other states', async ({ backend, openDevice }) => {

@@ -7,6 +7,7 @@ test('open and resolved requests', async ({ evening, openDevice }) => {
   const page = await openDevice(evening.accounts.supervisor);
   await openTab(page, 'Requests');
   await expect(page.getByText('Call floor · T2')).toBeVisible();
+  await expect(page.getByText('Unanswered').first()).toBeVisible();
   await captureScreen(page, 'requests/open', { isMainScreen: true });
 
   await openTab(page, 'Resolved today');

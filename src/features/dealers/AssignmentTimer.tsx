@@ -15,9 +15,9 @@ function formatProgress(
   { isOverdue, remainingMs }: AssignmentProgress,
   isOnBreak: boolean,
 ): string {
-  if (!isOverdue)
-    return `${formatDuration(remainingMs)} left in this ${isOnBreak ? 'break' : 'down'}`;
-  return remainingMs === 0 ? 'Push is due' : `Push is ${formatDuration(-remainingMs)} late`;
+  const period = isOnBreak ? 'break' : 'down';
+  if (!isOverdue) return `${formatDuration(remainingMs)} left in this ${period}`;
+  return remainingMs === 0 ? `This ${period} is up` : `This ${period} is ${formatDuration(-remainingMs)} over`;
 }
 
 /** The time left at the dealer's table or rotation break, and where they go next. */

@@ -9,8 +9,6 @@ import { TableDiagram } from '../../components/table/TableDiagram';
 import { useCommand } from '../../hooks/useCommand';
 import { selectVenue, useVenue } from '../../stores/sessionStore';
 
-const DIAGRAM_SIZE = { maxSeats: 9, width: 210 };
-
 export function OffDutyState(): ReactNode {
   const venue = useVenue();
   const otherVenue = useOtherShiftVenue();
@@ -28,7 +26,7 @@ export function OffDutyState(): ReactNode {
   }
   return (
     <EmptyState
-      picture={<TableDiagram {...DIAGRAM_SIZE} isClosed />}
+      picture="moon" tone="accent"
       title="You are off duty"
       message="Clock on when you’re ready, and the floor will give you a table."
       action={{
@@ -45,9 +43,9 @@ export function WaitingState({ shift }: { shift: DealerShift }): ReactNode {
   const clockOnTime = formatClockTime(shift.clockOnAt, useVenue().timeZone);
   return (
     <EmptyState
-      picture={<TableDiagram {...DIAGRAM_SIZE} />}
+      picture={<TableDiagram maxSeats={9} width={210} />}
       title="Waiting for assignment"
-      message={`You clocked on at ${clockOnTime}. Your table appears here as soon as the floor assigns it.`}
+      message={`You clocked on at ${clockOnTime}. Your table appears here once it’s assigned.`}
     />
   );
 }

@@ -14,29 +14,35 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StepTile } from './StepTile';
+import { useAssignmentProgress } from './useAssignmentProgress';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, type ButtonProps } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { LiveText } from '../../components/LiveText';
-import { Text } from '../../components/Text';
+import { Text, type TextProps } from '../../components/Text';
 import { useIsWritable } from '../../hooks/useIsWritable';
 
 function RowButton(props: ButtonProps): ReactNode {
   return <Button isCompact isDisabled={!useIsWritable()} {...props} />;
 }
 
+function getCaptionProps(isWarning: boolean): TextProps {
+  return isWarning ? { variant: 'captionStrong', color: 'warning' } : { variant: 'caption', color: 'textSecondary' };
+}
+
 function AssignmentSummary({ shift }: { shift: DealerShift }): ReactNode {
   const count = shift.consecutiveAssignmentCount;
   const needsBreak = count >= ASSIGNMENT_COUNT_WARNING;
+  const { isOverdue } = useAssignmentProgress(shift.since);
   return (
     <>
-      <LiveText getText={(now) => `${formatDuration(now - shift.since)} · `} />
-      <Text
-        variant={needsBreak ? 'captionStrong' : 'caption'}
-        color={needsBreak ? 'warning' : 'textSecondary'}
-      >
+      <Text {...getCaptionProps(isOverdue)}>
+        <LiveText getText={(now) => formatDuration(now - shift.since)} />
+      </Text>
+      {' · '}
+      <Text {...getCaptionProps(needsBreak)}>
         {formatAssignmentCount(count)}
       </Text>
     </>

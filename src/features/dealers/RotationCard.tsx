@@ -21,41 +21,30 @@ import { Touchable } from '../../components/Touchable';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { spacing } from '../../theme/layout';
 
-function formatCountdown({ isOverdue, remainingMs }: AssignmentProgress): string {
-  if (!isOverdue) return formatDuration(remainingMs);
-  return remainingMs === 0 ? 'Due now' : `${formatDuration(-remainingMs)} late`;
+function formatCountdown({ remainingMs }: AssignmentProgress): string {
+  return remainingMs === 0 ? 'Now' : formatDuration(Math.abs(remainingMs));
 }
 
-function RotationTitle({
-  rotation,
-  statusText,
-  isOverdue,
-}: {
-  rotation: Rotation;
-  statusText: string;
-  isOverdue?: boolean;
-}): ReactNode {
+/** `progress` is null for a rotation in which nobody would move. */
+function RotationTitle({ rotation, progress }: { rotation: Rotation; progress: AssignmentProgress | null }): ReactNode {
   const navigation = useNavigation();
+  const caption = progress?.isOverdue ? 'Overdue' : 'Next push';
+  const countdown = progress ? formatCountdown(progress) : 'Not running';
   return (
     <Touchable
-      aria-label={`Edit ${rotation.name}. Next push: ${statusText}`}
+      aria-label={`Edit ${rotation.name}. ${caption}: ${countdown}`}
       onPress={() => navigation.navigate('RotationEditor', { rotationId: rotation.id })}
       style={styles.title}
     >
-      <Text variant="label" color="textSecondary" numberOfLines={2}>
-        {rotation.name} · Next push
-      </Text>
-      <View style={styles.status}>
-        <Text
-          variant="display"
-          color={isOverdue ? 'warning' : 'textPrimary'}
-          isTabular
-          style={styles.statusText}
-        >
-          {statusText}
+      <View style={styles.captionRow}>
+        <Text variant="label" color="textSecondary" numberOfLines={3} style={styles.caption}>
+          {rotation.name} · {caption}
         </Text>
-        <Icon name="create-outline" size={18} color="textSecondary" />
+        <Icon name="pencil" size={13} color="textSecondary" />
       </View>
+      <Text variant="display" color={progress?.isOverdue ? 'warning' : 'textPrimary'} isTabular>
+        {countdown}
+      </Text>
     </Touchable>
   );
 }
@@ -76,8 +65,7 @@ function CountdownCard({
       <View style={styles.row}>
         <RotationTitle
           rotation={rotation}
-          statusText={formatCountdown(progress)}
-          isOverdue={isOverdue}
+          progress={progress}
         />
         <Button
           label="Push now"
@@ -105,7 +93,7 @@ export function RotationCard({
   }
   return (
     <Card>
-      <RotationTitle rotation={rotation} statusText="Not running" />
+      <RotationTitle rotation={rotation} progress={null} />
     </Card>
   );
 }
@@ -113,6 +101,6 @@ export function RotationCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusText: { flexShrink: 1 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  caption: { flexShrink: 1 },
 });

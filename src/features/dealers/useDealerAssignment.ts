@@ -1,5 +1,6 @@
 import { getDealerName } from '@floorcall/domain/dealers/rules';
 import type { DealerShift } from '@floorcall/domain/dealers/types';
+import { findDealerShift } from '@floorcall/domain/floor/selectors';
 import type { Table } from '@floorcall/domain/tables/types';
 
 import { showToast } from '../../components/toast';
@@ -23,15 +24,16 @@ export function useDealerAssignment(options?: ActionOptions): DealerAssignment {
   const requestConfirmation = useConfirm();
 
   async function assignDealer(shift: DealerShift, table: Table): Promise<boolean> {
+    const floor = useFloorStore.getState();
     const name = getDealerName(shift);
-    const currentTable = shift.tableId
-      ? useFloorStore.getState().tables.get(shift.tableId)
-      : undefined;
+    const currentTable = shift.tableId ? floor.tables.get(shift.tableId) : undefined;
+    const replacedShift = findDealerShift(floor, table.dealerUserId);
+    const replacementText = replacedShift ? ` ${getDealerName(replacedShift)} will wait for another table.` : '';
     const isReassignmentConfirmed =
       currentTable !== undefined &&
       (await requestConfirmation({
         title: `Move ${name} to ${table.label}?`,
-        message: `${name} is dealing ${currentTable.label}, which will have no dealer.`,
+        message: `${name} is dealing ${currentTable.label}, which will have no dealer.${replacementText}`,
         confirmLabel: `Move to ${table.label}`,
       }));
     if (currentTable && !isReassignmentConfirmed) return false;

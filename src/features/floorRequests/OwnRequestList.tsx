@@ -57,7 +57,7 @@ function OwnRequestRow({
         <>
           <RequestProgress request={request} />
           {details && ` · ${details}`}
-          {isAtTable && !details && (
+          {isAtTable && request.status === 'open' && !details && (
             <Text variant="captionStrong" color="accent">
               {' · Add\u00a0note'}
             </Text>

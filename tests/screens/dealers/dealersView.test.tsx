@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { createStaffedRotation, openStaffedTable } from '../../support/dealers';
+import { launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { createRoom, type Room } from '../../support/room';
+
+async function openDealersView(room: Room) {
+  await launchApp(await room.addStaff('supervisor'));
+  await pressControl('Dealers', 'tab');
+}
+
+describe('the Dealers view', () => {
+  it('moves a dealer from another table after a confirmation', async () => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await room.openTable();
+    await openDealersView(room);
+
+    await pressControl('Assign a dealer to T2');
+    await pressControl(/Dealing T1/);
+    await screen.findByText('Dana Wolfe is dealing T1, which will have no dealer.');
+    await pressControl('Move to T2');
+
+    expect(await screen.findByRole('button', { name: 'Assign a dealer to T1' })).toBeOnTheScreen();
+  });
+
+  it('creates a rotation from tables and a break', async () => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await openDealersView(room);
+
+    await pressControl('New rotation');
+    await pressControl('Add T1');
+    await pressControl('Add Break');
+    await pressControl('Save rotation');
+
+    expect(await screen.findByRole('button', { name: 'Push now, Rotation A' })).toBeOnTheScreen();
+  });
+
+  it('pushes a rotation after one confirmation that lists the moves', async () => {
+    const room = await createRoom(remoteAccounts);
+    await createStaffedRotation(room);
+    await openDealersView(room);
+
+    await pressControl('Push now, Rotation A');
+    await screen.findByLabelText('Ivan Petrov, from Break to T1');
+    await pressControl('Push 3 dealers');
+
+    expect(await screen.findByText('3 dealers moved on')).toBeOnTheScreen();
+  });
+
+  it('withdraws the confirmation when someone else makes the push', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { advanceRotation } = await createStaffedRotation(room);
+    await openDealersView(room);
+    await pressControl('Push now, Rotation A');
+
+    await advanceRotation();
+
+    expect(await screen.findByText(/^Someone else just made this push/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Push 3 dealers' })).toBeNull();
+  });
+});

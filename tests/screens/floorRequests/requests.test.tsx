@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import { getLocalAddress } from '../../../dev/emulatorConfig';
+import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
+import { openStaffedTable } from '../../support/dealers';
+import { launchApp, openTab, pressControl, remoteAccounts, setNetworkConnected } from '../../support/phone';
+import { createRoom } from '../../support/room';
+
+async function createRequestRoom() {
+  const room = await createRoom(remoteAccounts);
+  return { room, venueId: room.venueId, supervisor: await room.addStaff('supervisor'), ...(await openStaffedTable(room)) };
+}
+
+describe('floor requests', () => {
+  it('alerts a supervisor on another screen who denied notifications', async () => {
+    const { venueId, supervisor, dealer } = await createRequestRoom();
+    await launchApp(supervisor, { pushGateway: createFakePushGateway(getLocalAddress(), 'denied') });
+    await pressControl(/^Table T1/);
+
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'callFloor' });
+    await pressControl('View');
+
+    expect(await screen.findByRole('button', { name: 'Acknowledge Call floor · T1' })).toBeOnTheScreen();
+  });
+
+  it('frees the named seat from the request', async () => {
+    const { room, venueId, supervisor, dealer, tableId } = await createRequestRoom();
+    await room.seatNewGuest(tableId, 7);
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'playerChange', seatNo: 7 });
+    await launchApp(supervisor);
+    await openTab('Requests');
+
+    await pressControl('Free seat 7 · Ana');
+
+    expect(await screen.findByText('T1 seat 7 is open')).toBeOnTheScreen();
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+  });
+
+  it('adds a request that someone else resolves to today’s list', async () => {
+    const { room, venueId, supervisor, dealer } = await createRequestRoom();
+    const request = await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+    await launchApp(supervisor);
+    await openTab('Requests');
+    await pressControl('Resolved today', 'tab');
+    await screen.findByText('Nothing resolved yet');
+
+    await room.owner.executeCommand('resolveFloorRequest', { venueId, ...request });
+
+    expect(await screen.findByText('Chip runner · T1')).toBeOnTheScreen();
+  });
+
+  it('disables the responses while offline', async () => {
+    const { venueId, supervisor, dealer } = await createRequestRoom();
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+    await launchApp(supervisor);
+    await openTab('Requests');
+    await screen.findByText('Chip runner · T1');
+
+    setNetworkConnected(false);
+
+    expect(await screen.findByRole('button', { name: /^Acknowledge/, disabled: true })).toBeOnTheScreen();
+  });
+});

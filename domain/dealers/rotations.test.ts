@@ -26,17 +26,35 @@ const ROTATION: Rotation = {
   advanceCount: 0,
 };
 
-function createTables(statusesByLabel: Record<string, Table['status']> = { T1: 'open', T2: 'open' }) {
-  return new Map(Object.entries(statusesByLabel).map(([label, status]) => [label, { id: label, label, status } as Table]));
+function createTables(
+  statusesByLabel: Record<string, Table['status']> = { T1: 'open', T2: 'open' },
+) {
+  return new Map(
+    Object.entries(statusesByLabel).map(([label, status]) => [
+      label,
+      { id: label, label, status } as Table,
+    ]),
+  );
 }
 
 function createShift(id: string, fields: Partial<DealerShift> = {}) {
-  return { id, tableId: null, isOnBreak: false, breakStep: null, since: 0, ...fields } as DealerShift;
+  return {
+    id,
+    tableId: null,
+    isOnBreak: false,
+    breakStep: null,
+    since: 0,
+    ...fields,
+  } as DealerShift;
 }
 
 const DANA = createShift('dana', { tableId: 'T1', since: 500 });
 const PRIYA = createShift('priya', { tableId: 'T2', since: 200 });
-const IVAN = createShift('ivan', { isOnBreak: true, breakStep: { rotationId: ROTATION.id, stepId: BREAK_STEP.id }, since: 300 });
+const IVAN = createShift('ivan', {
+  isOnBreak: true,
+  breakStep: { rotationId: ROTATION.id, stepId: BREAK_STEP.id },
+  since: 300,
+});
 
 function getDestinations(tables: Map<string, Table>, shifts: DealerShift[]) {
   const moves = getRotationMoves(getRotationSlots(ROTATION, tables, shifts));
@@ -45,11 +63,17 @@ function getDestinations(tables: Map<string, Table>, shifts: DealerShift[]) {
 
 describe('getRotationMoves', () => {
   it('moves each dealer one step, and the last to the first', () => {
-    expect(getDestinations(createTables(), [DANA, PRIYA, IVAN])).toEqual({ dana: 'T2', priya: 'Break', ivan: 'T1' });
+    expect(getDestinations(createTables(), [DANA, PRIYA, IVAN])).toEqual({
+      dana: 'T2',
+      priya: 'Break',
+      ivan: 'T1',
+    });
   });
 
   it('skips a closed table', () => {
-    expect(getDestinations(createTables({ T1: 'open', T2: 'closed' }), [DANA])).toEqual({ dana: 'Break' });
+    expect(getDestinations(createTables({ T1: 'open', T2: 'closed' }), [DANA])).toEqual({
+      dana: 'Break',
+    });
   });
 
   it('skips a removed table', () => {
@@ -57,7 +81,9 @@ describe('getRotationMoves', () => {
   });
 
   it('still staffs a breaking table', () => {
-    expect(getDestinations(createTables({ T1: 'open', T2: 'breaking' }), [DANA])).toEqual({ dana: 'T2' });
+    expect(getDestinations(createTables({ T1: 'open', T2: 'breaking' }), [DANA])).toEqual({
+      dana: 'T2',
+    });
   });
 
   it('moves nobody when only one step is in use', () => {
@@ -81,7 +107,9 @@ describe('getTablesLeftWithoutDealer', () => {
 
 describe('getRotationStartTime', () => {
   it('follows the dealer who has been at a step longest', () => {
-    expect(getRotationStartTime(getRotationSlots(ROTATION, createTables(), [DANA, PRIYA, IVAN]))).toBe(PRIYA.since);
+    expect(
+      getRotationStartTime(getRotationSlots(ROTATION, createTables(), [DANA, PRIYA, IVAN])),
+    ).toBe(PRIYA.since);
   });
 });
 
@@ -93,7 +121,9 @@ describe('checkRotationAdvance', () => {
 
 describe('checkRotationSteps', () => {
   it('refuses steps without a table', () => {
-    expect(checkRotationSteps([BREAK_STEP, createBreakStep([BREAK_STEP])])?.code).toBe('rotationWithoutTable');
+    expect(checkRotationSteps([BREAK_STEP, createBreakStep([BREAK_STEP])])?.code).toBe(
+      'rotationWithoutTable',
+    );
   });
 
   it('refuses a repeated table', () => {
@@ -134,6 +164,11 @@ describe('sortByAvailability', () => {
   it('puts waiting dealers before those on break and those at a table', () => {
     const waitingShift = createShift('lucy', { since: 900 });
 
-    expect(sortByAvailability([DANA, PRIYA, IVAN, waitingShift])).toEqual([waitingShift, IVAN, PRIYA, DANA]);
+    expect(sortByAvailability([DANA, PRIYA, IVAN, waitingShift])).toEqual([
+      waitingShift,
+      IVAN,
+      PRIYA,
+      DANA,
+    ]);
   });
 });

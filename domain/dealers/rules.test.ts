@@ -6,15 +6,25 @@ const SETTINGS = { assignmentDurationMinutes: 30 };
 
 describe('getAssignmentProgress', () => {
   it('rounds the remaining time up to a whole minute', () => {
-    expect(getAssignmentProgress(0, 29.5 * MINUTE_MS, SETTINGS)).toMatchObject({ isOverdue: false, remainingMs: MINUTE_MS });
+    expect(getAssignmentProgress(0, 29.5 * MINUTE_MS, SETTINGS)).toMatchObject({
+      isOverdue: false,
+      remainingMs: MINUTE_MS,
+    });
   });
 
   it('is overdue from the end of the venue’s duration', () => {
-    expect(getAssignmentProgress(0, 20 * MINUTE_MS, { assignmentDurationMinutes: 20 })).toEqual({ elapsedFraction: 1, isOverdue: true, remainingMs: 0 });
+    expect(getAssignmentProgress(0, 20 * MINUTE_MS, { assignmentDurationMinutes: 20 })).toEqual({
+      elapsedFraction: 1,
+      isOverdue: true,
+      remainingMs: 0,
+    });
   });
 
   it('counts the time past the end as negative', () => {
-    expect(getAssignmentProgress(0, 34 * MINUTE_MS, SETTINGS)).toMatchObject({ elapsedFraction: 1, remainingMs: -4 * MINUTE_MS });
+    expect(getAssignmentProgress(0, 34 * MINUTE_MS, SETTINGS)).toMatchObject({
+      elapsedFraction: 1,
+      remainingMs: -4 * MINUTE_MS,
+    });
   });
 
   it('treats a start in the future as just begun', () => {

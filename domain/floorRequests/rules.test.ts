@@ -1,9 +1,21 @@
-import { findRepeatedRequest, formatAcknowledgement, isRequestOverdue, sortOldestFirst } from './rules';
+import {
+  findRepeatedRequest,
+  formatAcknowledgement,
+  isRequestOverdue,
+  sortOldestFirst,
+} from './rules';
 import type { FloorRequest } from './types';
 import { MINUTE_MS } from '../time/types';
 
 function createRequest(fields: Partial<FloorRequest> = {}) {
-  return { type: 'callFloor', tableId: 'table', seatNo: null, status: 'open', createdAt: 0, ...fields } as FloorRequest;
+  return {
+    type: 'callFloor',
+    tableId: 'table',
+    seatNo: null,
+    status: 'open',
+    createdAt: 0,
+    ...fields,
+  } as FloorRequest;
 }
 
 describe('isRequestOverdue', () => {
@@ -36,10 +48,14 @@ describe('findRepeatedRequest', () => {
 
 describe('formatAcknowledgement', () => {
   it('uses the given name', () => {
-    expect(formatAcknowledgement(createRequest({ acknowledgedByName: 'Maya Singh' }))).toBe('Maya is on the way');
+    expect(formatAcknowledgement(createRequest({ acknowledgedByName: 'Maya Singh' }))).toBe(
+      'Maya is on the way',
+    );
   });
 
   it('names the floor when the account was deleted', () => {
-    expect(formatAcknowledgement(createRequest({ acknowledgedByName: null }))).toBe('Floor is on the way');
+    expect(formatAcknowledgement(createRequest({ acknowledgedByName: null }))).toBe(
+      'Floor is on the way',
+    );
   });
 });

@@ -1,12 +1,21 @@
 import { expect, getButton, openTab, test } from '../support/browser';
 import { createStaffedRotation, openStaffedTable } from '../support/dealers';
 import { readDocument, readDocuments } from '../support/documents';
+import { dragHandle } from '../support/drag';
 import { waitForPush, waitForPushRegistration } from '../support/push';
 import { createAccount, createRoom } from '../support/room';
 
-test('check 6: an invited dealer clocks on, is assigned, and sees only T1 with first names', async ({ backend, openDevice }) => {
+test('check 6: an invited dealer clocks on, is assigned, and sees only T1 with first names', async ({
+  backend,
+  openDevice,
+}) => {
   const room = await createRoom(backend);
-  await room.seatNewGuest(await room.openTable(), 4, { firstName: 'Ana', lastName: 'Test', memberNo: '1001', privateNote: 'Prefers seat four' });
+  await room.seatNewGuest(await room.openTable(), 4, {
+    firstName: 'Ana',
+    lastName: 'Test',
+    memberNo: '1001',
+    privateNote: 'Prefers seat four',
+  });
   await room.seatNewGuest(await room.openTable(), 1, { firstName: 'Bartholomew' });
   const dealer = await createAccount(backend, 'Dana Wolfe');
 
@@ -32,10 +41,15 @@ test('check 6: an invited dealer clocks on, is assigned, and sees only T1 with f
 
   await expect(dealerDevice.getByRole('heading', { name: 'Table T1' })).toBeVisible();
   await expect(dealerDevice.getByLabel(/^Seat 4, Ana/)).toBeVisible();
-  expect(await dealerDevice.locator('body').ariaSnapshot()).not.toMatch(/Test|1001|Prefers|T2|Bartholomew/);
+  expect(await dealerDevice.locator('body').ariaSnapshot()).not.toMatch(
+    /Test|1001|Prefers|T2|Bartholomew/,
+  );
 });
 
-test('check 7: "Call floor" sends a push, appears under Requests, and Resolve sets resolvedAt', async ({ backend, openDevice }) => {
+test('check 7: "Call floor" sends a push, appears under Requests, and Resolve sets resolvedAt', async ({
+  backend,
+  openDevice,
+}) => {
   const room = await createRoom(backend);
   const { dealer } = await openStaffedTable(room);
   const supervisor = await room.addStaff('supervisor');
@@ -61,10 +75,12 @@ test('dragging a step changes the order of a rotation', async ({ backend, openDe
   await openTab(page, 'Dealers');
   await getButton(page, /^Edit Rotation A/).tap();
 
-  await dragHandle(page, page.getByTestId('drag-handle-T1'), page.getByTestId('drag-handle-T2'));
+  await dragHandle(page.getByTestId('drag-handle-T1'), page.getByTestId('drag-handle-T2'));
   await expect(getButton(page, 'Move T2 up')).toBeDisabled();
   await getButton(page, 'Save rotation').tap();
 
   const rotationRef = backend.getVenueRefs(room.venueId).rotations.doc(rotationId);
-  await expect.poll(() => readDocument(rotationRef)).toMatchObject({ tableIds: [secondTableId, firstTableId] });
+  await expect
+    .poll(() => readDocument(rotationRef))
+    .toMatchObject({ tableIds: [secondTableId, firstTableId] });
 });

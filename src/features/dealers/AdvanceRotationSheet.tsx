@@ -1,3 +1,4 @@
+import { dealerErrorMessages } from '@floorcall/domain/dealers/errors';
 import {
   checkRotationAdvance,
   getRotationMoves,
@@ -9,7 +10,6 @@ import {
 import { getDealerName } from '@floorcall/domain/dealers/rules';
 import type { Rotation } from '@floorcall/domain/dealers/types';
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
-import { dealerErrorMessages } from '@floorcall/domain/dealers/errors';
 import { formatCount } from '@floorcall/domain/text/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -17,7 +17,9 @@ function formatProgress(
 ): string {
   const period = isOnBreak ? 'break' : 'down';
   if (!isOverdue) return `${formatDuration(remainingMs)} left in this ${period}`;
-  return remainingMs === 0 ? `This ${period} is up` : `This ${period} is ${formatDuration(-remainingMs)} over`;
+  return remainingMs === 0
+    ? `This ${period} is up`
+    : `This ${period} is ${formatDuration(-remainingMs)} over`;
 }
 
 /** The time left at the dealer's table or rotation break, and where they go next. */

@@ -1,8 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
 import { AssignmentTimer } from './AssignmentTimer';
+import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
 import { BreakState, OffDutyState, WaitingState } from './DutyStates';
 import { DutySwitch } from './DutySwitch';
 import { useDealerDuty, type DealerDuty } from './useDealerDuty';

@@ -26,7 +26,8 @@ export function OffDutyState(): ReactNode {
   }
   return (
     <EmptyState
-      picture="moon" tone="accent"
+      picture="moon"
+      tone="accent"
       title="You are off duty"
       message="Clock on when you’re ready, and the floor will give you a table."
       action={{

@@ -29,7 +29,9 @@ function RowButton(props: ButtonProps): ReactNode {
 }
 
 function getCaptionProps(isWarning: boolean): TextProps {
-  return isWarning ? { variant: 'captionStrong', color: 'warning' } : { variant: 'caption', color: 'textSecondary' };
+  return isWarning
+    ? { variant: 'captionStrong', color: 'warning' }
+    : { variant: 'caption', color: 'textSecondary' };
 }
 
 function AssignmentSummary({ shift }: { shift: DealerShift }): ReactNode {
@@ -42,9 +44,7 @@ function AssignmentSummary({ shift }: { shift: DealerShift }): ReactNode {
         <LiveText getText={(now) => formatDuration(now - shift.since)} />
       </Text>
       {' · '}
-      <Text {...getCaptionProps(needsBreak)}>
-        {formatAssignmentCount(count)}
-      </Text>
+      <Text {...getCaptionProps(needsBreak)}>{formatAssignmentCount(count)}</Text>
     </>
   );
 }

@@ -26,7 +26,13 @@ function formatCountdown({ remainingMs }: AssignmentProgress): string {
 }
 
 /** `progress` is null for a rotation in which nobody would move. */
-function RotationTitle({ rotation, progress }: { rotation: Rotation; progress: AssignmentProgress | null }): ReactNode {
+function RotationTitle({
+  rotation,
+  progress,
+}: {
+  rotation: Rotation;
+  progress: AssignmentProgress | null;
+}): ReactNode {
   const navigation = useNavigation();
   const caption = progress?.isOverdue ? 'Overdue' : 'Next push';
   const countdown = progress ? formatCountdown(progress) : 'Not running';
@@ -63,10 +69,7 @@ function CountdownCard({
   return (
     <Card tone={isOverdue ? 'warning' : undefined}>
       <View style={styles.row}>
-        <RotationTitle
-          rotation={rotation}
-          progress={progress}
-        />
+        <RotationTitle rotation={rotation} progress={progress} />
         <Button
           label="Push now"
           icon="sync"

@@ -1,5 +1,5 @@
-import type { Table } from '@floorcall/domain/tables/types';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
+import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

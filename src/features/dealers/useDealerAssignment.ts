@@ -28,7 +28,9 @@ export function useDealerAssignment(options?: ActionOptions): DealerAssignment {
     const name = getDealerName(shift);
     const currentTable = shift.tableId ? floor.tables.get(shift.tableId) : undefined;
     const replacedShift = findDealerShift(floor, table.dealerUserId);
-    const replacementText = replacedShift ? ` ${getDealerName(replacedShift)} will wait for another table.` : '';
+    const replacementText = replacedShift
+      ? ` ${getDealerName(replacedShift)} will wait for another table.`
+      : '';
     const isReassignmentConfirmed =
       currentTable !== undefined &&
       (await requestConfirmation({

@@ -3,24 +3,39 @@ import { screen } from '@testing-library/react-native';
 import { getLocalAddress } from '../../../dev/emulatorConfig';
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
 import { openStaffedTable } from '../../support/dealers';
-import { launchApp, openTab, pressControl, remoteAccounts, setNetworkConnected } from '../../support/phone';
+import {
+  launchApp,
+  openTab,
+  pressControl,
+  remoteAccounts,
+  setNetworkConnected,
+} from '../../support/phone';
 import { createRoom } from '../../support/room';
 
 async function createRequestRoom() {
   const room = await createRoom(remoteAccounts);
-  return { room, venueId: room.venueId, supervisor: await room.addStaff('supervisor'), ...(await openStaffedTable(room)) };
+  return {
+    room,
+    venueId: room.venueId,
+    supervisor: await room.addStaff('supervisor'),
+    ...(await openStaffedTable(room)),
+  };
 }
 
 describe('floor requests', () => {
   it('alerts a supervisor on another screen who denied notifications', async () => {
     const { venueId, supervisor, dealer } = await createRequestRoom();
-    await launchApp(supervisor, { pushGateway: createFakePushGateway(getLocalAddress(), 'denied') });
+    await launchApp(supervisor, {
+      pushGateway: createFakePushGateway(getLocalAddress(), 'denied'),
+    });
     await pressControl(/^Table T1/);
 
     await dealer.executeCommand('createFloorRequest', { venueId, type: 'callFloor' });
     await pressControl('View');
 
-    expect(await screen.findByRole('button', { name: 'Acknowledge Call floor · T1' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Acknowledge Call floor · T1' }),
+    ).toBeOnTheScreen();
   });
 
   it('frees the named seat from the request', async () => {
@@ -58,6 +73,8 @@ describe('floor requests', () => {
 
     setNetworkConnected(false);
 
-    expect(await screen.findByRole('button', { name: /^Acknowledge/, disabled: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Acknowledge/, disabled: true }),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,0 +1,152 @@
+import type { Page } from '@playwright/test';
+
+import { RemoteClient } from '../../dev/backend/RemoteClient';
+import { expect, getButton, openTab, test } from '../support/browser';
+import { readDocuments } from '../support/documents';
+import { createRoom, createUniqueEmail } from '../support/room';
+import { fillList, readListNames } from '../support/waitlistBackend';
+import { listNewGuests, requestSeat } from '../support/waitlistCommands';
+
+async function getHandleCenter(page: Page, entryId: string) {
+  const handle = page.getByTestId(`drag-handle-${entryId}`);
+  // A trial tap waits until the handle has stopped moving.
+  await handle.tap({ trial: true });
+  const { x, y, width, height } = await handle.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Drags an entry's handle with one finger to where another entry's handle is. */
+async function dragEntry(page: Page, entryId: string, targetEntryId: string) {
+  const start = await getHandleCenter(page, entryId);
+  const end = await getHandleCenter(page, targetEntryId);
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 30;
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: start.x, y: start.y + ((end.y - start.y) * stepIndex) / stepCount }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function openWaitlist(openDevice, room): Promise<Page> {
+  const page = await openDevice(await room.addStaff('supervisor'));
+  await openTab(page, 'Waitlist');
+  return page;
+}
+
+test('check 8: a seat request raises the badge, and Accept creates a waiting entry from the player app', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.openTable();
+  const page = await openWaitlist(openDevice, room);
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  const playerClient = new RemoteClient();
+  const player = await playerClient.createAccount({
+    email: createUniqueEmail(),
+    displayName: 'Robin Vale',
+  });
+
+  await requestSeat(room, player);
+  await playerClient.close();
+
+  await expect(page.getByRole('tab', { name: 'Waitlist, 1 new' })).toBeVisible();
+  await getButton(page, /^1 seat request/).tap();
+  await getButton(page, 'Accept Robin Vale').tap();
+  await getButton(page, 'Register a new guest').tap();
+  await getButton(page, 'Register and accept').tap();
+
+  await expect(getButton(page, 'Call Robin Vale')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Waitlist', exact: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await readDocuments(backend.getVenueRefs(room.venueId).waitlist)).toMatchObject([
+    { status: 'waiting', source: 'playerApp', game: 'holdem', stakesLabel: '1/2' },
+  ]);
+});
+
+test('dragging a handle by touch reorders the list', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const [ana, , cleo] = await listNewGuests(room, ['Ana', 'Ben', 'Cleo']);
+  const page = await openWaitlist(openDevice, room);
+  await expect(getButton(page, 'Call Cleo Ruiz')).toBeEnabled();
+
+  await dragEntry(page, cleo.entryId, ana.entryId);
+
+  await expect.poll(() => readListNames({ backend, ...room })).toEqual(['Cleo', 'Ana', 'Ben']);
+  await expect(getButton(page, /^1 Cleo Ruiz/)).toBeVisible();
+});
+
+test('a known guest joins the open list in 2 taps', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.openTable();
+  await room.createGuest({ firstName: 'Marcus', lastName: 'Lee' });
+  const page = await openWaitlist(openDevice, room);
+
+  await getButton(page, 'Add to waitlist').tap();
+  await expect(page.getByLabel('Name or member number')).toBeFocused();
+  await page.keyboard.type('marc');
+  await getButton(page, /^Marcus Lee, member/).tap();
+
+  await expect(getButton(page, /^1 Marcus Lee/)).toBeVisible();
+});
+
+test('a walk-in is registered onto the open list in 3 taps', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.openTable();
+  const page = await openWaitlist(openDevice, room);
+
+  await getButton(page, 'Add to waitlist').tap();
+  await expect(page.getByLabel('Name or member number')).toBeFocused();
+  await page.keyboard.type('Grace Park');
+  await getButton(page, 'Register a new guest').tap();
+  await getButton(page, 'Register and add').tap();
+
+  await expect(getButton(page, /^1 Grace Park/)).toBeVisible();
+});
+
+test('the last name of a list of 300 can be found and called', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await fillList(backend, room.venueId, 300);
+  const page = await openWaitlist(openDevice, room);
+
+  await page.getByLabel('Find a name on this list').fill('guest300');
+  await getButton(page, 'Call Guest300 Ruiz').tap();
+
+  await expect(getButton(page, /^300 Guest300 Ruiz.*Called/)).toBeVisible();
+});
+
+test.describe('the lobby board', () => {
+  async function openBoard(openDevice, room) {
+    const page = await openWaitlist(openDevice, room);
+    await getButton(page, 'Show the lobby board').tap();
+    await getButton(page, 'Show the board').tap();
+    await expect(getButton(page, 'Leave the lobby board')).toBeVisible();
+    return page;
+  }
+
+  test('returns after a restart', async ({ backend, openDevice }) => {
+    const room = await createRoom(backend);
+    await listNewGuests(room, ['Marcus Lee']);
+    const page = await openBoard(openDevice, room);
+
+    await page.reload();
+
+    await expect(page.getByText('Marcus L.')).toBeVisible();
+    await expect(page.getByRole('tab')).toHaveCount(0);
+  });
+
+  test('pages by itself through a long list', async ({ backend, openDevice }) => {
+    const room = await createRoom(backend);
+    await fillList(backend, room.venueId, 24);
+    const page = await openBoard(openDevice, room);
+
+    await expect(page.getByText('Guest1 R.')).toBeVisible();
+    await expect(page.getByText('Guest1 R.')).toBeHidden();
+    await expect(page.getByText('Guest24 R.')).toBeVisible();
+  });
+});

@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pressControl,
+  remoteAccounts,
+  setNetworkConnected,
+} from '../../support/phone';
+import { createAccount, createRoom } from '../../support/room';
+import { listNewGuest, listNewGuests, requestSeat } from '../../support/waitlistCommands';
+
+async function openWaitlist(room) {
+  await launchApp(await room.addStaff('supervisor'));
+  await openTab('Waitlist');
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+describe('the Waitlist tab', () => {
+  it('starts a list without a table for a call-in', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest();
+    await openWaitlist(room);
+
+    await pressControl('Start a list');
+    await fillField('Stakes', '$5-$10');
+    await pressControl('Call-in', 'tab');
+    await fillField('Name or member number', 'ana');
+    await pressControl(/^Ana Ruiz, member/);
+
+    expect(await screen.findByRole('radio', { name: 'Hold’em 5/10 · 1' })).toBeOnTheScreen();
+    expect(await screen.findByText('Not here yet')).toBeOnTheScreen();
+  });
+
+  it('counts a call down', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuest(room);
+    await openWaitlist(room);
+
+    await pressControl('Call Ana Ruiz');
+
+    expect(await screen.findByText(/^Called, \d+:\d\d left$/)).toBeOnTheScreen();
+  });
+
+  it('seats the next guest in the open seat', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.openTable();
+    await listNewGuest(room);
+    await openWaitlist(room);
+
+    await pressControl('Seat Ana Ruiz');
+
+    expect(await screen.findByText('Ana seated at T1 seat 1')).toBeOnTheScreen();
+  });
+
+  it('moves a guest down without dragging', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuests(room, ['Ana', 'Ben', 'Cleo']);
+    await openWaitlist(room);
+
+    await pressControl(/^1 Ana Ruiz/);
+    await pressControl('Move down');
+
+    expect(await screen.findByText('Number 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('undoes a removal', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuests(room, ['Ana', 'Ben']);
+    await openWaitlist(room);
+    await pressControl(/^1 Ana Ruiz/);
+    await pressControl('Remove from list');
+    await findButton(/^1 Ben Ruiz/);
+
+    await pressControl('Undo');
+
+    expect(await findButton(/^1 Ana Ruiz/)).toBeOnTheScreen();
+  });
+
+  it('starts a game with the confirmed names', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuests(room, ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay']);
+    await openWaitlist(room);
+
+    await pressControl('Start this game');
+    await pressControl(/Ben Ruiz/, 'checkbox');
+    await pressControl('Open table with 5 players');
+
+    expect(await screen.findByText('1 waiting · 1 table')).toBeOnTheScreen();
+  });
+
+  it('links a first request to the guest whom staff confirm', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ firstName: 'Robin', lastName: 'Valentine' });
+    await requestSeat(room, await createAccount(remoteAccounts, 'Robin Vale'));
+    await openWaitlist(room);
+
+    await pressControl(/1 seat request/);
+    await pressControl('Accept Robin Vale');
+    await pressControl(/^Robin Valentine, member/);
+    await pressControl('Link and accept');
+
+    expect(await findButton(/^1 Robin Valentine/)).toBeOnTheScreen();
+  });
+
+  it('declines a request after a confirmation', async () => {
+    const room = await createRoom(remoteAccounts);
+    await requestSeat(room, await createAccount(remoteAccounts, 'Robin Vale'));
+    await openWaitlist(room);
+
+    await pressControl(/1 seat request/);
+    await pressControl('Decline Robin Vale');
+    await pressControl('Decline request');
+
+    expect(await screen.findByText('Request declined')).toBeOnTheScreen();
+  });
+});
+
+describe('the lobby board', () => {
+  async function openBoard() {
+    const room = await createRoom(remoteAccounts);
+    await openWaitlist(room);
+    await pressControl('Show the lobby board');
+    await pressControl('Show the board');
+    await findButton('Leave the lobby board');
+    return room;
+  }
+
+  it('shows a new guest by first name and last initial only', async () => {
+    const room = await openBoard();
+
+    await listNewGuest(room, 'Marcus Lee');
+
+    expect(await screen.findByText('Marcus L.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Lee/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('is marked when it is stale', async () => {
+    await openBoard();
+
+    setNetworkConnected(false);
+
+    expect(await screen.findByText(/stale since/)).toBeOnTheScreen();
+  });
+
+  it('signs out when it is left', async () => {
+    await openBoard();
+
+    await pressControl('Leave the lobby board');
+    await pressControl('Sign out');
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
+});

@@ -34,6 +34,18 @@ export function findGuestEntry(guest: Guest, game: GameStakes): GuestEntry | und
   return guest.activeEntries.find((entry) => isSameGame(entry, game));
 }
 
+/** Seating a guest who is already seated is a move, which keeps their entries for other games. */
+export function getEntriesEndedBySeating(
+  guest: Guest,
+  game: GameStakes,
+  retainedEntryIds: readonly string[],
+): GuestEntry[] {
+  return guest.activeEntries.filter(
+    (entry) =>
+      isSameGame(entry, game) || (!guest.seat && !retainedEntryIds.includes(entry.entryId)),
+  );
+}
+
 export function hasArrived(entry: Pick<WaitlistEntry, 'arrivalDeadlineAt'>): boolean {
   return entry.arrivalDeadlineAt === null;
 }

@@ -1,8 +1,8 @@
 import type { Room } from './room';
+import { HOLDEM, OMAHA } from './waitingGuests';
 import type { Account } from '../../dev/backend/account';
 
-export const HOLDEM = { game: 'holdem', stakesLabel: '1/2' } as const;
-export const OMAHA = { game: 'omaha', stakesLabel: '2/5' } as const;
+export { HOLDEM, OMAHA };
 
 export async function listGuest(room: Room, guestId: string, fields = {}) {
   const { entryIds } = await room.owner.executeCommand('addWaitlistEntries', {

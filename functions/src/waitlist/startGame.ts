@@ -1,6 +1,6 @@
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { isSameGame } from '@floorcall/domain/tables/games';
-import { checkPlayerCount } from '@floorcall/domain/waitlist/rules';
+import { checkPlayerCount, getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
 import { loadActiveEntry } from './entryReads';
 import { markEntriesSeated } from './entryWrites';
@@ -29,10 +29,7 @@ export const startGame: VenueCommand<'startGame'> = {
 
     const table = await startTable(context, input);
     guests.forEach((guest, index) => {
-      const endedEntries = guest.activeEntries.filter(
-        (entry) =>
-          isSameGame(entry, table) || (!guest.seat && !retainedEntryIds.includes(entry.entryId)),
-      );
+      const endedEntries = getEntriesEndedBySeating(guest, table, retainedEntryIds);
       const unseatedGuest = releaseSeat(context, admitGuest(context, guest));
       const seatedGuest = allocateSeat(context, unseatedGuest, table, index + 1);
       saveGuest(context, markEntriesSeated(context, seatedGuest, endedEntries, table));

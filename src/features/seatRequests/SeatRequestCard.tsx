@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { getPlayerName } from '@floorcall/domain/seatRequests/rules';
@@ -6,7 +5,6 @@ import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { formatGame } from '@floorcall/domain/tables/games';
 import { formatDuration } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -22,35 +20,30 @@ import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useFetch } from '../../hooks/useFetch';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { createVenueQuery } from '../../services/database';
-import { useServices } from '../../services/services';
 import { spacing } from '../../theme/layout';
 
-/** `data` is null for a player whom staff have not linked to a guest. */
-function useLinkedGuest({ venueId, playerAppUserId }: SeatRequest): UseQueryResult<Guest | null> {
-  const { database } = useServices();
-  const query = createVenueQuery(venueId, 'guests', {
-    filters: [['playerAppUserId', '==', playerAppUserId]],
-    limit: 1,
-  });
-  return useFetch(['linkedGuest', query], async () => (await database.fetch(query))[0] ?? null);
+/** Null for a player whom staff have not linked to a guest, and undefined while that is unknown. */
+function useLinkedGuest({ venueId, playerAppUserId }: SeatRequest): Guest | null | undefined {
+  const { status, documents } = useLiveQuery(
+    createVenueQuery(venueId, 'guests', { filters: [['playerAppUserId', '==', playerAppUserId]] }),
+  );
+  const [guest] = documents.values();
+  return guest ?? (status === 'live' ? null : undefined);
 }
 
 export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNode {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const linkedGuest = useLinkedGuest(request);
+  const guest = useLinkedGuest(request);
   const acceptRequest = useAcceptRequest(request);
   const declineRequest = useCommand('declineSeatRequest', { errorDisplay: 'inline' });
-  const guest = linkedGuest.data;
   const name = guest ? getFullName(guest) : getPlayerName(request);
-  const loadErrorMessage = linkedGuest.error && getErrorMessage(linkedGuest.error);
 
   async function acceptOrLink(): Promise<void> {
-    const currentGuest = guest ?? (await linkedGuest.refetch()).data;
-    if (currentGuest) await acceptRequest.execute(currentGuest.id, getFullName(currentGuest));
-    else if (currentGuest === null) navigation.navigate('LinkPlayer', { requestId: request.id });
+    if (guest) await acceptRequest.execute(guest.id, name);
+    else navigation.navigate('LinkPlayer', { requestId: request.id });
   }
 
   async function confirmAndDecline(): Promise<void> {
@@ -85,9 +78,7 @@ export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNod
           ))
         }
       />
-      <Notice
-        message={acceptRequest.errorMessage ?? declineRequest.errorMessage ?? loadErrorMessage}
-      />
+      <Notice message={acceptRequest.errorMessage ?? declineRequest.errorMessage} />
       <ButtonRow>
         <Button
           label="Decline"
@@ -101,7 +92,7 @@ export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNod
           label="Accept"
           accessibilityLabel={`Accept ${name}`}
           isCompact
-          isDisabled={acceptRequest.isDisabled}
+          isDisabled={acceptRequest.isDisabled || guest === undefined}
           isLoading={acceptRequest.pendingGuestId !== undefined}
           onPress={acceptOrLink}
         />

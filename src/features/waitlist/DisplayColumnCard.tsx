@@ -10,10 +10,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DisplayText } from './DisplayText';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { useFloorStore } from '../../stores/floorStore';
-import { spacing } from '../../theme/layout';
+import { applyOpacity } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 
 const PADDING = 20;
@@ -55,7 +55,13 @@ function DisplayRow({ entry, index, scale }: DisplayRowProps): ReactNode {
       >
         {guest && formatPublicName(guest)}
       </DisplayText>
-      {isCalled && <Badge label="Called" tone="info" />}
+      {isCalled && (
+        <View style={[styles.badge, { paddingHorizontal: 10 * scale, paddingVertical: 3 * scale }]}>
+          <DisplayText variant="badge" size={14 * scale} color="info">
+            Called
+          </DisplayText>
+        </View>
+      )}
     </View>
   );
 }
@@ -106,4 +112,5 @@ const useStyles = createThemedStyles((colors) => ({
   heading: { marginBottom: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
+  badge: { borderRadius: radii.pill, backgroundColor: applyOpacity(colors.info, 0.12) },
 }));

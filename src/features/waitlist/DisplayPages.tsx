@@ -9,7 +9,6 @@ import { useWaitEstimates } from './useWaitEstimates';
 import { useWaitlists } from './useWaitlists';
 import { EmptyState } from '../../components/EmptyState';
 import { useNow } from '../../hooks/useNow';
-import { useIsOffline } from '../../stores/connectionStore';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 
@@ -42,7 +41,6 @@ export function DisplayPages({ scale }: { scale: number }): ReactNode {
   const [columnHeight, setColumnHeight] = useState(window.height);
   const lists = useWaitlists();
   const estimates = useWaitEstimates();
-  const isStale = useIsOffline();
   const columnCount = Math.max(1, Math.floor(window.width / (MIN_COLUMN_WIDTH * scale)));
   const pages = getDisplayPages(lists, columnCount, countVisibleRows(columnHeight, scale));
   const pageIndex = useNow((now) => Math.floor(now / PAGE_DURATION_MS) % Math.max(1, pages.length));
@@ -60,7 +58,7 @@ export function DisplayPages({ scale }: { scale: number }): ReactNode {
   return (
     <View style={styles.board}>
       <View
-        style={[styles.columns, isStale && styles.stale]}
+        style={styles.columns}
         onLayout={(event) => setColumnHeight(event.nativeEvent.layout.height)}
       >
         {columns.map((column) => (
@@ -80,7 +78,6 @@ export function DisplayPages({ scale }: { scale: number }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   board: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.md, overflow: 'hidden' },
-  stale: { opacity: 0.75 },
   dots: {
     height: spacing.xl,
     flexDirection: 'row',

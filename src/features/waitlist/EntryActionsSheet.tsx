@@ -99,7 +99,7 @@ function EntryActions({ entry, guest, navigation }: EntryActionsProps): ReactNod
           {...callEntry.buttonProps}
         />
         <Button
-          label="Pick a seat"
+          label="Pick seat"
           icon="grid-outline"
           variant="secondary"
           isDisabled={seatGuest.isDisabled}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useListEntries } from './useWaitlists';
+import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -10,42 +11,53 @@ import { Notice } from '../../components/Notice';
 import { useCommand } from '../../hooks/useCommand';
 import { spacing } from '../../theme/layout';
 
+type Move = 'top' | 'up' | 'down';
+
 /** Reorders without dragging. */
 export function EntryMoveButtons({ entry }: { entry: WaitlistEntry }): ReactNode {
   const entries = useListEntries(entry);
   const reorderEntry = useCommand('reorderWaitlistEntry', { errorDisplay: 'inline' });
-  const [pressedLabel, setPressedLabel] = useState<string | null>(null);
+  const [pressedMove, setPressedMove] = useState<Move | null>(null);
   const index = entries.findIndex(({ id }) => id === entry.id);
   const otherEntries = entries.filter(({ id }) => id !== entry.id);
-  const moves = [
-    { label: 'Move to the top', icon: 'push-outline', toIndex: 0 },
-    { label: 'Move up', icon: 'arrow-up', toIndex: Math.max(0, index - 1) },
-    { label: 'Move down', icon: 'arrow-down', toIndex: Math.min(otherEntries.length, index + 1) },
-  ] as const;
 
-  function moveToIndex(label: string, toIndex: number): Promise<unknown> {
-    setPressedLabel(label);
+  function getMoveProps(
+    move: Move,
+    toIndex: number,
+  ): Pick<ButtonProps, 'isDisabled' | 'isLoading' | 'onPress'> {
+    const isPossible = toIndex !== index && toIndex >= 0 && toIndex < entries.length;
     const previousEntryId = otherEntries[toIndex - 1]?.id ?? null;
-    return reorderEntry.execute({ venueId: entry.venueId, entryId: entry.id, previousEntryId });
+    return {
+      isDisabled: reorderEntry.isDisabled || !isPossible,
+      isLoading: reorderEntry.isPending && pressedMove === move,
+      onPress: () => {
+        setPressedMove(move);
+        return reorderEntry.execute({ venueId: entry.venueId, entryId: entry.id, previousEntryId });
+      },
+    };
   }
 
   return (
     <>
       <ListGroup>
         <ListRow
-          title={`Number ${index + 1} of ${entries.length}`}
+          title={`${index + 1} of ${entries.length}`}
+          subtitle="Position"
           action={
             <View style={styles.buttons}>
-              {moves.map(({ label, icon, toIndex }) => (
-                <IconButton
-                  key={label}
-                  label={label}
-                  icon={icon}
-                  isDisabled={reorderEntry.isDisabled || toIndex === index}
-                  isLoading={reorderEntry.isPending && pressedLabel === label}
-                  onPress={() => moveToIndex(label, toIndex)}
-                />
-              ))}
+              <Button
+                label="Top"
+                accessibilityLabel="Move to the top"
+                variant="secondary"
+                isCompact
+                {...getMoveProps('top', 0)}
+              />
+              <IconButton label="Move up" icon="arrow-up" {...getMoveProps('up', index - 1)} />
+              <IconButton
+                label="Move down"
+                icon="arrow-down"
+                {...getMoveProps('down', index + 1)}
+              />
             </View>
           }
         />

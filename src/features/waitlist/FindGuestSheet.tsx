@@ -8,6 +8,7 @@ import { JoinFields } from './JoinFields';
 import { useJoinForm } from './useJoinForm';
 import { useSelectedList, useWaitlists } from './useWaitlists';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
@@ -48,12 +49,24 @@ export function FindGuestSheet(): ReactNode {
 
   function changeQuery(text: string): void {
     command.clearError();
+    form.collapseNewList();
     setQuery(text);
+  }
+
+  function changeMode(nextIsRegistering: boolean): void {
+    command.clearError();
+    form.collapseNewList();
+    setIsRegistering(nextIsRegistering);
   }
 
   if (isRegistering) {
     return (
-      <Sheet title="Register a new guest" isTall footer={<Notice message={command.errorMessage} />}>
+      <Sheet
+        key="register"
+        title="Register a new guest"
+        isTall
+        footer={<Notice message={command.errorMessage} />}
+      >
         <JoinFields form={form} games={games} />
         <QuickGuestForm
           initialQuery={query}
@@ -61,7 +74,7 @@ export function FindGuestSheet(): ReactNode {
           isSubmitting={command.isPending}
           onCreated={form.addGuest}
         />
-        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
+        <Button label="Back to search" variant="plain" onPress={() => changeMode(false)} />
       </Sheet>
     );
   }
@@ -86,7 +99,7 @@ export function FindGuestSheet(): ReactNode {
             icon="person-add-outline"
             variant="secondary"
             isDisabled={isDisabled}
-            onPress={() => setIsRegistering(true)}
+            onPress={() => changeMode(true)}
           />
         </>
       }
@@ -98,6 +111,14 @@ export function FindGuestSheet(): ReactNode {
         isDisabled={isDisabled}
         onSelect={addGuest}
       />
+      {query.trim() === '' && idleGuests.length === 0 && !form.options.hasNewList && (
+        <EmptyState
+          picture="search-outline"
+          tone="textSecondary"
+          title="Find the guest"
+          message="Type a name or member number. A guest who is in the room is checked in too."
+        />
+      )}
       {query.trim() === '' && idleGuests.length > 0 && (
         <>
           <SectionLabel label="Checked in, not playing" />

@@ -40,6 +40,10 @@ interface JoinFieldsProps {
 /** Which lists a guest joins, and whether they are in the room. */
 export function JoinFields({ form, games, allowsCallIn = true }: JoinFieldsProps): ReactNode {
   const { options, changeOptions } = form;
+  const newGames = options.games.filter(
+    (chosenGame) => !games.some((game) => isSameGame(game, chosenGame)),
+  );
+  const offeredGames = [...newGames, ...games];
 
   function isChosen(game: GameStakes): boolean {
     return options.games.some((chosenGame) => isSameGame(chosenGame, game));
@@ -52,7 +56,7 @@ export function JoinFields({ form, games, allowsCallIn = true }: JoinFieldsProps
 
   return (
     <>
-      {games.length > 0 && (
+      {(offeredGames.length > 0 || !options.hasNewList) && (
         <Field errorMessage={form.hasChosenList ? null : 'Choose at least one list.'}>
           <ChipRow>
             <Chip
@@ -62,7 +66,7 @@ export function JoinFields({ form, games, allowsCallIn = true }: JoinFieldsProps
               isSelected={options.hasNewList}
               onPress={() => changeOptions({ hasNewList: !options.hasNewList })}
             />
-            {games.map((game) => (
+            {offeredGames.map((game) => (
               <Chip
                 key={getGameKey(game)}
                 label={formatGame(game)}

@@ -11,17 +11,20 @@ import { IconButton } from '../../components/IconButton';
 import { LiveText } from '../../components/LiveText';
 import { FloorContent } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
+import { useIsOffline } from '../../stores/connectionStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 
 /** The board's sizes are given for a tablet whose shorter side is this long. */
 const REFERENCE_SIDE = 820;
 const MIN_SCALE = 0.7;
+const MIN_WIDTH_FOR_CLOCK = 480;
 
 /** The lobby board, for a tablet or a mirrored TV. */
 export function WaitlistDisplayScreen(): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const venue = useVenue();
+  const isStale = useIsOffline();
   const leaveDisplay = useLeaveDisplay();
   const { width, height } = useWindowDimensions();
   const scale = Math.max(MIN_SCALE, Math.min(width, height) / REFERENCE_SIDE);
@@ -32,9 +35,20 @@ export function WaitlistDisplayScreen(): ReactNode {
       <DisplayText role="heading" variant="display" size={34 * scale} style={styles.name}>
         {venue.name}
       </DisplayText>
-      <DisplayText variant="display" size={28 * scale} color="textSecondary" isTabular>
-        <LiveText getText={(now) => formatClockTime(now, venue.timeZone)} />
-      </DisplayText>
+      {width >= MIN_WIDTH_FOR_CLOCK && (
+        <DisplayText
+          variant="display"
+          size={28 * scale}
+          color={isStale ? 'warning' : 'textSecondary'}
+          isTabular
+        >
+          {isStale ? (
+            'Not live'
+          ) : (
+            <LiveText getText={(now) => formatClockTime(now, venue.timeZone)} />
+          )}
+        </DisplayText>
+      )}
       <IconButton
         icon="log-out-outline"
         label="Leave the lobby board"

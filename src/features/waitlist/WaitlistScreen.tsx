@@ -1,11 +1,10 @@
-import { formatGame } from '@floorcall/domain/tables/games';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ListChips } from './ListChips';
 import { useOpenDisplay } from './useDisplayMode';
-import { selectList, useSelectedList, useWaitlists } from './useWaitlists';
+import { useSelectedList, useWaitlists } from './useWaitlists';
 import { WaitlistView } from './WaitlistView';
-import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -37,16 +36,7 @@ export function WaitlistScreen(): ReactNode {
       <FloorContent>
         {selectedList ? (
           <>
-            <ChipRow>
-              {lists.map((list) => (
-                <Chip
-                  key={list.key}
-                  label={`${formatGame(list)} · ${list.entries.length}`}
-                  isSelected={list === selectedList}
-                  onPress={() => selectList(list)}
-                />
-              ))}
-            </ChipRow>
+            <ListChips lists={lists} selectedKey={selectedList.key} />
             <WaitlistView
               key={selectedList.key}
               list={selectedList}

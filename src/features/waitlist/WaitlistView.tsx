@@ -84,6 +84,7 @@ export function WaitlistView({ list, addAction }: WaitlistViewProps): ReactNode 
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       style={scrollStyles.view}
       contentContainerStyle={scrollStyles.content}
     >

@@ -12,7 +12,6 @@ import { useCommand, type Command } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
 
 export interface JoinOptions {
-  /** The chosen lists among those that exist. */
   games: GameStakes[];
   /** The guest also joins the list that `newListForm` describes. */
   hasNewList: boolean;
@@ -23,6 +22,8 @@ export interface JoinForm {
   options: JoinOptions;
   changeOptions: (changes: Partial<JoinOptions>) => void;
   newListForm: UseFormReturn<GameStakes>;
+  /** Turns a valid new list into a chosen one, which frees the space of its fields. */
+  collapseNewList: () => void;
   command: Command<'addWaitlistEntries'>;
   hasChosenList: boolean;
   /** Adds the guest to the chosen lists, and closes the sheet. */
@@ -68,6 +69,14 @@ export function useJoinForm(initialGame: GameStakes | undefined): JoinForm {
     setOptions({ ...options, ...changes });
   }
 
+  function collapseNewList(): void {
+    const values = newListForm.getValues();
+    if (!options.hasNewList || !gameStakesSchema.isValidSync(values)) return;
+    const games = getDistinctGames([gameStakesSchema.cast(values), ...options.games]);
+    changeOptions({ games, hasNewList: false });
+    newListForm.reset();
+  }
+
   const hasChosenList = options.hasNewList || options.games.length > 0;
-  return { options, changeOptions, newListForm, command, hasChosenList, addGuest };
+  return { options, changeOptions, newListForm, collapseNewList, command, hasChosenList, addGuest };
 }

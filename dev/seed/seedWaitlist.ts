@@ -84,6 +84,10 @@ export async function seedWaitlist(evening: Evening): Promise<void> {
     return addEntries(evening, venue, takeGuestId(venue), plan);
   }
 
+  await accounts.manager.executeCommand('updateVenueSettings', {
+    venueId: northRoom.venueId,
+    settings: { isListed: true },
+  });
   await seedEarlierSeatings(evening);
   const [calledEntryId] = await addGuest({ minutesAgo: 26, games: [HOLDEM_1_2] });
   await addGuest({ minutesAgo: 19, games: [HOLDEM_1_2, OMAHA_2_5] });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { RemoteClient } from '../../dev/backend/RemoteClient';
 import { expect, getButton, openTab, test } from '../support/browser';
+import { openStaffedTable } from '../support/dealers';
 import { readDocuments } from '../support/documents';
 import { createRoom, createUniqueEmail } from '../support/room';
 import { fillList, readListNames } from '../support/waitlistBackend';
@@ -138,6 +139,19 @@ test.describe('the lobby board', () => {
 
     await expect(page.getByText('Marcus L.')).toBeVisible();
     await expect(page.getByRole('tab')).toHaveCount(0);
+  });
+
+  test('shows no staff alert', async ({ backend, openDevice }) => {
+    const room = await createRoom(backend);
+    const { dealer } = await openStaffedTable(room);
+    const page = await openBoard(openDevice, room);
+
+    await dealer.executeCommand('createFloorRequest', { venueId: room.venueId, type: 'callFloor' });
+    // Snapshots arrive in order, so the request has reached the board once this guest shows.
+    await listNewGuests(room, ['Marcus Lee']);
+
+    await expect(page.getByText('Marcus L.')).toBeVisible();
+    expect(await page.getByTestId('toast').count()).toBe(0);
   });
 
   test('pages by itself through a long list', async ({ backend, openDevice }) => {

@@ -62,7 +62,7 @@ describe('the Waitlist tab', () => {
     await listNewGuests(room, ['Ana', 'Ben', 'Cleo']);
     await openWaitlist(room);
 
-    await pressControl(/^1 Ana Ruiz/);
+    await pressControl(/^1 ?Ana Ruiz/);
     await pressControl('Move down');
 
     expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
@@ -72,13 +72,13 @@ describe('the Waitlist tab', () => {
     const room = await createRoom(remoteAccounts);
     await listNewGuests(room, ['Ana', 'Ben']);
     await openWaitlist(room);
-    await pressControl(/^1 Ana Ruiz/);
+    await pressControl(/^1 ?Ana Ruiz/);
     await pressControl('Remove from list');
-    await findButton(/^1 Ben Ruiz/);
+    await findButton(/^1 ?Ben Ruiz/);
 
     await pressControl('Undo');
 
-    expect(await findButton(/^1 Ana Ruiz/)).toBeOnTheScreen();
+    expect(await findButton(/^1 ?Ana Ruiz/)).toBeOnTheScreen();
   });
 
   it('starts a game with the confirmed names', async () => {
@@ -104,7 +104,7 @@ describe('the Waitlist tab', () => {
     await pressControl(/^Robin Valentine, member/);
     await pressControl('Link and accept');
 
-    expect(await findButton(/^1 Robin Valentine/)).toBeOnTheScreen();
+    expect(await findButton(/^1 ?Robin Valentine/)).toBeOnTheScreen();
   });
 
   it('declines a request after a confirmation', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import {
   fillField,
@@ -10,6 +11,9 @@ import {
 } from '../../support/phone';
 import { createAccount, createRoom } from '../../support/room';
 import { listNewGuest, listNewGuests, requestSeat } from '../../support/waitlistCommands';
+
+// Under Jest a scroll view has no native tag, about which the sortable list's auto-scroll warns.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 async function openWaitlist(room) {
   await launchApp(await room.addStaff('supervisor'));

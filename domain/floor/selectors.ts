@@ -54,7 +54,7 @@ export function findDealerShift(
   return [...floor.shifts.values()].find((shift) => shift.userId === userId);
 }
 
-/** The table's unresolved request that matters most: a floor call, or else the oldest. */
+/** The table's unresolved request that matters most: an unanswered one first, then the oldest. */
 export function findTableRequest(
   floor: Pick<Floor, 'floorRequests'>,
   tableId: string,
@@ -62,7 +62,7 @@ export function findTableRequest(
   const requests = sortOldestFirst(
     [...floor.floorRequests.values()].filter((request) => request.tableId === tableId),
   );
-  return requests.find((request) => request.type === 'callFloor') ?? requests[0];
+  return requests.find((request) => request.status === 'open') ?? requests[0];
 }
 
 export function countFloor(floor: Floor): VenueCounters {

@@ -4,13 +4,16 @@ import { getSeatNumbers } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useTheme';
 import { Text } from '../Text';
+import { DealerMarker } from './DealerMarker';
+import { MARKER_WIDTH } from './NameTag';
 import { getSeatPoint, type Size } from './seatGeometry';
-import { DealerMarker, MARKER_WIDTH, SeatMarker, type SeatMarkerProps } from './SeatMarker';
+import { SeatMarker, type SeatMarkerProps } from './SeatMarker';
 import { TableSurface } from './TableSurface';
 
 /** Ten seats overlap in less, so a smaller screen scrolls. */
@@ -89,19 +92,21 @@ export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps
           {formatGame(table)}
         </Text>
       </View>
-      {getSeatNumbers(table).map((seatNo) => {
-        const seat = seats.find((candidate) => candidate.seatNo === seatNo);
-        return (
-          <View key={seatNo} style={getMarkerStyle(seatNo)}>
-            <SeatMarker
-              seatNo={seatNo}
-              seat={seat}
-              diameter={diameter}
-              {...getSeatProps?.(seatNo, seat)}
-            />
-          </View>
-        );
-      })}
+      <LayoutAnimationConfig skipEntering>
+        {getSeatNumbers(table).map((seatNo) => {
+          const seat = seats.find((candidate) => candidate.seatNo === seatNo);
+          return (
+            <View key={seatNo} style={getMarkerStyle(seatNo)}>
+              <SeatMarker
+                seatNo={seatNo}
+                seat={seat}
+                diameter={diameter}
+                {...getSeatProps?.(seatNo, seat)}
+              />
+            </View>
+          );
+        })}
+      </LayoutAnimationConfig>
       <View style={getMarkerStyle(0)}>
         <DealerMarker name={dealerName} diameter={diameter} />
       </View>

@@ -3,19 +3,18 @@ import type { Seat } from '@floorcall/domain/seating/types';
 import { countMinutes } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { useNow } from '../../hooks/useNow';
 import { useVenue } from '../../stores/sessionStore';
-import { radii } from '../../theme/layout';
+import { MOTION_DURATION_MS, radii } from '../../theme/layout';
 import { createThemedStyles, useColors } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { MARKER_WIDTH, NameTag, TagText } from './NameTag';
 
-export const MARKER_WIDTH = 84;
-/** The map has no room for larger text; each marker's spoken label says the same. */
-const MAX_MARKER_FONT_SCALE = 1.1;
+const SEAT_CHANGE_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
 export interface SeatMarkerProps {
   seatNo: number;
@@ -28,30 +27,6 @@ export interface SeatMarkerProps {
   isDisabled?: boolean;
   /** A long press does the same as a tap. Without a handler the seat is read-only. */
   onPress?: () => unknown;
-}
-
-function NameTag({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().nameTag}>{children}</View>;
-}
-
-function TagText({
-  children,
-  color,
-}: {
-  children: ReactNode;
-  color?: 'success' | 'warning' | 'danger' | 'textSecondary';
-}): ReactNode {
-  return (
-    <Text
-      variant="badge"
-      color={color}
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_MARKER_FONT_SCALE}
-      style={useStyles().tagText}
-    >
-      {children}
-    </Text>
-  );
 }
 
 function useIsBreakOverdue(seat: Seat | undefined): boolean {
@@ -142,7 +117,14 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
       {isSelected && (
         <View style={[styles.selectionRing, { width: diameter + 8, height: diameter + 8 }]} />
       )}
-      <MarkerContent {...props} />
+      {/* The key replays the animation when the seat changes hands or state. */}
+      <Animated.View
+        key={`${seat?.guestId} ${seat?.state}`}
+        entering={SEAT_CHANGE_ANIMATION}
+        style={styles.content}
+      >
+        <MarkerContent {...props} />
+      </Animated.View>
       {isPending && (
         <View style={[styles.circle, styles.pendingCircle, { width: diameter, height: diameter }]}>
           <ActivityIndicator aria-hidden color={colors.success} />
@@ -173,41 +155,9 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
   );
 }
 
-export function DealerMarker({
-  name,
-  diameter,
-}: {
-  name: string | null;
-  diameter: number;
-}): ReactNode {
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={name ? `Dealer, ${name}` : 'No dealer'}
-      style={styles.marker}
-    >
-      <View
-        style={[
-          styles.dealer,
-          !name && styles.missingDealer,
-          { width: diameter, height: diameter },
-        ]}
-      >
-        <Text variant="title" color={name ? 'background' : 'warning'} allowFontScaling={false}>
-          D
-        </Text>
-      </View>
-      <NameTag>
-        <TagText color={name ? undefined : 'warning'}>{name ?? 'No dealer'}</TagText>
-      </NameTag>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   marker: { width: MARKER_WIDTH, alignItems: 'center' },
+  content: { alignItems: 'center' },
   opaque: { opacity: 1 },
   circle: {
     borderRadius: radii.pill,
@@ -226,32 +176,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
-  dealer: {
-    borderRadius: 16,
-    borderWidth: 2,
-    borderColor: colors.background,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.textPrimary,
-  },
-  missingDealer: {
-    borderStyle: 'dashed',
-    borderColor: colors.warning,
-    backgroundColor: colors.surface,
-  },
-  nameTag: {
-    maxWidth: MARKER_WIDTH,
-    marginTop: -5,
-    paddingHorizontal: 7,
-    paddingVertical: 2,
-    flexDirection: 'row',
-    gap: 3,
-    borderRadius: 8,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  tagText: { flexShrink: 1 },
   seatNumber: {
     position: 'absolute',
     top: -4,

@@ -1,10 +1,14 @@
-import { formatDuration, formatStopwatch } from '@floorcall/domain/time/format';
+import { countMinutes, formatDuration, formatStopwatch } from '@floorcall/domain/time/format';
 import { getCallDeadline, hasArrived } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
 
 import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
+
+function formatWait(durationMs: number): string {
+  return countMinutes(durationMs) === 0 ? 'just added' : `waited ${formatDuration(durationMs)}`;
+}
 
 /** `waited 26 min`, the countdown of a call, or `not here yet`, for use inside a caption. */
 export function EntryWaitText({ entry }: { entry: WaitlistEntry }): ReactNode {
@@ -16,8 +20,7 @@ export function EntryWaitText({ entry }: { entry: WaitlistEntry }): ReactNode {
       </Text>
     );
   }
-  if (hasArrived(entry))
-    return <LiveText getText={(now) => `waited ${formatDuration(now - entry.createdAt)}`} />;
+  if (hasArrived(entry)) return <LiveText getText={(now) => formatWait(now - entry.createdAt)} />;
   return (
     <Text variant="captionStrong" color="warning">
       not here yet

@@ -4,30 +4,22 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { getDestinationTables } from '@floorcall/domain/seating/destinations';
 import { formatSeat } from '@floorcall/domain/seating/rules';
-import type { GuestSeat, Seat } from '@floorcall/domain/seating/types';
+import type { Seat } from '@floorcall/domain/seating/types';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';
 
-import { useSeatGuest } from './useSeatGuest';
+import { DestinationMap } from './DestinationMap';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
 import { LoadingState } from '../../components/LoadStates';
-import { Notice } from '../../components/Notice';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { useClose } from '../../components/Sheet';
-import type { SeatMarkerProps } from '../../components/table/SeatMarker';
+import { Screen } from '../../components/Screen';
 import { TableDiagram } from '../../components/table/TableDiagram';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
-import { useCommand } from '../../hooks/useCommand';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
-import { TableSeatMap } from '../tables/TableSeatMap';
 
 function TableChip({
   table,
@@ -48,61 +40,6 @@ function TableChip({
   );
 }
 
-function DestinationMap({ guest, table }: { guest: Guest; table: Table }): ReactNode {
-  const closeScreen = useClose();
-  const confirm = useConfirm();
-  const seatGuest = useSeatGuest({ errorDisplay: 'inline' });
-  const swapGuests = useCommand('swapGuests', { errorDisplay: 'inline' });
-  const { isDisabled } = seatGuest;
-
-  async function takeSeat(seatNo: number): Promise<void> {
-    swapGuests.clearError();
-    if (await seatGuest.execute({ guest, table, seatNo })) closeScreen();
-  }
-
-  async function confirmSwap(ownSeat: GuestSeat, otherSeat: Seat): Promise<void> {
-    seatGuest.clearError();
-    const names = `${guest.firstName} and ${otherSeat.firstName}`;
-    const isConfirmed = await confirm({
-      title: `Swap ${names}?`,
-      message: `${guest.firstName} moves to ${formatSeat({ tableLabel: table.label, seatNo: otherSeat.seatNo })}, and ${otherSeat.firstName} to ${formatSeat(ownSeat)}.`,
-      confirmLabel: 'Swap seats',
-    });
-    const input = { venueId: guest.venueId, guestId: guest.id, otherGuestId: otherSeat.guestId };
-    if (!isConfirmed || !(await swapGuests.execute(input))) return;
-    closeScreen();
-    showToast({ message: `${names} swapped seats` });
-  }
-
-  function getSeatProps(seatNo: number, seat: Seat | undefined): Partial<SeatMarkerProps> {
-    if (!seat)
-      return {
-        isDisabled,
-        isPending: seatGuest.pendingInput?.seatNo === seatNo,
-        onPress: () => takeSeat(seatNo),
-      };
-    const ownSeat = guest.seat;
-    if (!ownSeat || seat.guestId === guest.id) return { isSelected: seat.guestId === guest.id };
-    return {
-      isDisabled,
-      isPending: swapGuests.pendingInput?.otherGuestId === seat.guestId,
-      onPress: () => confirmSwap(ownSeat, seat),
-    };
-  }
-
-  return (
-    <>
-      <Notice message={seatGuest.errorMessage ?? swapGuests.errorMessage} />
-      <ScreenScrollView>
-        <TableSeatMap table={table} getSeatProps={getSeatProps} />
-        <Text variant="caption" color="textSecondary" isCentered>
-          {guest.seat ? 'Tap an open seat to move, or a player to swap.' : 'Tap an open seat.'}
-        </Text>
-      </ScreenScrollView>
-    </>
-  );
-}
-
 function SeatPicker({
   guest,
   initialTableId,
@@ -112,7 +49,11 @@ function SeatPicker({
 }): ReactNode {
   // The order is fixed on entry, so that a chip does not move from under the thumb.
   const [tableIds] = useState(() =>
-    getDestinationTables(useFloorStore.getState(), guest).map((table) => table.id),
+    getDestinationTables(useFloorStore.getState(), guest)
+      .map((table) => table.id)
+      .sort(
+        (first, second) => Number(second === initialTableId) - Number(first === initialTableId),
+      ),
   );
   const [selectedTableId, setSelectedTableId] = useState(initialTableId);
   const tablesById = useFloorStore((floor) => floor.tables);

@@ -10,7 +10,7 @@ import { useFloorStore } from '../../stores/floorStore';
 export function SuggestionsSheet(): ReactNode {
   const suggestions = useFloorStore(selectSuggestions);
   return (
-    <Sheet title="Next up" subtitle="Table changes first, then must-moves, then the lists" isTall>
+    <Sheet title="Next up" subtitle="Table changes, must-moves, then the lists" isTall>
       {suggestions.length === 0 ? (
         <EmptyState
           picture="checkmark-done"

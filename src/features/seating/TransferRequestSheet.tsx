@@ -13,11 +13,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
+import { TableDiagram } from '../../components/table/TableDiagram';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
-import { TableOptionRow } from '../tables/TableOptionRow';
+import { OPTION_DIAGRAM_WIDTH, TableOptionRow } from '../tables/TableOptionRow';
 import { useTable } from '../tables/useTable';
 
 function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }): ReactNode {
@@ -72,6 +73,7 @@ function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }):
       ) : (
         <ListGroup>
           <ListRow
+            leading={<TableDiagram maxSeats={table.maxSeats} width={OPTION_DIAGRAM_WIDTH} />}
             title="Any table"
             subtitle={`The first open ${formatGame(table)} seat`}
             isSelected={request?.toTableId === null}

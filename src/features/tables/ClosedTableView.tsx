@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -38,22 +39,21 @@ export function ClosedTableView({ table }: { table: Table }): ReactNode {
     <Screen
       header={<BackHeader title={`Table ${label}`} subtitle="Closed" />}
       footer={
-        <>
-          <Button
-            label="Reopen table"
-            isDisabled={removeTable.isDisabled}
-            onPress={() => navigation.navigate('TableForm', { tableId })}
-          />
+        <ButtonRow>
           {canRemove && (
             <Button
               label="Remove table"
-              icon="trash-outline"
               variant="danger"
               onPress={confirmRemoval}
               {...removeTable.buttonProps}
             />
           )}
-        </>
+          <Button
+            label="Reopen table"
+            isDisabled={removeTable.isDisabled}
+            onPress={() => navigation.navigate('TableForm', { tableId })}
+          />
+        </ButtonRow>
       }
     >
       <ScreenScrollView>

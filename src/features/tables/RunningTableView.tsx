@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { TableAgenda } from './TableAgenda';
 import { TableSeatMap } from './TableSeatMap';
+import { useIsNarrow } from './useIsNarrow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { playHaptic } from '../../components/haptics';
@@ -27,9 +28,10 @@ import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 
 function OpenTimeText({ openedAt }: { openedAt: EpochMs }): ReactNode {
+  const prefix = useIsNarrow() ? 'Since' : 'Open since';
   const openedTime = formatClockTime(openedAt, useVenue().timeZone);
   return (
-    <LiveText getText={(now) => `Open since ${openedTime} · ${formatDuration(now - openedAt)}`} />
+    <LiveText getText={(now) => `${prefix} ${openedTime} · ${formatDuration(now - openedAt)}`} />
   );
 }
 
@@ -37,6 +39,7 @@ function CloseTableButton({ table }: { table: Table }): ReactNode {
   const closeScreen = useClose();
   const confirm = useConfirm();
   const closeTable = useCommand('closeTable');
+  const isNarrow = useIsNarrow();
 
   async function confirmClosing(): Promise<void> {
     const refusal = checkTableClosing(table, getTableSeats(useFloorStore.getState(), table).length);
@@ -59,7 +62,7 @@ function CloseTableButton({ table }: { table: Table }): ReactNode {
   return (
     <Button
       label="Close table"
-      icon="close-circle-outline"
+      icon={isNarrow ? undefined : 'close-circle-outline'}
       variant="secondary"
       onPress={confirmClosing}
       style={styles.footerButton}
@@ -71,6 +74,7 @@ function CloseTableButton({ table }: { table: Table }): ReactNode {
 export function RunningTableView({ table }: { table: Table }): ReactNode {
   const navigation = useNavigation();
   const isDisabled = !useIsWritable();
+  const isNarrow = useIsNarrow();
   const tableId = table.id;
 
   return (
@@ -92,7 +96,7 @@ export function RunningTableView({ table }: { table: Table }): ReactNode {
         <ButtonRow>
           <Button
             label={table.dealerUserId ? 'Change dealer' : 'Assign dealer'}
-            icon="sync-outline"
+            icon={isNarrow ? undefined : 'sync-outline'}
             variant="secondary"
             isDisabled={isDisabled}
             onPress={() => navigation.navigate('AssignDealer', { tableId })}

@@ -21,14 +21,15 @@ import { selectSuggestions } from '../seating/suggestionSelectors';
 
 function FloorRequestRow({ request }: { request: FloorRequest }): ReactNode {
   const navigation = useNavigation();
+  const { label, tone } = describeRequestStatus(request);
   const progressText = request.acknowledgedByName
     ? `${request.acknowledgedByName} is on the way`
     : 'Waiting for an answer';
   return (
     <ListRow
-      leading={<IconTile icon="notifications" tone="danger" />}
-      title={describeRequestStatus(request.type).label}
-      subtitle={formatRequestDetails(request) || progressText}
+      leading={<IconTile icon="notifications" tone={tone} />}
+      title={label}
+      subtitle={[formatRequestDetails(request), progressText].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Home', { screen: 'Requests' }, { pop: true })}
     />
   );

@@ -8,6 +8,8 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { useFloorStore } from '../../stores/floorStore';
 
+export const OPTION_DIAGRAM_WIDTH = 64;
+
 interface TableOptionRowProps extends Pick<
   ListRowProps,
   'isSelected' | 'isLoading' | 'isDisabled' | 'onPress'
@@ -20,7 +22,9 @@ export function TableOptionRow({ table, ...rowProps }: TableOptionRowProps): Rea
   const seats = useFloorStore(useShallow((floor) => getTableSeats(floor, table)));
   return (
     <ListRow
-      leading={<TableDiagram maxSeats={table.maxSeats} seats={seats} width={64} />}
+      leading={
+        <TableDiagram maxSeats={table.maxSeats} seats={seats} width={OPTION_DIAGRAM_WIDTH} />
+      }
       title={table.label}
       subtitle={`${seats.length}/${table.maxSeats} · ${describeTableStatus(table, seats.length).label}`}
       {...rowProps}

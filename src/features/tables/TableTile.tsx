@@ -19,6 +19,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { describeRequestStatus, describeTableStatus } from './tableStatus';
+import { useIsNarrow } from './useIsNarrow';
 import { useMainTable } from './useTable';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -53,11 +54,12 @@ export const TableTile = memo(function TableTile({ table }: { table: Table }): R
   const navigation = useNavigation();
   const seats = useFloorStore(useShallow((floor) => getTableSeats(floor, table)));
   const shift = useFloorStore((floor) => findDealerShift(floor, table.dealerUserId));
-  const requestType = useFloorStore((floor) => findTableRequest(floor, table.id)?.type);
+  const request = useFloorStore((floor) => findTableRequest(floor, table.id));
+  const isNarrow = useIsNarrow();
   const mainTable = useMainTable(table);
   const isRunning = isTableRunning(table);
-  const status = requestType
-    ? describeRequestStatus(requestType)
+  const status = request
+    ? describeRequestStatus(request)
     : describeTableStatus(table, seats.length);
   const mustMoveText = mainTable && `Must-move to ${mainTable.label}`;
   const spokenParts = [
@@ -71,13 +73,13 @@ export const TableTile = memo(function TableTile({ table }: { table: Table }): R
 
   return (
     <Card
-      tone={requestType && 'danger'}
+      tone={request && status.tone}
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('TableDetail', { tableId: table.id })}
       style={styles.tile}
     >
       <View style={styles.statusRow}>
-        <Badge {...status} />
+        <Badge label={(isNarrow && status.shortLabel) || status.label} tone={status.tone} />
         {isRunning && (
           <Text variant="bodyStrong" isTabular>
             {seats.length}

@@ -1,4 +1,4 @@
-import { FLOOR_REQUEST_LABELS, type FloorRequestType } from '@floorcall/domain/floorRequests/types';
+import type { FloorRequest, FloorRequestType } from '@floorcall/domain/floorRequests/types';
 import type { Table } from '@floorcall/domain/tables/types';
 import { formatCount } from '@floorcall/domain/text/format';
 
@@ -6,6 +6,8 @@ import type { Tone } from '../../theme/colors';
 
 export interface TableStatus {
   label: string;
+  /** Replaces `label` on a narrow tile. */
+  shortLabel?: string;
   tone: Tone;
 }
 
@@ -14,16 +16,22 @@ export function describeTableStatus(table: Table, seatedCount: number): TableSta
   if (table.status === 'breaking') return { label: 'Breaking', tone: 'warning' };
   const emptyCount = table.maxSeats - seatedCount;
   if (emptyCount <= 0) return { label: 'Full', tone: 'textSecondary' };
-  return { label: `${formatCount(emptyCount, 'seat')} open`, tone: 'success' };
+  return {
+    label: `${formatCount(emptyCount, 'seat')} open`,
+    shortLabel: `${emptyCount} open`,
+    tone: 'success',
+  };
 }
 
-const REQUEST_STATUS_LABELS: Record<FloorRequestType, string> = {
-  ...FLOOR_REQUEST_LABELS,
-  callFloor: 'Floor called',
-  break: 'Dealer break',
-  other: 'Request',
+const LABELS_BY_REQUEST_TYPE: Record<FloorRequestType, Omit<TableStatus, 'tone'>> = {
+  callFloor: { label: 'Floor called', shortLabel: 'Floor call' },
+  playerChange: { label: 'Player change', shortLabel: 'Player' },
+  break: { label: 'Dealer break', shortLabel: 'Relief' },
+  chips: { label: 'Chip runner', shortLabel: 'Chips' },
+  other: { label: 'Request' },
 };
 
-export function describeRequestStatus(type: FloorRequestType): TableStatus {
-  return { label: REQUEST_STATUS_LABELS[type], tone: 'danger' };
+/** A request stops looking urgent once somebody is on the way. */
+export function describeRequestStatus({ type, status }: FloorRequest): TableStatus {
+  return { ...LABELS_BY_REQUEST_TYPE[type], tone: status === 'open' ? 'danger' : 'info' };
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Text } from '../Text';
+
+export const MARKER_WIDTH = 84;
+/** The map has no room for larger text; each marker's spoken label says the same. */
+const MAX_TAG_FONT_SCALE = 1.1;
+
+/** The label under a marker on the seat map. */
+export function NameTag({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().nameTag}>{children}</View>;
+}
+
+export function TagText({ children, color }: { children: ReactNode; color?: Tone }): ReactNode {
+  return (
+    <Text
+      variant="badge"
+      color={color}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TAG_FONT_SCALE}
+      style={useStyles().text}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  nameTag: {
+    maxWidth: MARKER_WIDTH,
+    marginTop: -5,
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    flexDirection: 'row',
+    gap: 3,
+    borderRadius: 8,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,6 +1,6 @@
 import { getDistinctGames, getGameKey } from './games';
-import type { GameStakes, Table } from './types';
 import { isTableRunning } from './rules';
+import type { GameStakes, Table } from './types';
 import { getEmptySeatNumbers } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { compareNaturally } from '../text/format';

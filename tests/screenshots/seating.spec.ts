@@ -90,3 +90,31 @@ test('suggestions with long and non-Latin names', async ({ backend, openDevice }
   await expect(page.getByText('Keeps their position')).toBeVisible();
   await captureScreen(page, 'seating/keep-other-lists');
 });
+
+test('empty list and refusals', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const tableId = await room.openTable();
+  const otherTableId = await room.openTable({ maxSeats: 2 });
+  await room.seatNewGuest(otherTableId, 1, { firstName: 'Ben' });
+  await room.createGuest({ firstName: 'Theo', lastName: 'Brandt' });
+  const page = await openDevice(await room.addStaff('supervisor'));
+  await getButton(page, /^Table T1/).tap();
+  await getButton(page, 'Seat 4, open').tap();
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  await captureScreen(page, 'seating/seat-sheet-empty');
+
+  await room.seatNewGuest(tableId, 4);
+  await page.getByLabel('Name or member number').fill('theo');
+  await getButton(page, /Theo Brandt/).tap();
+  await expect(page.getByText(/^Seat just taken/)).toBeVisible();
+  await captureScreen(page, 'seating/seat-taken');
+
+  await getButton(page, 'Close').tap();
+  await getButton(page, 'Table actions').tap();
+  await getButton(page, /^Break table/).tap();
+  await expect(page.getByText('T2 seat 2')).toBeVisible();
+  await room.seatNewGuest(otherTableId, 2);
+  await getButton(page, 'Move 1 player and close T1').tap();
+  await expect(getButton(page, 'Draw again')).toBeVisible();
+  await captureScreen(page, 'seating/draw-outdated');
+});

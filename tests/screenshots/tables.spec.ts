@@ -63,7 +63,7 @@ test('empty floor and closed table', async ({ backend, openDevice }) => {
 
 test('large room', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
-  await room.openTable({
+  const tableId = await room.openTable({
     label: 'High Limit 1',
     game: 'mixed',
     stakesLabel: '200/400 WITH A HALF KILL',
@@ -73,4 +73,10 @@ test('large room', async ({ backend, openDevice }) => {
   const page = await openDevice(await room.addStaff('supervisor'));
   await expect(page.getByRole('checkbox', { name: 'Open seats' })).toBeVisible();
   await captureScreen(page, 'tables/floor-large', { isMainScreen: true });
+
+  await page.getByRole('checkbox', { name: 'Open seats' }).tap();
+  await page.getByRole('radio', { name: /^Mixed/ }).tap();
+  await room.owner.executeCommand('markTableBreaking', { venueId: room.venueId, tableId });
+  await expect(page.getByText('No tables match')).toBeVisible();
+  await captureScreen(page, 'tables/floor-no-matches');
 });

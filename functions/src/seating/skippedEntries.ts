@@ -2,6 +2,7 @@ import type { ActivityDetails } from '@floorcall/domain/activity/types';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { isSameGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
+
 import type { VenueWriteContext } from '../pipeline/context';
 import { getListQuery } from '../waitlist/entryReads';
 

@@ -4,7 +4,6 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { getDestinationTables } from '@floorcall/domain/seating/destinations';
 import { formatSeat } from '@floorcall/domain/seating/rules';
-import type { Seat } from '@floorcall/domain/seating/types';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';

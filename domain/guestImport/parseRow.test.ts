@@ -46,6 +46,7 @@ describe('parseImportRow', () => {
     ['a long name', { fullName: `Ana ${'z'.repeat(81)}` }, '80 characters'],
     ['a short phone number', { phone: '555' }, 'Phone: Enter a phone number'],
     ['an impossible date', { birthDate: '1990-02-30' }, 'Birth date'],
+    ['an ambiguous date', { birthDate: '03/04/1990' }, 'month first or day first'],
     ['a minor', { birthDate: '2012-05-01' }, '18 or older'],
     ['a rounded number', { memberNo: '1.23E+11' }, 'rounded'],
     ['a total', { fullName: 'Total: 120' }, 'not a guest'],

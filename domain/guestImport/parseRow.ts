@@ -1,6 +1,6 @@
 import { ValidationError } from 'yup';
 
-import { parseBirthDate } from './birthDates';
+import { analyzeDateOrder, parseBirthDate } from './birthDates';
 import { hasGarbledText, readOptionalCell, unwrapCell } from './cells';
 import { IMPORT_FIELD_LABELS } from './labels';
 import type { DateOrder, ImportField, ImportRow } from './types';
@@ -83,6 +83,9 @@ export function parseImportRow(
 
   const dateText = readOptionalCell(row.cells.birthDate);
   const birthDate = parseBirthDate(dateText, dateOrder, getCalendarDate(now, venue.timeZone));
+  if (dateOrder === null && analyzeDateOrder([row]).ambiguousDate !== null) {
+    return { cause: 'Birth date: Choose month first or day first.' };
+  }
   if (dateText !== '' && birthDate === null) {
     return { cause: 'Birth date: Write a real date, like 1990-04-27, or leave it empty.' };
   }

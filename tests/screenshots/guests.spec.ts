@@ -100,12 +100,37 @@ test('profile, visits and restriction', async ({ backend, openDevice }) => {
   await captureScreen(page, 'guests/profile-end');
 
   await getButton(page, /^Bar or self-exclude/).tap();
-  await page.getByRole('tab', { name: 'Until a date' }).tap();
+  await expect(getButton(page, 'Restrict guest')).toBeVisible();
   await captureScreen(page, 'guests/restriction');
+
+  await page.getByRole('tab', { name: 'Until a date' }).tap();
+  await captureScreen(page, 'guests/restriction-with-end');
 
   await getButton(page, 'Restrict guest').tap();
   await page.getByText(/^Barred through/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guests/profile-barred');
+});
+
+test('editor that loads and fails, and an erased guest', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const guestId = await room.createGuest({ privateNote: 'Regular' });
+  const page = await openDevice(await room.addStaff('supervisor'));
+  await openTab(page, 'Guests');
+  await expect(getButton(page, 'Check in Ana Ruiz')).toBeEnabled();
+  let releaseRequests = () => {};
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route('**/executeQuery', (route) => release.then(() => route.abort()));
+  await getButton(page, /^Ana Ruiz, member/).tap();
+  await getButton(page, 'Edit guest').tap();
+  await captureScreen(page, 'guests/editor-loading');
+
+  releaseRequests();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'guests/editor-failed');
+
+  await room.owner.executeCommand('eraseGuest', { venueId: room.venueId, guestId });
+  await expect(page.getByText('This record is gone').last()).toBeVisible();
+  await captureScreen(page, 'guests/erased');
 });
 
 test('cutoff review', async ({ backend, openDevice }) => {

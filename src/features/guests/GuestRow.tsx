@@ -1,6 +1,7 @@
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { getGuestStatus } from './guestStatus';
 import { Avatar } from '../../components/Avatar';
@@ -8,6 +9,9 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
+
+/** Under this width at the default text size, an avatar and a button leave the name no room. */
+const MIN_WIDTH_WITH_ACTION = 350;
 
 interface GuestRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   guest: Guest;
@@ -17,10 +21,12 @@ interface GuestRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leadi
 export function GuestRow({ guest, ...rowProps }: GuestRowProps): ReactNode {
   const name = getFullName(guest);
   const status = getGuestStatus(guest, useVenue().timeZone, getServerTime());
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded = rowProps.action !== undefined && width / fontScale < MIN_WIDTH_WITH_ACTION;
   return (
     <ListRow
       title={name}
-      leading={<Avatar name={name} />}
+      leading={!isCrowded && <Avatar name={name} />}
       accessibilityLabel={`${name}, member ${guest.memberNo}, ${status.label}`}
       subtitle={
         <>

@@ -15,6 +15,9 @@ import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 
+/** A longer name is set smaller, so that its words fit beside the avatar. */
+const MAX_TITLE_LENGTH = 24;
+
 function Fact({ label, value }: { label: string; value: string }): ReactNode {
   const styles = useStyles();
   return (
@@ -41,7 +44,7 @@ export function GuestSummaryCard({ guest }: { guest: Guest }): ReactNode {
       <View style={styles.identity}>
         <Avatar name={name} size={64} />
         <View style={styles.texts}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}>
             {name}
           </Text>
           <View style={styles.status}>

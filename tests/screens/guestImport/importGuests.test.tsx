@@ -8,7 +8,7 @@ import { createRoom } from '../../support/room';
 
 async function chooseFile(bytes: Buffer, byteCount = bytes.length) {
   const room = await createRoom(remoteAccounts);
-  const { services } = await launchApp(room.owner);
+  const { services } = await launchApp(await room.addStaff('manager'));
   const readBase64 = jest.fn().mockResolvedValue(bytes.toString('base64'));
   jest
     .mocked(services.files.pickFile)

@@ -17,7 +17,7 @@ import {
 import { createRoom, type Room } from '../../support/room';
 
 async function openGuestsTab(room: Room) {
-  await launchApp(room.owner);
+  await launchApp(await room.addStaff('manager'));
   await openTab('Guests');
 }
 
@@ -139,6 +139,28 @@ describe('the guest editor', () => {
     expect(await owner.database.fetch(createVenueQuery(venueId, 'guests'))).toMatchObject([
       { lastName: 'Kim' },
     ]);
+  });
+});
+
+describe('registering in a sheet', () => {
+  it('registers once when the seating is refused and tried again', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { owner, venueId } = room;
+    const tableId = await room.openTable();
+    await launchApp(await room.addStaff('supervisor'));
+    await pressControl(/^Table T1,/);
+    await pressControl('Seat 4, open');
+    await fillField('Name or member number', 'ken ito');
+    await pressControl('Register a new guest');
+    const guestId = await room.seatNewGuest(tableId, 4);
+    await pressControl('Register and seat');
+    await screen.findByText(/Seat just taken/);
+    await owner.executeCommand('unseatGuest', { venueId, guestId });
+
+    await pressControl('Register and seat');
+
+    await screen.findByRole('button', { name: 'Seat 4, Ken Ito' });
+    expect(await owner.database.fetch(createVenueQuery(venueId, 'guests'))).toHaveLength(2);
   });
 });
 

@@ -27,7 +27,13 @@ export function ProgressStep({ run, progress, fileName }: ProgressStepProps): Re
   const percent = Math.floor(ratio * 100);
   // A locked phone suspends the app, and with it the import.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useDiscardGuard(true);
+  useDiscardGuard(true, {
+    title: 'Stop the import?',
+    message: 'Guests added so far stay. Import the same file again to add the rest.',
+    confirmLabel: 'Stop import',
+    cancelLabel: 'Stay here',
+    isDestructive: true,
+  });
 
   return (
     <Screen

@@ -1,6 +1,7 @@
+import { SYSTEM_ACTOR_ID } from '@floorcall/domain/activity/types';
 import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
 import { MAX_GUESTS_PER_REVIEW, type CutoffResolution } from '@floorcall/domain/attendance/api';
-import { SYSTEM_ACTOR_ID } from '@floorcall/domain/activity/types';
+import { buildGuest } from '@floorcall/domain/guests/rules';
 
 import { admitGuest } from '../../../functions/src/attendance/attendanceWrites';
 import { runCutoffs } from '../../../functions/src/attendance/runCutoffs';
@@ -10,7 +11,6 @@ import { runTransaction } from '../../../functions/src/pipeline/runTransaction';
 import { addEntry } from '../../../functions/src/waitlist/entryWrites';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createGuestRoom, type GuestRoom } from '../../support/guestRoom';
-import { buildGuest } from '@floorcall/domain/guests/rules';
 
 const CUTOFF = '2027-01-11T06:00:00-05:00';
 

@@ -1,22 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
 import { getLocalAddress } from './dev/emulatorConfig';
+import { getChromiumOptions } from './dev/scripts/chromium';
 import { EXPO_ENVIRONMENT } from './scripts/processes';
 
 const appPort = getLocalAddress().ports.app;
-
-function findChromium(): string {
-  const names = [
-    String(process.env.CHROMIUM_PATH ?? 'chromium'),
-    'chromium-browser',
-    'google-chrome',
-  ];
-  const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 export default defineConfig({
   workers: 1,
@@ -30,11 +18,7 @@ export default defineConfig({
     hasTouch: true,
     colorScheme: 'dark',
     actionTimeout: 20_000,
-    launchOptions: {
-      executablePath: findChromium(),
-      // Firestore probes a public URL after a transport error.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
-    },
+    launchOptions: getChromiumOptions(),
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },

@@ -39,8 +39,9 @@ export function hasVenueSummaries(membership: Membership): boolean {
 /** The venue that the app opens on, or null for Venue Summaries. */
 export function getStartVenueId(access: Access, lastVenueId: string | null): string | null {
   const activeVenues = access.venues.filter((venue) => venue.active);
-  const venue =
-    activeVenues.find(({ id }) => id === lastVenueId) ?? activeVenues[0] ?? access.venues[0];
+  const lastVenue = activeVenues.find(({ id }) => id === lastVenueId);
+  if (!lastVenue && access.memberships.some(hasVenueSummaries)) return null;
+  const venue = lastVenue ?? activeVenues[0] ?? access.venues[0];
   const membership = venue && findVenueMembership(access, venue);
   return membership && !hasVenueSummaries(membership) ? venue.id : null;
 }

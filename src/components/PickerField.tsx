@@ -39,7 +39,7 @@ export function PickerField({
       >
         <Text
           color={valueText === null ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {valueText ?? placeholder}

@@ -21,45 +21,56 @@ export function startConnectionSync(
 ): () => void {
   const membershipsQuery = getMembershipsQuery(userId);
   let hasNetwork = true;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let graceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function clearTimers(): void {
+    clearTimeout(graceTimer);
+    clearTimeout(reconnectTimer);
+    reconnectTimer = undefined;
+  }
 
   function scheduleReconnect(attemptIndex: number): void {
-    timer = setTimeout(() => {
+    reconnectTimer = setTimeout(() => {
       if (hasNetwork) void database.restartNetwork();
       scheduleReconnect(attemptIndex + 1);
     }, getBackoffDelay(attemptIndex));
   }
 
-  function enterStatus(status: 'connecting' | 'online' | 'offline'): void {
-    clearTimeout(timer);
-    useConnectionStore.setState((previous) => ({
+  function enterDisconnected(status: 'connecting' | 'offline'): void {
+    const previous = useConnectionStore.getState();
+    const wasOnline = previous.status === 'online';
+    useConnectionStore.setState({
       status,
-      disconnectedAt:
-        status === 'online'
-          ? null
-          : previous.status === 'online'
-            ? getServerTime()
-            : previous.disconnectedAt,
-    }));
-    if (status === 'connecting') timer = setTimeout(() => enterStatus('offline'), GRACE_PERIOD_MS);
-    if (status === 'offline') scheduleReconnect(0);
+      disconnectedAt: wasOnline ? getServerTime() : previous.disconnectedAt,
+    });
+    if (status === 'connecting')
+      graceTimer = setTimeout(() => enterDisconnected('offline'), GRACE_PERIOD_MS);
+    // The first connection gets the whole grace period before it is interrupted.
+    if (reconnectTimer === undefined && (wasOnline || status === 'offline')) scheduleReconnect(0);
+  }
+
+  function enterOnline(): void {
+    clearTimers();
+    useConnectionStore.setState({ status: 'online', disconnectedAt: null });
     // After a failure the last offset stands until the next connection.
-    if (status === 'online') synchronizeClock(api).catch(() => undefined);
+    synchronizeClock(api).catch(() => undefined);
   }
 
   function handleMemberships(): void {
     const { status } = useConnectionStore.getState();
     const isLive = listeners.getResult(membershipsQuery).status === 'live';
-    if (isLive && hasNetwork && status !== 'online') enterStatus('online');
-    if (!isLive && status === 'online') enterStatus('connecting');
+    if (isLive && hasNetwork && status !== 'online') enterOnline();
+    if (!isLive && status === 'online') enterDisconnected('connecting');
   }
 
-  enterStatus('connecting');
+  enterDisconnected('connecting');
   const stopMemberships = listeners.subscribe(membershipsQuery, handleMemberships);
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     if (hasNetwork === (isConnected !== false)) return;
     hasNetwork = !hasNetwork;
-    enterStatus('offline');
+    clearTimers();
+    enterDisconnected('offline');
     // A new connection makes the listeners prove that they are current before writes resume.
     if (hasNetwork) void database.restartNetwork();
   });
@@ -71,7 +82,7 @@ export function startConnectionSync(
   });
 
   return () => {
-    clearTimeout(timer);
+    clearTimers();
     stopMemberships();
     stopNetInfo();
     appStateSubscription.remove();

@@ -80,3 +80,31 @@ test('a cancelled invite leaves the team list', async ({ backend, openDevice }) 
 
   await expect(page.getByText('It’s just you so far')).toBeVisible();
 });
+
+test('a dealer is assigned a table from their page', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.openTable();
+  const dealer = await room.addStaff('dealer', { displayName: 'Dana Wolfe' });
+  await dealer.executeCommand('startShift', { venueId: room.venueId });
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTeam(page);
+
+  await getButton(page, /^Dana Wolfe, On duty since .*, No table$/).tap();
+  await getButton(page, 'Assign a table').tap();
+  await getButton(page.getByRole('dialog'), /T1/).tap();
+
+  await expect(page.getByText('Dealing T1', { exact: true })).toBeVisible();
+});
+
+test('Resend shows a new code, and the earlier one stops working', async ({ backend, openDevice }) => {
+  const { owner, organizationId, venueId } = await createRoom(backend);
+  const invitee = await createAccount(backend);
+  const { inviteCode } = await owner.executeCommand('createInvite', { organizationId, email: invitee.email, role: 'dealer', venueIds: [venueId] });
+  const page = await openDevice(owner);
+  await openTeam(page, 'North Room');
+
+  await getButton(page, `Resend invite to ${invitee.email}`).tap();
+
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+  await expect(invitee.executeCommand('acceptInvite', { inviteCode: String(inviteCode) })).rejects.toMatchObject({ code: 'inviteCancelled' });
+});

@@ -72,7 +72,7 @@ export function InviteCodeScreen({ route }: RouteProps<'InviteCode'>): ReactNode
             </Text>
           </View>
           <Card tone="accent" style={styles.codeCard}>
-            <Text testID="invite-code" variant="title" isCentered selectable>
+            <Text testID="invite-code" variant="headline" isCentered selectable style={styles.code}>
               {inviteCode}
             </Text>
             <Text variant="caption" color="textSecondary" isCentered selectable>
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   summary: { alignItems: 'center' },
   email: { marginTop: spacing.md, maxWidth: '100%' },
+  code: { fontSize: 20, lineHeight: 26 },
   codeCard: { alignItems: 'center', paddingVertical: 20, paddingHorizontal: spacing.sm },
 });

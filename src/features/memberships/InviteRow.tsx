@@ -28,7 +28,8 @@ export function InviteRow({ invite, resendProps }: InviteRowProps): ReactNode {
   const subtitle = `${ROLE_LABELS[invite.role]} · ${statusText}`;
   return (
     <ListRow
-      title={invite.email}
+      // A zero-width space lets a long address wrap before the at sign instead of within a word.
+      title={invite.email.replace('@', '\u200B@')}
       subtitle={subtitle}
       leading={
         invite.status === 'pending' ? (

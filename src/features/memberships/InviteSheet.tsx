@@ -20,7 +20,7 @@ function describeInviteStatus({ status, expiresAt }: TeamInvite, timeZone: strin
   if (status === 'unauthorized')
     return 'No longer valid: its sender can’t give this access any more';
   const expiry = formatZonedTime(expiresAt, timeZone, "EEE, MMM d 'at' h:mm a");
-  return status === 'expired' ? `Expired ${expiry}` : `Not accepted yet · expires ${expiry}`;
+  return status === 'expired' ? `Expired ${expiry}` : `Expires ${expiry}`;
 }
 
 export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactNode {

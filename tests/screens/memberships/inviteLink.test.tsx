@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { useSessionStore } from '../../../src/stores/sessionStore';
 import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, createUniqueEmail, type Room } from '../../support/room';
 
@@ -15,7 +16,27 @@ async function createInviteLink({ owner, organizationId, venueId }: Room, email:
   return `floorcall://invite/${inviteCode}`;
 }
 
+beforeEach(() => jest.mocked(Linking.addEventListener).mockClear());
+
+/** Hands `url` to the running app, as the system does. */
+function openLink(url: string) {
+  for (const [, handleUrl] of jest.mocked(Linking.addEventListener).mock.calls) handleUrl({ url });
+}
+
 describe('an invite link', () => {
+  it('is dropped on the lobby board', async () => {
+    const supervisor = await (await createRoom(remoteAccounts)).addStaff('supervisor');
+    await launchApp(supervisor);
+    await screen.findByText('No games running');
+    useSessionStore.setState({ isDisplayMode: true });
+    await screen.findByLabelText('Leave the lobby board');
+
+    openLink('floorcall://invite/10CD-EFGH-JKMN-PQRS');
+    useSessionStore.setState({ isDisplayMode: false });
+
+    expect(await screen.findByText('No games running')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Invite code')).toBeNull();
+  });
   it('that launches the app lets a revoked person rejoin', async () => {
     const room = await createRoom(remoteAccounts);
     const { email, membershipId } = await room.addStaff('dealer');
@@ -53,12 +74,11 @@ describe('an invite link', () => {
       await createRoom(remoteAccounts, { name: 'Summit Club' }),
       supervisor.email,
     );
-    jest.mocked(Linking.addEventListener).mockClear();
+    
     await launchApp(supervisor);
     await screen.findByLabelText('North Room, switch venue');
 
-    for (const [, handleUrl] of jest.mocked(Linking.addEventListener).mock.calls)
-      handleUrl({ url });
+    openLink(url);
     await pressControl('Accept invite');
 
     expect(await screen.findByLabelText('Summit Club, switch venue')).toBeOnTheScreen();

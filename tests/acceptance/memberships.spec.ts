@@ -1,4 +1,5 @@
 import { expect, getButton, signIn, test } from '../support/browser';
+import { createRoomInvite } from '../support/invites';
 import { createAccount, createRoom } from '../support/room';
 import { openTeam } from '../support/team';
 
@@ -44,14 +45,9 @@ test('an invite opened on the wrong account is kept for the right one', async ({
   backend,
   openDevice,
 }) => {
-  const { owner, organizationId, venueId } = await createRoom(backend);
+  const room = await createRoom(backend);
   const invitee = await createAccount(backend);
-  const { inviteCode } = await owner.executeCommand('createInvite', {
-    organizationId,
-    email: invitee.email,
-    role: 'supervisor',
-    venueIds: [venueId],
-  });
+  const inviteCode = await createRoomInvite(room, invitee.email, 'supervisor');
   const page = await openDevice(await createAccount(backend));
   await getButton(page, 'Enter an invite code').tap();
   await page.getByLabel('Invite code', { exact: true }).fill(`floorcall://invite/${inviteCode}`);
@@ -65,14 +61,9 @@ test('an invite opened on the wrong account is kept for the right one', async ({
 });
 
 test('a cancelled invite leaves the team list', async ({ backend, openDevice }) => {
-  const { owner, organizationId, venueId } = await createRoom(backend);
-  await owner.executeCommand('createInvite', {
-    organizationId,
-    email: 'noor@example.com',
-    role: 'dealer',
-    venueIds: [venueId],
-  });
-  const page = await openDevice(owner);
+  const room = await createRoom(backend);
+  await createRoomInvite(room, 'noor@example.com', 'dealer');
+  const page = await openDevice(room.owner);
   await openTeam(page, 'North Room');
 
   await getButton(page, /^noor@example.com, Dealer/).tap();
@@ -91,20 +82,25 @@ test('a dealer is assigned a table from their page', async ({ backend, openDevic
 
   await getButton(page, /^Dana Wolfe, On duty since .*, No table$/).tap();
   await getButton(page, 'Assign a table').tap();
-  await getButton(page.getByRole('dialog'), /T1/).tap();
+  await getButton(page.getByRole('dialog'), /No dealer/).tap();
 
   await expect(page.getByText('Dealing T1', { exact: true })).toBeVisible();
 });
 
-test('Resend shows a new code, and the earlier one stops working', async ({ backend, openDevice }) => {
-  const { owner, organizationId, venueId } = await createRoom(backend);
+test('Resend shows a new code, and the earlier one stops working', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
   const invitee = await createAccount(backend);
-  const { inviteCode } = await owner.executeCommand('createInvite', { organizationId, email: invitee.email, role: 'dealer', venueIds: [venueId] });
-  const page = await openDevice(owner);
+  const inviteCode = await createRoomInvite(room, invitee.email, 'dealer');
+  const page = await openDevice(room.owner);
   await openTeam(page, 'North Room');
 
   await getButton(page, `Resend invite to ${invitee.email}`).tap();
 
   await expect(page.getByTestId('invite-code')).toBeVisible();
-  await expect(invitee.executeCommand('acceptInvite', { inviteCode: String(inviteCode) })).rejects.toMatchObject({ code: 'inviteCancelled' });
+  await expect(invitee.executeCommand('acceptInvite', { inviteCode })).rejects.toMatchObject({
+    code: 'inviteCancelled',
+  });
 });

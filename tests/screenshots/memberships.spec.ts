@@ -1,6 +1,7 @@
 import { INVITE_LIFETIME_MS } from '@floorcall/domain/memberships/invites';
 
 import { expect, getButton, openTab, test } from '../support/browser';
+import { createRoomInvite } from '../support/invites';
 import { createAccount, createRoom } from '../support/room';
 import { captureScreen } from '../support/screenshots';
 import { openTeam } from '../support/team';
@@ -73,20 +74,14 @@ test('first invite', async ({ backend, openDevice }) => {
 
 test('long names and unhappy states', async ({ backend, openDevice }) => {
   const room = await createRoom(backend, { name: 'The Grand Harborside Poker Room & Lounge' });
-  const { owner, organizationId, venueId } = room;
   await room.addStaff('dealer', {
     displayName: LONG_NAME,
-    venueIds: [venueId, await room.createVenue()],
+    venueIds: [room.venueId, await room.createVenue()],
   });
   await room.addStaff('supervisor', { displayName: '王芳' });
   await room.addStaff('dealer', { displayName: 'نور الحداد' });
   backend.advanceTime(-INVITE_LIFETIME_MS);
-  await owner.executeCommand('createInvite', {
-    organizationId,
-    email: 'maximiliana.featherstonehaugh@example.com',
-    role: 'dealer',
-    venueIds: [venueId],
-  });
+  await createRoomInvite(room, 'maximiliana.featherstonehaugh@example.com', 'dealer');
   backend.setTime(null);
   const page = await openDevice(await room.addStaff('manager'));
   await openTab(page, 'Manage');
@@ -116,19 +111,14 @@ test('long names and unhappy states', async ({ backend, openDevice }) => {
 });
 
 test('accept an invite', async ({ backend, openDevice }) => {
-  const { owner, organizationId, venueId } = await createRoom(backend);
-  const { inviteCode } = await owner.executeCommand('createInvite', {
-    organizationId,
-    email: 'noor@example.com',
-    role: 'dealer',
-    venueIds: [venueId],
-  });
+  const room = await createRoom(backend);
+  const inviteCode = await createRoomInvite(room, 'noor@example.com', 'dealer');
   const page = await openDevice(await createAccount(backend));
   await getButton(page, 'Enter an invite code').tap();
   await expect(getButton(page, 'Accept invite')).toBeEnabled();
   await captureScreen(page, 'memberships/accept-invite', { isMainScreen: true });
 
-  await page.getByLabel('Invite code', { exact: true }).fill(String(inviteCode));
+  await page.getByLabel('Invite code', { exact: true }).fill(inviteCode);
   await getButton(page, 'Accept invite').tap();
   await expect(getButton(page, 'Use another account')).toBeVisible();
   await captureScreen(page, 'memberships/accept-invite-wrong-account');

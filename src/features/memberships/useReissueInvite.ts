@@ -1,5 +1,5 @@
-import { useCommand, type Command } from '../../hooks/useCommand';
 import type { ActionOptions } from '../../hooks/useAction';
+import { useCommand, type Command } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
 
 type InviteReissue = Omit<Command<'reissueInvite'>, 'execute'> & {

@@ -3,16 +3,12 @@ import { Linking } from 'react-native';
 
 import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { useSessionStore } from '../../../src/stores/sessionStore';
+import { createRoomInvite } from '../../support/invites';
 import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, createUniqueEmail, type Room } from '../../support/room';
 
-async function createInviteLink({ owner, organizationId, venueId }: Room, email: string) {
-  const { inviteCode } = await owner.executeCommand('createInvite', {
-    organizationId,
-    email,
-    role: 'supervisor',
-    venueIds: [venueId],
-  });
+async function createInviteLink(room: Room, email: string) {
+  const inviteCode = await createRoomInvite(room, email, 'supervisor');
   return `floorcall://invite/${inviteCode}`;
 }
 
@@ -74,7 +70,7 @@ describe('an invite link', () => {
       await createRoom(remoteAccounts, { name: 'Summit Club' }),
       supervisor.email,
     );
-    
+
     await launchApp(supervisor);
     await screen.findByLabelText('North Room, switch venue');
 

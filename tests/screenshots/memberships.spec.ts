@@ -19,6 +19,7 @@ test('team, member and invite', async ({ evening, openDevice }) => {
   await captureScreen(page, 'memberships/member', { isMainScreen: true });
 
   await getButton(page, 'Change role, Dealer').tap();
+  await expect(getButton(page, 'Save changes')).toBeInViewport({ ratio: 1 });
   await page.getByRole('radio', { name: /^Supervisor/ }).tap();
   await captureScreen(page, 'memberships/member-access', { isMainScreen: true });
   await getButton(page, 'Close').tap();

@@ -62,9 +62,9 @@ describe('formatSchedule', () => {
     expect(formatSchedule(EVENING, TIME_ZONE)).toBe('Thu, Mar 11 · 7:00 PM – 11:00 PM');
   });
 
-  it('gives the dates of a longer schedule', () => {
+  it('gives both dates of a longer schedule', () => {
     expect(formatSchedule({ ...EVENING, endsAt: EVENING.endsAt + 48 * HOUR_MS }, TIME_ZONE)).toBe(
-      'Mar 11 – Mar 13',
+      'Mar 11, 7:00 PM – Mar 13, 11:00 PM',
     );
   });
 });

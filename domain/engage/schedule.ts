@@ -62,11 +62,22 @@ export function getRepeatedSchedule(schedule: Schedule, timeZone: string, now: E
   return shiftSchedule(schedule, weekCount * DAYS_PER_WEEK, timeZone);
 }
 
-/** `Thu, Jan 14 · 7:00 PM – 11:00 PM`, or `Jan 14 – Jan 31` from a day's length on. */
-export function formatSchedule({ startsAt, endsAt }: Schedule, timeZone: string): string {
-  if (endsAt - startsAt >= DAY_MS) {
-    return [startsAt, endsAt].map((time) => formatZonedTime(time, timeZone, 'MMM d')).join(' – ');
-  }
-  const clockTimes = [startsAt, endsAt].map((time) => formatClockTime(time, timeZone));
-  return `${formatZonedTime(startsAt, timeZone, 'EEE, MMM d')} · ${clockTimes.join(' – ')}`;
+function isMultiDay({ startsAt, endsAt }: Schedule): boolean {
+  return endsAt - startsAt >= DAY_MS;
+}
+
+/** For a list row: `Thu, Jan 14 · 7:00 PM`, or `Jan 14 – Jan 31` from a day's length on. */
+export function formatShortSchedule(schedule: Schedule, timeZone: string): string {
+  const { startsAt, endsAt } = schedule;
+  return isMultiDay(schedule)
+    ? [startsAt, endsAt].map((time) => formatZonedTime(time, timeZone, 'MMM d')).join(' – ')
+    : formatZonedTime(startsAt, timeZone, 'EEE, MMM d · h:mm a');
+}
+
+/** `Thu, Jan 14 · 7:00 PM – 11:00 PM`, or `Jan 14, 7:00 PM – Jan 31, 11:00 PM`. */
+export function formatSchedule(schedule: Schedule, timeZone: string): string {
+  const { startsAt, endsAt } = schedule;
+  return isMultiDay(schedule)
+    ? [startsAt, endsAt].map((time) => formatZonedTime(time, timeZone, 'MMM d, h:mm a')).join(' – ')
+    : `${formatShortSchedule(schedule, timeZone)} – ${formatClockTime(endsAt, timeZone)}`;
 }

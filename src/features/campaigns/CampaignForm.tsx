@@ -1,9 +1,7 @@
 import { MAX_MESSAGE_LENGTH, type CampaignFields } from '@floorcall/domain/campaigns/api';
 import { campaignFormSchema } from '@floorcall/domain/campaigns/formSchema';
 import type { Campaign } from '@floorcall/domain/campaigns/types';
-import { parseSchedule, serializeSchedule } from '@floorcall/domain/engage/schedule';
 import { MAX_TITLE_LENGTH } from '@floorcall/domain/engage/schemas';
-import type { Schedule } from '@floorcall/domain/engage/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -16,6 +14,7 @@ import { useVenue } from '../../stores/sessionStore';
 import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor';
 import { PublicationPreview } from '../engage/PublicationPreview';
 import { ScheduleFields } from '../engage/ScheduleFields';
+import { useScheduleField } from '../engage/useScheduleField';
 
 interface CampaignFormProps {
   /** Undefined for a new campaign. */
@@ -38,17 +37,8 @@ export function CampaignForm({
     defaultValues,
     mode: 'onChange',
   });
-  const [title, message, rule, startsAt, endsAt] = useWatch({
-    control,
-    name: ['title', 'message', 'rule', 'startsAt', 'endsAt'],
-  });
-  const schedule = parseSchedule({ startsAt, endsAt });
-
-  function setSchedule(nextSchedule: Schedule): void {
-    const values = serializeSchedule(nextSchedule);
-    setValue('startsAt', values.startsAt, { shouldDirty: true });
-    setValue('endsAt', values.endsAt, { shouldDirty: true, shouldValidate: true });
-  }
+  const [title, message, rule] = useWatch({ control, name: ['title', 'message', 'rule'] });
+  const scheduleField = useScheduleField(control);
 
   function saveCampaign({ shouldPublish, onSaved }: SaveRequest): Promise<void> {
     return handleSubmit(async (fields) => {
@@ -74,7 +64,7 @@ export function CampaignForm({
         control={control}
         name="title"
         label="Title"
-        placeholder="Regulars’ night"
+        placeholder="e.g. Regulars’ night"
         lengthLimit={MAX_TITLE_LENGTH}
         enterKeyHint="next"
         submitBehavior="submit"
@@ -92,12 +82,8 @@ export function CampaignForm({
         rule={rule}
         onChange={(nextRule) => setValue('rule', nextRule, { shouldDirty: true })}
       />
-      <ScheduleFields
-        schedule={schedule}
-        errorMessage={formState.errors.endsAt?.message}
-        onChange={setSchedule}
-      />
-      <PublicationPreview title={title} body={message} schedule={schedule} />
+      <ScheduleFields {...scheduleField} />
+      <PublicationPreview title={title} body={message} schedule={scheduleField.schedule} />
     </PublicationEditor>
   );
 }

@@ -1,6 +1,6 @@
 import { formatCampaignRule } from '@floorcall/domain/campaigns/rules';
 import type { Campaign } from '@floorcall/domain/campaigns/types';
-import { formatSchedule } from '@floorcall/domain/engage/schedule';
+import { formatShortSchedule } from '@floorcall/domain/engage/schedule';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -22,7 +22,7 @@ function CampaignRow({ campaign }: { campaign: Campaign }): ReactNode {
   return (
     <PublicationRow
       publication={campaign}
-      subtitle={`${formatSchedule(campaign, venue.timeZone)}\n${ruleText}`}
+      subtitle={`${formatShortSchedule(campaign, venue.timeZone)}\n${ruleText}`}
       leading={
         <IconTile
           icon="megaphone-outline"

@@ -26,6 +26,7 @@ export function PublicationRow({
 }: PublicationRowProps): ReactNode {
   const requestConfirmation = useConfirm();
   const phase = useNow((now) => getPublicationPhase(publication, now));
+  const hasBadge = phase === 'running' || phase === 'cancelled';
   const { title } = publication;
 
   async function confirmPublishing(): Promise<void> {
@@ -41,7 +42,8 @@ export function PublicationRow({
     <ListRow
       {...rowProps}
       title={title}
-      trailing={(phase === 'running' || phase === 'cancelled') && <PhaseBadge phase={phase} />}
+      trailing={hasBadge && <PhaseBadge phase={phase} />}
+      hasChevron={!hasBadge && phase !== 'draft'}
       action={
         phase === 'draft' && (
           <Button

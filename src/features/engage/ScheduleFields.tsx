@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 
 import { DateTimeFields, type DateTimeField } from '../../components/DateTimeFields';
 import { Field } from '../../components/Field';
+import { SectionLabel } from '../../components/SectionLabel';
 import { useVenue } from '../../stores/sessionStore';
 import { formatTimeZone } from '../venues/timeZones';
 
-interface ScheduleFieldsProps {
+export interface ScheduleFieldsProps {
   schedule: Schedule;
   errorMessage?: string;
   onChange: (schedule: Schedule) => void;
@@ -38,6 +39,7 @@ export function ScheduleFields({
 
   return (
     <>
+      <SectionLabel label="When" />
       <DateTimeFields
         fields={createFields('Start', schedule.startsAt, (startsAt) =>
           onChange(moveScheduleStart(schedule, startsAt)),

@@ -1,6 +1,4 @@
-import { parseSchedule, serializeSchedule } from '@floorcall/domain/engage/schedule';
 import { MAX_TITLE_LENGTH } from '@floorcall/domain/engage/schemas';
-import type { Schedule } from '@floorcall/domain/engage/types';
 import {
   eventFieldsSchema,
   MAX_DESCRIPTION_LENGTH,
@@ -18,6 +16,7 @@ import { useVenue } from '../../stores/sessionStore';
 import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor';
 import { PublicationPreview } from '../engage/PublicationPreview';
 import { ScheduleFields } from '../engage/ScheduleFields';
+import { useScheduleField } from '../engage/useScheduleField';
 
 interface EventFormProps {
   /** Undefined for a new event. */
@@ -31,22 +30,13 @@ export function EventForm({ event, defaultValues, onDuplicate }: EventFormProps)
   const createEvent = useCommand('createEvent', { errorDisplay: 'inline' });
   const updateEvent = useCommand('updateEvent', { errorDisplay: 'inline' });
   const removal = useEventRemoval(event);
-  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(eventFieldsSchema),
     defaultValues,
     mode: 'onChange',
   });
-  const [title, description, startsAt, endsAt] = useWatch({
-    control,
-    name: ['title', 'description', 'startsAt', 'endsAt'],
-  });
-  const schedule = parseSchedule({ startsAt, endsAt });
-
-  function setSchedule(nextSchedule: Schedule): void {
-    const values = serializeSchedule(nextSchedule);
-    setValue('startsAt', values.startsAt, { shouldDirty: true });
-    setValue('endsAt', values.endsAt, { shouldDirty: true, shouldValidate: true });
-  }
+  const [title, description] = useWatch({ control, name: ['title', 'description'] });
+  const scheduleField = useScheduleField(control);
 
   function saveEvent({ shouldPublish, onSaved }: SaveRequest): Promise<void> {
     return handleSubmit(async (fields) => {
@@ -72,7 +62,7 @@ export function EventForm({ event, defaultValues, onDuplicate }: EventFormProps)
         control={control}
         name="title"
         label="Title"
-        placeholder="Friday deepstack"
+        placeholder="e.g. Friday deepstack"
         lengthLimit={MAX_TITLE_LENGTH}
         enterKeyHint="next"
         submitBehavior="submit"
@@ -86,12 +76,8 @@ export function EventForm({ event, defaultValues, onDuplicate }: EventFormProps)
         lengthLimit={MAX_DESCRIPTION_LENGTH}
         multiline
       />
-      <ScheduleFields
-        schedule={schedule}
-        errorMessage={formState.errors.endsAt?.message}
-        onChange={setSchedule}
-      />
-      <PublicationPreview title={title} body={description} schedule={schedule} />
+      <ScheduleFields {...scheduleField} />
+      <PublicationPreview title={title} body={description} schedule={scheduleField.schedule} />
     </PublicationEditor>
   );
 }

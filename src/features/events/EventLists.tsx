@@ -1,4 +1,4 @@
-import { formatSchedule } from '@floorcall/domain/engage/schedule';
+import { formatShortSchedule } from '@floorcall/domain/engage/schedule';
 import type { VenueEvent } from '@floorcall/domain/events/types';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -23,7 +23,7 @@ function EventRow({ event }: { event: VenueEvent }): ReactNode {
   return (
     <PublicationRow
       publication={event}
-      subtitle={formatSchedule(event, venue.timeZone)}
+      subtitle={formatShortSchedule(event, venue.timeZone)}
       leading={
         <DateTile
           time={event.startsAt}

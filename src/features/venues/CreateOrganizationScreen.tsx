@@ -48,7 +48,7 @@ export function CreateOrganizationScreen({
         control={form.control}
         name="name"
         label="Organization name"
-        placeholder="Harbor Card Rooms"
+        placeholder="e.g. Harbor Card Rooms"
         autoFocus
         autoCapitalize="words"
         autoComplete="organization"

@@ -7,8 +7,8 @@ import { useTotalCounters } from './useVenueSummaries';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../stores/connectionStore';
-import { radii, spacing } from '../../theme/layout';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
 
 const CARD_HEIGHT = 108;
 

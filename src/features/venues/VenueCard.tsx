@@ -69,18 +69,18 @@ export function VenueCard({ venue, role }: { venue: Venue; role: Role }): ReactN
       onPress={() => selectVenue(venue.id)}
       style={styles.card}
     >
-      <View style={styles.row}>
-        <View style={styles.flexible}>
-          <Text variant="title" numberOfLines={2}>
+      <View>
+        <View style={styles.row}>
+          <Text variant="title" numberOfLines={2} style={styles.flexible}>
             {venue.name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {venue.addressText && `${venue.addressText} · `}
-            <LiveText getText={(now) => formatClockTime(now, venue.timeZone)} />
-          </Text>
+          {summary && <StatusBadge counters={summary} />}
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
-        {summary && <StatusBadge counters={summary} />}
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Text variant="caption" color="textSecondary">
+          {venue.addressText && `${venue.addressText} · `}
+          <LiveText getText={(now) => formatClockTime(now, venue.timeZone)} />
+        </Text>
       </View>
       {canReadSummary && <VenueFigures counters={summary} />}
     </Card>

@@ -85,7 +85,7 @@ export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>):
         control={form.control}
         name="name"
         label="Venue name"
-        placeholder="North Room"
+        placeholder="e.g. North Room"
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"

@@ -87,6 +87,17 @@ describe('eraseGuest', () => {
     ]);
   });
 
+  it('leaves the guest counted in Insights', async () => {
+    const room = await createTestRoom({ time: '2027-01-10T20:00:00Z' });
+    const { owner, venueId } = room;
+
+    await eraseGuest(room, await room.seatNewGuest(await room.openTable(), 1));
+
+    room.backend.advanceTime(DAY_MS);
+    const { totals } = await owner.executeQuery('getInsights', { venueId, dayCount: 7 });
+    expect(totals).toMatchObject({ checkInCount: 1, guestCount: 1 });
+  });
+
   it('rejects a restricted guest', async () => {
     const room = await createTestRoom();
 

@@ -1,4 +1,4 @@
-import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -16,12 +16,15 @@ async function openEngage(room: Room, kind: 'Events' | 'Campaigns') {
 
 /** Answers the production picker as the phone does: a dialog on Android, a wheel on iOS. */
 async function pickDateTime(label: string, phoneDate: Date, expectedText: string) {
-  if (Platform.OS === 'android') mockAndroidDialogDateChange(phoneDate);
-  await pressControl(new RegExp(`^${label}, `));
-  if (Platform.OS === 'ios') {
-    const nativeEvent = { timestamp: phoneDate.getTime(), utcOffset: 0 };
-    fireEvent(await screen.findByLabelText(label), 'change', { nativeEvent });
+  const changeEvent = { nativeEvent: { timestamp: phoneDate.getTime(), utcOffset: 0 } };
+  if (Platform.OS === 'android') {
+    jest
+      .mocked(DateTimePickerAndroid.open)
+      .mockImplementationOnce(({ onValueChange }) => onValueChange?.(changeEvent, phoneDate));
   }
+  await pressControl(new RegExp(`^${label}, `));
+  if (Platform.OS === 'ios')
+    fireEvent(await screen.findByLabelText(label), 'valueChange', changeEvent, phoneDate);
   await screen.findByRole('button', { name: `${label}, ${expectedText}` });
 }
 

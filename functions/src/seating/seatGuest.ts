@@ -5,6 +5,7 @@ import {
   getRequiredSeat,
 } from '@floorcall/domain/seating/rules';
 import { isSameGame } from '@floorcall/domain/tables/games';
+import { getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
 import { createMoveActivity, createSeatActivity } from './seatActivity';
 import { allocateSeat, releaseSeat } from './seatWrites';
@@ -30,11 +31,7 @@ export const seatGuest: VenueCommand<'seatGuest'> = {
       throwIfRefused(checkGuestUnseated(guest));
     throwIfRefused(checkSeatOffered(table, seatNo, null));
 
-    // A seated guest who comes from the list is moved, and a move keeps entries for other games.
-    const endedEntries = guest.activeEntries.filter(
-      (entry) =>
-        isSameGame(entry, table) || (!guest.seat && !retainedEntryIds.includes(entry.entryId)),
-    );
+    const endedEntries = getEntriesEndedBySeating(guest, table, retainedEntryIds);
     let seatedGuest = admitGuest(context, guest);
     seatedGuest = releaseSeat(context, seatedGuest);
     seatedGuest = allocateSeat(context, seatedGuest, table, seatNo);

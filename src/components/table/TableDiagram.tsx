@@ -6,7 +6,6 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 import { fonts } from '../../theme/typography';
-import { useColors } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { getSeatPoint } from './seatGeometry';
 import { TableSurface } from './TableSurface';
@@ -14,6 +13,14 @@ import { TableSurface } from './TableSurface';
 const VIEW_BOX = { width: 140, height: 70 };
 const CENTER = { x: 70, y: 35 };
 const RAIL = { width: 126, height: 56 };
+
+// The dots sit on the rail, which is dark in both themes.
+const { surface, success, onTable, tableBorder, warning } = COLORS_BY_SCHEME.dark;
+const DOT_STYLES = {
+  empty: { r: 4.5, fill: surface, stroke: success },
+  occupied: { r: 5.25, fill: onTable, stroke: tableBorder },
+  onBreak: { r: 5.25, fill: warning, stroke: tableBorder },
+};
 
 interface TableDiagramProps {
   maxSeats: number;
@@ -31,12 +38,6 @@ export function TableDiagram({
   isClosed,
   width = VIEW_BOX.width,
 }: TableDiagramProps): ReactNode {
-  const colors = useColors();
-  const dotStyles = {
-    empty: { r: 4.5, fill: colors.surface, stroke: colors.success },
-    occupied: { r: 5.25, fill: colors.onTable, stroke: colors.tableBorder },
-    onBreak: { r: 5.25, fill: COLORS_BY_SCHEME.dark.warning, stroke: colors.tableBorder },
-  };
   return (
     <View aria-hidden style={[styles.diagram, { width }]}>
       <Svg
@@ -56,7 +57,7 @@ export function TableDiagram({
                 cx={CENTER.x + x}
                 cy={CENTER.y + y}
                 strokeWidth={1.75}
-                {...dotStyles[state]}
+                {...DOT_STYLES[state]}
               />
             );
           })}

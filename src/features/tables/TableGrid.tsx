@@ -69,7 +69,7 @@ export function TableGrid(): ReactNode {
             picture="funnel-outline"
             tone="textSecondary"
             title="No tables match"
-            message="No running table fits these filters right now."
+            message="No running table fits these filters."
             action={{
               label: 'Show all tables',
               variant: 'secondary',

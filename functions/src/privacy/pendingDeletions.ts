@@ -22,9 +22,9 @@ const RETRY_DELAY_MS = MINUTE_MS;
 const MAX_DELETIONS_PER_RUN = 3;
 
 function getPendingDeletions({ dependencies }: Context): CollectionReference<PendingDeletion> {
-  return dependencies.firestore.collection(
-    'pendingDeletions',
-  ) as CollectionReference<PendingDeletion>;
+  const collection: CollectionReference<unknown> =
+    dependencies.firestore.collection('pendingDeletions');
+  return collection as CollectionReference<PendingDeletion>;
 }
 
 function savePendingDeletion(

@@ -4,7 +4,11 @@ import { usePushPermission } from './usePushPermission';
 import { getBackoffDelay } from '../../services/backoff';
 import { useServices } from '../../services/services';
 import { useConnectionStore } from '../../stores/connectionStore';
-import { requestPushPermissionOnce, saveDeviceToken } from '../../stores/pushRegistration';
+import {
+  requestPushPermissionOnce,
+  saveDeviceToken,
+  usePushPermissionStore,
+} from '../../stores/pushRegistration';
 import { useIdentity } from '../../stores/sessionStore';
 
 /** Asks for permission at the first sign-in, and saves the device's token whenever the app connects. */
@@ -16,6 +20,8 @@ export function useDeviceRegistration(): void {
 
   useEffect(() => {
     void requestPushPermissionOnce(services.pushGateway);
+    // Nothing follows the permission while this is unmounted, so the stored value would go stale.
+    return () => usePushPermissionStore.setState({ permission: null });
   }, [services]);
 
   useEffect(() => {

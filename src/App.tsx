@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -42,7 +43,7 @@ export function App({ services }: { services: Services }): ReactNode {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
@@ -59,3 +60,8 @@ export function App({ services }: { services: Services }): ReactNode {
     </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A hidden toast waits below the screen's edge.
+  root: { flex: 1, overflow: 'hidden' },
+});

@@ -1,4 +1,5 @@
 import {
+  formatZonedTime,
   getBusinessDate,
   getBusinessDayRange,
   getNextCutoff,
@@ -8,6 +9,14 @@ import {
 import { HOUR_MS } from './types';
 
 const NEW_YORK = 'America/New_York';
+
+describe('formatZonedTime', () => {
+  it('keeps the seconds that a pattern asks for', () => {
+    expect(formatZonedTime(Date.parse('2027-01-10T02:41:37Z'), NEW_YORK, 'HH:mm:ss')).toBe(
+      '21:41:37',
+    );
+  });
+});
 
 describe('getBusinessDate', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, differenceInCalendarDays, format, isValid, parseISO } from 'date-fns';
 
-import { MINUTE_MS, type CalendarDate, type EpochMs, type TimeRange } from './types';
+import { MINUTE_MS, SECOND_MS, type CalendarDate, type EpochMs, type TimeRange } from './types';
 
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 
@@ -21,13 +21,14 @@ const MAX_CACHED_TEXTS = 2000;
 const zonedTextsByKey = new Map<string, string>();
 
 /**
- * Formats `time` in `timeZone` with a date-fns pattern, to the minute. Results are cached, since
+ * Formats `time` in `timeZone` with a date-fns pattern, to the second. Results are cached, since
  * on a phone each conversion runs through the slow Intl polyfill.
  */
 export function formatZonedTime(time: EpochMs, timeZone: string, pattern: string): string {
-  const minuteStart = Math.floor(time / MINUTE_MS) * MINUTE_MS;
-  const key = `${minuteStart} ${timeZone} ${pattern}`;
-  const text = zonedTextsByKey.get(key) ?? format(new TZDate(minuteStart, timeZone), pattern);
+  const precisionMs = pattern.includes('s') ? SECOND_MS : MINUTE_MS;
+  const roundedTime = Math.floor(time / precisionMs) * precisionMs;
+  const key = `${roundedTime} ${timeZone} ${pattern}`;
+  const text = zonedTextsByKey.get(key) ?? format(new TZDate(roundedTime, timeZone), pattern);
   if (zonedTextsByKey.size >= MAX_CACHED_TEXTS) zonedTextsByKey.clear();
   zonedTextsByKey.set(key, text);
   return text;

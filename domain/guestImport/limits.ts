@@ -7,6 +7,9 @@ export const MAX_IMPORT_ROWS = 50_000;
 /** The rows of one `importGuests` command, which must finish well inside the request timeout. */
 export const MAX_ROWS_PER_CHUNK = 200;
 
+/** A row without a member number is looked up by a query, and one query takes 30 alternatives. */
+export const MAX_ROWS_PER_QUERY = 30;
+
 /** Above every field's own limit, so a cell cut to this length is still refused as too long. */
 export const MAX_CELL_LENGTH = 4000;
 

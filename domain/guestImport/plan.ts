@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { hasGarbledText, readOptionalCell } from './cells';
 import { OUTCOME_LABELS } from './labels';
-import { MAX_ROWS_PER_CHUNK } from './limits';
+import { MAX_ROWS_PER_CHUNK, MAX_ROWS_PER_QUERY } from './limits';
 import { getRowName } from './parseRow';
 import type { ImportReport, ImportRow, RowIssue } from './types';
 import { splitIntoChunks } from '../arrays/splitIntoChunks';
@@ -25,8 +25,11 @@ export function selectPreviewRows(rows: readonly ImportRow[]): ImportRow[] {
 /** Rows with a member number go first, so that no generated number takes one that the file uses. */
 export function planChunks(rows: readonly ImportRow[]): ImportRow[][] {
   const hasMemberNo = (row: ImportRow): boolean => readOptionalCell(row.cells.memberNo) !== '';
-  const orderedRows = [...rows.filter(hasMemberNo), ...rows.filter((row) => !hasMemberNo(row))];
-  return splitIntoChunks(orderedRows, MAX_ROWS_PER_CHUNK);
+  const unnumberedRows = rows.filter((row) => !hasMemberNo(row));
+  return [
+    ...splitIntoChunks(rows.filter(hasMemberNo), MAX_ROWS_PER_CHUNK),
+    ...splitIntoChunks(unnumberedRows, MAX_ROWS_PER_QUERY),
+  ];
 }
 
 export interface NamedIssue extends RowIssue {

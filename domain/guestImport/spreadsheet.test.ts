@@ -120,7 +120,11 @@ describe('planning', () => {
   it('sends rows with a member number first', () => {
     const { rows } = analyzeText('Name,Member no\nAna Ruiz,\nKen Ito,7');
 
-    expect(planChunks(rows)[0]?.map((row) => row.rowNumber)).toEqual([3, 2]);
+    expect(
+      planChunks(rows)
+        .flat()
+        .map((row) => row.rowNumber),
+    ).toEqual([3, 2]);
   });
 
   it('escapes a name that a spreadsheet would run as a formula', () => {

@@ -33,10 +33,10 @@ export async function importText(room: Pick<Room, 'owner' | 'venueId'>, text: st
   };
 }
 
-/** A file of distinct guests, of whom every second one has no member number. */
-export function createMemberList(rowCount: number) {
+/** A file of distinct guests. Without member numbers, a large one is slow on the emulator, which has no indexes. */
+export function createMemberList(rowCount: number, { hasMemberNumbers = true } = {}) {
   const lines = Array.from({ length: rowCount }, (_value, index) =>
-    ['Ana', 'Ruiz', index % 2 === 0 ? `M${index}` : '', 5_550_000_000 + index].join(),
+    ['Ana', 'Ruiz', hasMemberNumbers ? `M${index}` : '', 5_550_000_000 + index].join(),
   );
   return ['First name,Last name,Member no,Phone', ...lines].join('\n');
 }

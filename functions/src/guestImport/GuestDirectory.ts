@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
+import { MAX_ROWS_PER_QUERY } from '@floorcall/domain/guestImport/limits';
 import type { GuestFields } from '@floorcall/domain/guests/api';
 import { getMemberNumberId } from '@floorcall/domain/guests/rules';
 import { getGuestIdentity, isSameIdentity } from '@floorcall/domain/guests/search';
@@ -7,9 +8,6 @@ import { Filter } from 'firebase-admin/firestore';
 
 import { createRandomMemberNo, generateMemberNo, getReservationRef } from '../guests/memberNumbers';
 import type { VenueContext } from '../pipeline/context';
-
-/** Firestore's limit on the alternatives of one query. */
-const MAX_DISJUNCTIONS = 30;
 
 type DirectoryEntry = GuestIdentity & Pick<Guest, 'id' | 'memberNo'>;
 
@@ -34,7 +32,7 @@ async function loadGuestsByIdentity(
     ),
   );
   const results = await Promise.all(
-    splitIntoChunks(filters, MAX_DISJUNCTIONS).map((alternatives) =>
+    splitIntoChunks(filters, MAX_ROWS_PER_QUERY).map((alternatives) =>
       reader.query(refs.guests.where(Filter.or(...alternatives))),
     ),
   );

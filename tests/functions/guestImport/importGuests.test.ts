@@ -72,16 +72,19 @@ describe('importGuests', () => {
     });
   });
 
-  it('skips every row of a second import', async () => {
-    const room = await createTestRoom();
-    const text = `${createMemberList(70)}\nKen,Ito,,`;
-    await importText(room, text);
+  it.each([true, false])(
+    'skips every row of a second import (hasMemberNumbers %s)',
+    async (hasMemberNumbers) => {
+      const room = await createTestRoom();
+      const text = `${createMemberList(70, { hasMemberNumbers })}\nKen,Ito,,`;
+      await importText(room, text);
 
-    const report = await importText(room, text);
+      const report = await importText(room, text);
 
-    expect(report.issues.filter((issue) => issue.outcome === 'skipped')).toHaveLength(71);
-    expect(await readDocuments(room.refs.guests)).toHaveLength(71);
-  });
+      expect(report.issues.filter((issue) => issue.outcome === 'skipped')).toHaveLength(71);
+      expect(await readDocuments(room.refs.guests)).toHaveLength(71);
+    },
+  );
 
   it('adds only the rest after an interruption', async () => {
     const room = await createTestRoom();

@@ -46,7 +46,7 @@ function RotationTitle({
         <Text variant="label" color="textSecondary" numberOfLines={3} style={styles.caption}>
           {rotation.name} · {caption}
         </Text>
-        <Icon name="pencil" size={13} color="textSecondary" />
+        <Icon name="create-outline" size={13} color="textSecondary" />
       </View>
       <Text variant="display" color={progress?.isOverdue ? 'warning' : 'textPrimary'} isTabular>
         {countdown}

@@ -2,13 +2,14 @@ import { ROLE_LABELS, ROLES, type Role } from '@floorcall/domain/memberships/typ
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 import { Text } from '../src/components/Text';
 import { Touchable } from '../src/components/Touchable';
 import { useAction } from '../src/hooks/useAction';
 import { useServices } from '../src/services/services';
 import { radii, sizes, spacing } from '../src/theme/layout';
 import { createThemedStyles, useColors } from '../src/theme/useTheme';
+
+import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 
 export function TestLoginPicker(): ReactNode {
   const styles = useStyles();

@@ -2,9 +2,10 @@ import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { PROJECT_ID, type EmulatorAddress } from './emulatorConfig';
 import type { FirebaseHandles } from '../src/services/firebase/backendServices';
 import { initializeFirebase } from '../src/services/firebase/initializeFirebase';
+
+import { PROJECT_ID, type EmulatorAddress } from './emulatorConfig';
 
 export function connectEmulators(
   { host, ports }: EmulatorAddress,

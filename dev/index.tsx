@@ -7,6 +7,12 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+import { createBackendServices } from '../src/services/firebase/backendServices';
+import { createPhonePersistence } from '../src/services/firebase/phonePersistence';
+import { PhoneDateTimePicker } from '../src/services/phone/PhoneDateTimePicker';
+import { phoneFiles } from '../src/services/phone/phoneFiles';
+import type { Services } from '../src/services/services';
+
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserFiles } from './browser/browserFiles';
 import { connectEmulators } from './connectEmulators';
@@ -14,11 +20,6 @@ import { getAddressFromAppHost } from './emulatorConfig';
 import { createFakePushGateway } from './fakes/fakePushGateway';
 import { fakeSocialSignIn } from './fakes/fakeSocialSignIn';
 import { TestLoginPicker } from './TestLoginPicker';
-import { createBackendServices } from '../src/services/firebase/backendServices';
-import { createPhonePersistence } from '../src/services/firebase/phonePersistence';
-import { PhoneDateTimePicker } from '../src/services/phone/PhoneDateTimePicker';
-import { phoneFiles } from '../src/services/phone/phoneFiles';
-import type { Services } from '../src/services/services';
 
 const isBrowser = Platform.OS === 'web';
 const address = getAddressFromAppHost(

@@ -1,41 +1,21 @@
 import type { InferType } from 'yup';
 
-import {
-  activityCommandSchemas,
-  activityQuerySchemas,
-  type ActivityCommandResults,
-  type ActivityQueryResults,
-} from './activity/api';
-import {
-  attendanceCommandSchemas,
-  attendanceQuerySchemas,
-  type AttendanceCommandResults,
-  type AttendanceQueryResults,
-} from './attendance/api';
+import { activityQuerySchemas, type ActivityQueryResults } from './activity/api';
+import { attendanceCommandSchemas, type AttendanceCommandResults } from './attendance/api';
 import {
   campaignCommandSchemas,
   campaignQuerySchemas,
   type CampaignCommandResults,
   type CampaignQueryResults,
 } from './campaigns/api';
-import {
-  dealerCommandSchemas,
-  dealerQuerySchemas,
-  type DealerCommandResults,
-  type DealerQueryResults,
-} from './dealers/api';
+import { dealerCommandSchemas, type DealerCommandResults } from './dealers/api';
 import {
   eventCommandSchemas,
   eventQuerySchemas,
   type EventCommandResults,
   type EventQueryResults,
 } from './events/api';
-import {
-  floorRequestCommandSchemas,
-  floorRequestQuerySchemas,
-  type FloorRequestCommandResults,
-  type FloorRequestQueryResults,
-} from './floorRequests/api';
+import { floorRequestCommandSchemas, type FloorRequestCommandResults } from './floorRequests/api';
 import {
   guestImportCommandSchemas,
   guestImportQuerySchemas,
@@ -51,7 +31,6 @@ import {
 import {
   insightCommandSchemas,
   insightQuerySchemas,
-  type InsightCommandResults,
   type InsightQueryResults,
 } from './insights/api';
 import {
@@ -60,49 +39,19 @@ import {
   type MembershipCommandResults,
   type MembershipQueryResults,
 } from './memberships/api';
-import {
-  notificationCommandSchemas,
-  notificationQuerySchemas,
-  type NotificationCommandResults,
-  type NotificationQueryResults,
-} from './notifications/api';
-import {
-  playerCommandSchemas,
-  playerQuerySchemas,
-  type PlayerCommandResults,
-  type PlayerQueryResults,
-} from './players/api';
+import { notificationCommandSchemas } from './notifications/api';
+import { playerQuerySchemas, type PlayerQueryResults } from './players/api';
 import {
   privacyCommandSchemas,
   privacyQuerySchemas,
   type PrivacyCommandResults,
   type PrivacyQueryResults,
 } from './privacy/api';
-import {
-  seatingCommandSchemas,
-  seatingQuerySchemas,
-  type SeatingCommandResults,
-  type SeatingQueryResults,
-} from './seating/api';
-import {
-  seatRequestCommandSchemas,
-  seatRequestQuerySchemas,
-  type SeatRequestCommandResults,
-  type SeatRequestQueryResults,
-} from './seatRequests/api';
-import {
-  tableCommandSchemas,
-  tableQuerySchemas,
-  type TableCommandResults,
-  type TableQueryResults,
-} from './tables/api';
+import { seatingCommandSchemas } from './seating/api';
+import { seatRequestCommandSchemas, type SeatRequestCommandResults } from './seatRequests/api';
+import { tableCommandSchemas, type TableCommandResults } from './tables/api';
 import { timeQuerySchemas, type TimeQueryResults } from './time/api';
-import {
-  venueCommandSchemas,
-  venueQuerySchemas,
-  type VenueCommandResults,
-  type VenueQueryResults,
-} from './venues/api';
+import { venueCommandSchemas, type VenueCommandResults } from './venues/api';
 import {
   waitlistCommandSchemas,
   waitlistQuerySchemas,
@@ -113,7 +62,6 @@ import {
 export const FUNCTIONS_REGION = 'us-central1';
 
 export const commandSchemas = {
-  ...activityCommandSchemas,
   ...attendanceCommandSchemas,
   ...campaignCommandSchemas,
   ...dealerCommandSchemas,
@@ -124,7 +72,6 @@ export const commandSchemas = {
   ...insightCommandSchemas,
   ...membershipCommandSchemas,
   ...notificationCommandSchemas,
-  ...playerCommandSchemas,
   ...privacyCommandSchemas,
   ...seatRequestCommandSchemas,
   ...seatingCommandSchemas,
@@ -134,64 +81,43 @@ export const commandSchemas = {
 };
 
 /** A command that is not listed here returns an empty object. */
-export type CommandResults = ActivityCommandResults &
-  AttendanceCommandResults &
+export type CommandResults = AttendanceCommandResults &
   CampaignCommandResults &
   DealerCommandResults &
   EventCommandResults &
   FloorRequestCommandResults &
   GuestImportCommandResults &
   GuestCommandResults &
-  InsightCommandResults &
   MembershipCommandResults &
-  NotificationCommandResults &
-  PlayerCommandResults &
   PrivacyCommandResults &
   SeatRequestCommandResults &
-  SeatingCommandResults &
   TableCommandResults &
   VenueCommandResults &
   WaitlistCommandResults;
 
 export const querySchemas = {
   ...activityQuerySchemas,
-  ...attendanceQuerySchemas,
   ...campaignQuerySchemas,
-  ...dealerQuerySchemas,
   ...eventQuerySchemas,
-  ...floorRequestQuerySchemas,
   ...guestImportQuerySchemas,
   ...guestQuerySchemas,
   ...insightQuerySchemas,
   ...membershipQuerySchemas,
-  ...notificationQuerySchemas,
   ...playerQuerySchemas,
   ...privacyQuerySchemas,
-  ...seatRequestQuerySchemas,
-  ...seatingQuerySchemas,
-  ...tableQuerySchemas,
-  ...venueQuerySchemas,
   ...waitlistQuerySchemas,
   ...timeQuerySchemas,
 };
 
 export type QueryResults = ActivityQueryResults &
-  AttendanceQueryResults &
   CampaignQueryResults &
-  DealerQueryResults &
   EventQueryResults &
-  FloorRequestQueryResults &
   GuestImportQueryResults &
   GuestQueryResults &
   InsightQueryResults &
   MembershipQueryResults &
-  NotificationQueryResults &
   PlayerQueryResults &
   PrivacyQueryResults &
-  SeatRequestQueryResults &
-  SeatingQueryResults &
-  TableQueryResults &
-  VenueQueryResults &
   WaitlistQueryResults &
   TimeQueryResults;
 

@@ -18,6 +18,7 @@ import { executeQuery } from '../../functions/src/pipeline/executeQuery';
 import { runScheduledJobs } from '../../functions/src/pipeline/runScheduledJobs';
 import { createRecordingPushSender } from '../fakes/recordingPushSender';
 import { TEST_PASSWORD } from '../testLogins';
+
 import type { Account, AccountFields } from './account';
 import { createDevDependencies } from './devDependencies';
 

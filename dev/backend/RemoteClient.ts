@@ -11,6 +11,7 @@ import type { BackendServices } from '../../src/services/services';
 import { connectEmulators } from '../connectEmulators';
 import { getLocalAddress, type EmulatorAddress } from '../emulatorConfig';
 import { TEST_PASSWORD } from '../testLogins';
+
 import type { Account, AccountFields } from './account';
 
 /** One device's connection to the emulators, through the same services as the app. */

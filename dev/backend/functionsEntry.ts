@@ -1,7 +1,8 @@
-import { createDevDependencies } from './devDependencies';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createRelayPushSender } from '../../functions/src/notifications/relayPushSender';
 import { getLocalAddress } from '../emulatorConfig';
+
+import { createDevDependencies } from './devDependencies';
 
 const { host, ports } = getLocalAddress();
 

@@ -3,9 +3,10 @@ import { parseArgs } from 'node:util';
 import { DomainError, hasErrorCode } from '@floorcall/domain/errors/DomainError';
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 
+import { RemoteClient } from '../backend/RemoteClient';
+
 import { PLAYER_COMMANDS } from './playerCommands';
 import { signInPlayer } from './signInPlayer';
-import { RemoteClient } from '../backend/RemoteClient';
 
 const DEFAULT_PLAYER_NAME = 'Robin Vale';
 

@@ -11,8 +11,9 @@ import { context } from 'esbuild';
 import firebaseConfig from '../../firebase.json';
 import { prepareFunctionsBuild } from '../../scripts/buildFunctions';
 import { getLocalAddress, PROJECT_ID, type Ports } from '../emulatorConfig';
-import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
 import { startPushRelay } from '../fakes/pushRelay';
+
+import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
 
 const CONFIG_PATH = 'firebase.emulators.json';
 const LOG_PATH = 'emulators.log';

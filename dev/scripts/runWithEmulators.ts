@@ -1,5 +1,6 @@
-import { startEmulators } from './emulators';
 import { runProcess, runScript } from '../../scripts/processes';
+
+import { startEmulators } from './emulators';
 
 // Runs the command in the arguments on fresh emulators, or on running ones if USE_RUNNING_EMULATORS is set.
 runScript(async () => {

@@ -1,5 +1,6 @@
 import { runScript } from '../../scripts/processes';
 import { getLocalAddress } from '../emulatorConfig';
+
 import { startEmulators } from './emulators';
 
 runScript(async () => {

@@ -8,6 +8,7 @@ import { LocalBackend } from '../backend/LocalBackend';
 import { getLocalAddress } from '../emulatorConfig';
 import { seedEvening } from '../seed/seedEvening';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+
 import { startEmulators } from './emulators';
 
 const JOB_INTERVAL_MS = 20 * SECOND_MS;

@@ -1,8 +1,9 @@
 import type { CommandInput } from '@floorcall/domain/api';
 import type { RotationStep } from '@floorcall/domain/dealers/types';
 
-import { getTableId, setMinutesAgo, type Evening, type SeededVenue } from './evening';
 import type { LocalAccount } from '../backend/LocalBackend';
+
+import { getTableId, setMinutesAgo, type Evening, type SeededVenue } from './evening';
 
 const ROTATION_TABLE_LABELS = ['T1', 'T2', 'T3', 'T4'];
 const BREAK_STEP: RotationStep = { type: 'break', id: 'break-1' };

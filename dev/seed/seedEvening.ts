@@ -1,3 +1,5 @@
+import type { LocalBackend } from '../backend/LocalBackend';
+
 import { setMinutesAgo, type Evening } from './evening';
 import { seedDealers } from './seedDealers';
 import { seedEngage } from './seedEngage';
@@ -10,7 +12,6 @@ import { seedTableLinks } from './seedTableLinks';
 import { seedTables } from './seedTables';
 import { seedTeam } from './seedTeam';
 import { seedWaitlist } from './seedWaitlist';
-import type { LocalBackend } from '../backend/LocalBackend';
 
 const LIVE_STEPS = [
   seedTables,

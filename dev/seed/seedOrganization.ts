@@ -5,6 +5,7 @@ import { DAY_MS } from '@floorcall/domain/time/types';
 import { addMember } from '../backend/account';
 import type { LocalAccount, LocalBackend } from '../backend/LocalBackend';
 import { TEST_LOGINS } from '../testLogins';
+
 import { chooseEveningTimeZone } from './chooseEveningTimeZone';
 import type { Evening, SeededVenue } from './evening';
 

@@ -1,7 +1,8 @@
 import type { GameStakes } from '@floorcall/domain/tables/types';
 
-import { getTableId, setMinutesAgo, type Evening, type SeededVenue } from './evening';
 import type { LocalAccount } from '../backend/LocalBackend';
+
+import { getTableId, setMinutesAgo, type Evening, type SeededVenue } from './evening';
 
 const HOLDEM_1_2: GameStakes = { game: 'holdem', stakesLabel: '1/2' };
 const HOLDEM_1_3: GameStakes = { game: 'holdem', stakesLabel: '1/3' };

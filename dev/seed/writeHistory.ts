@@ -6,9 +6,10 @@ import type { DailyStats } from '@floorcall/domain/insights/types';
 import type { EpochMs } from '@floorcall/domain/time/types';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
+import type { LocalBackend } from '../backend/LocalBackend';
+
 import { createRandom } from './random';
 import { createEmptyRecords, createSyntheticDay, type SyntheticVenue } from './syntheticDay';
-import type { LocalBackend } from '../backend/LocalBackend';
 
 const WRITES_PER_BATCH = 400;
 /** The share of the guests who can come on the first and on the last day. New guests keep appearing. */

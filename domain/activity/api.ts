@@ -1,5 +1,3 @@
-import { ACTIVITY_KINDS } from './rules';
-import type { ActivityPage, StaffName } from './types';
 import { epochMsSchema, periodShape } from '../insights/api';
 import type { CsvFile } from '../insights/types';
 import {
@@ -10,16 +8,15 @@ import {
   venueInputSchema,
 } from '../validation/fields';
 
+import { ACTIVITY_KINDS } from './rules';
+import type { ActivityPage, StaffName } from './types';
+
 const filteredInputSchema = venueInputSchema.shape({
   kind: createEnumSchema(ACTIVITY_KINDS, 'Choose a kind of activity.').optional(),
   actorUserId: idSchema.optional(),
   guestId: idSchema.optional(),
   tableId: idSchema.optional(),
 });
-
-export const activityCommandSchemas = {};
-
-export type ActivityCommandResults = Record<never, never>;
 
 export const activityQuerySchemas = {
   getActivityLog: filteredInputSchema.shape({

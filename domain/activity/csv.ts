@@ -1,6 +1,7 @@
+import { formatCsv, formatCsvTime } from '../insights/csv';
+
 import { ACTIVITY_KIND_LABELS } from './rules';
 import type { ActivityItem } from './types';
-import { formatCsv, formatCsvTime } from '../insights/csv';
 
 export function formatActivityCsv(items: readonly ActivityItem[], timeZone: string): string {
   return formatCsv<ActivityItem>(

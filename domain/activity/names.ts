@@ -1,7 +1,8 @@
-import { SYSTEM_ACTOR_ID, type ActivityAction } from './types';
 import { getFullName } from '../guests/rules';
 import type { Guest } from '../guests/types';
 import type { User } from '../users/types';
+
+import { SYSTEM_ACTOR_ID, type ActivityAction } from './types';
 
 const SYSTEM_NAME = 'Floorcall';
 const DELETED_USER_NAME = 'Former staff member';

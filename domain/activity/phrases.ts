@@ -1,8 +1,9 @@
-import { findGuestName, findStaffName, type Directory } from './names';
-import type { ActivityDetails, ActivityLogEntry } from './types';
 import { FLOOR_REQUEST_LABELS } from '../floorRequests/types';
 import { ROLE_LABELS, type Role } from '../memberships/types';
 import { formatGame } from '../tables/games';
+
+import { findGuestName, findStaffName, type Directory } from './names';
+import type { ActivityDetails, ActivityLogEntry } from './types';
 
 /** The noun phrases of one entry. Each has a general wording for an entry that lacks the detail. */
 export interface Phrases {

@@ -1,7 +1,8 @@
+import { formatCount } from '../text/format';
+
 import { getStaffName, PLAYER_ACTIONS, type Directory } from './names';
 import { formatRole, getPhrases, type Phrases } from './phrases';
 import type { ActivityAction, ActivityItem, ActivityLogEntry } from './types';
-import { formatCount } from '../text/format';
 
 function formatSkip({ details: { skippedCount } }: Phrases): string {
   return skippedCount ? `, ahead of ${formatCount(skippedCount, 'waiting guest')}` : '';

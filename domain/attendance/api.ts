@@ -26,7 +26,3 @@ export interface AttendanceCommandResults {
   /** `refusedCount` is the guests who may not be admitted again, and so stay under review. */
   resolveCutoffReview: { resolvedCount: number; refusedCount: number };
 }
-
-export const attendanceQuerySchemas = {};
-
-export type AttendanceQueryResults = Record<never, never>;

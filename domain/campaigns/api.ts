@@ -1,7 +1,5 @@
 import type { InferType } from 'yup';
 
-import { MAX_MIN_VISITS, MAX_WINDOW_DAYS } from './rules';
-import type { EligibleGuestPage, PlayerCampaign } from './types';
 import { publicationShape } from '../engage/schemas';
 import {
   booleanSchema,
@@ -11,6 +9,9 @@ import {
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { MAX_MIN_VISITS, MAX_WINDOW_DAYS } from './rules';
+import type { EligibleGuestPage, PlayerCampaign } from './types';
 
 export const MAX_MESSAGE_LENGTH = 500;
 

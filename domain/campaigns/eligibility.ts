@@ -1,6 +1,7 @@
-import type { CampaignRule, GuestVisitCount } from './types';
 import type { Attendance } from '../attendance/types';
 import { DAY_MS, type EpochMs } from '../time/types';
+
+import type { CampaignRule, GuestVisitCount } from './types';
 
 export const ELIGIBLE_GUEST_PAGE_SIZE = 50;
 

@@ -1,9 +1,10 @@
 import type { TestContext, ValidationError } from 'yup';
 
-import { campaignFieldsSchema, campaignMessageSchema } from './api';
-import { checkWording } from './wording';
 import { publicationShape } from '../engage/schemas';
 import { getErrorMessage } from '../errors/errorMessages';
+
+import { campaignFieldsSchema, campaignMessageSchema } from './api';
+import { checkWording } from './wording';
 
 function validateWording(text: string | undefined, context: TestContext): true | ValidationError {
   const refusal = checkWording(text ?? '');

@@ -1,10 +1,11 @@
-import type { CampaignFields } from './api';
-import type { Campaign, CampaignRule } from './types';
 import { getInstant, serializeSchedule } from '../engage/schedule';
 import type { Schedule } from '../engage/types';
 import { formatCount } from '../text/format';
 import { addCalendarDays, getCalendarDate } from '../time/calendar';
 import type { EpochMs } from '../time/types';
+
+import type { CampaignFields } from './api';
+import type { Campaign, CampaignRule } from './types';
 
 export const MAX_MIN_VISITS = 999;
 export const MAX_WINDOW_DAYS = 366;

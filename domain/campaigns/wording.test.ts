@@ -1,5 +1,6 @@
-import { checkCampaignWording, findRefusedPhrase } from './wording';
 import { getErrorMessage } from '../errors/errorMessages';
+
+import { checkCampaignWording, findRefusedPhrase } from './wording';
 
 describe('findRefusedPhrase', () => {
   it.each([

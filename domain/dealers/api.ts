@@ -1,5 +1,3 @@
-import { MAX_ROTATION_STEPS, MIN_ROTATION_STEPS } from './rotations';
-import { ROTATION_STEP_TYPES } from './types';
 import { tableInputSchema } from '../tables/api';
 import {
   booleanSchema,
@@ -12,6 +10,9 @@ import {
   MAX_NAME_LENGTH,
   venueInputSchema,
 } from '../validation/fields';
+
+import { MAX_ROTATION_STEPS, MIN_ROTATION_STEPS } from './rotations';
+import { ROTATION_STEP_TYPES } from './types';
 
 const dealerInputSchema = venueInputSchema.shape({ dealerUserId: idSchema });
 const rotationInputSchema = venueInputSchema.shape({ rotationId: idSchema });
@@ -57,7 +58,3 @@ export const dealerCommandSchemas = {
 export interface DealerCommandResults {
   saveRotation: { rotationId: string };
 }
-
-export const dealerQuerySchemas = {};
-
-export type DealerQueryResults = Record<never, never>;

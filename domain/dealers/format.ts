@@ -1,7 +1,8 @@
-import type { DealerShift } from './types';
 import type { Table } from '../tables/types';
 import { formatDuration } from '../time/format';
 import type { EpochMs } from '../time/types';
+
+import type { DealerShift } from './types';
 
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 

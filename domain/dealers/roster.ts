@@ -1,9 +1,10 @@
-import { getRotationSlots, sortRotations, type RotationSlot } from './rotations';
-import { isAwaitingAssignment } from './rules';
-import type { DealerShift, Rotation } from './types';
 import type { Floor } from '../floor/types';
 import { isTableRunning, sortTables } from '../tables/rules';
 import type { Table } from '../tables/types';
+
+import { getRotationSlots, sortRotations, type RotationSlot } from './rotations';
+import { isAwaitingAssignment } from './rules';
+import type { DealerShift, Rotation } from './types';
 
 export interface TableStaffing {
   table: Table;

@@ -1,3 +1,5 @@
+import type { Table } from '../tables/types';
+
 import { getDealerRoster, sortByAvailability } from './roster';
 import {
   checkRotationAdvance,
@@ -11,7 +13,6 @@ import {
   suggestRotationName,
 } from './rotations';
 import type { DealerShift, Rotation, RotationStep } from './types';
-import type { Table } from '../tables/types';
 
 const T1_STEP: RotationStep = { type: 'table', id: 'T1' };
 const T2_STEP: RotationStep = { type: 'table', id: 'T2' };

@@ -1,10 +1,11 @@
-import { NO_NEXT_STEP } from './rules';
-import type { DealerShift, NextStepFields, Rotation, RotationStep } from './types';
 import { DomainError } from '../errors/DomainError';
 import { isTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
 import { compareNaturally } from '../text/format';
 import type { EpochMs } from '../time/types';
+
+import { NO_NEXT_STEP } from './rules';
+import type { DealerShift, NextStepFields, Rotation, RotationStep } from './types';
 
 export const MIN_ROTATION_STEPS = 2;
 export const MAX_ROTATION_STEPS = 40;

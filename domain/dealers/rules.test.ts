@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../time/types';
+
 import { formatAssignmentCount } from './format';
 import { getAssignmentProgress } from './rules';
-import { MINUTE_MS } from '../time/types';
 
 const SETTINGS = { assignmentDurationMinutes: 30 };
 

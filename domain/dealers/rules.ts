@@ -1,9 +1,10 @@
-import type { DealerShift, NextStepFields } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Table } from '../tables/types';
 import { countMinutes } from '../time/format';
 import { MINUTE_MS, type EpochMs } from '../time/types';
 import type { VenueSettings } from '../venues/types';
+
+import type { DealerShift, NextStepFields } from './types';
 
 export const NO_NEXT_STEP: NextStepFields = { nextTableLabel: null, isBreakNext: false };
 

@@ -1,8 +1,9 @@
-import type { Publication, PublicationPhase, Schedule } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { EpochMs } from '../time/types';
 import { checkVenueActive } from '../venues/rules';
 import type { Venue } from '../venues/types';
+
+import type { Publication, PublicationPhase, Schedule } from './types';
 
 export function getPublicationPhase(publication: Publication, now: EpochMs): PublicationPhase {
   if (publication.status !== 'published') return publication.status;

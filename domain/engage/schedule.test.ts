@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../time/types';
+
 import {
   formatSchedule,
   getInstant,
@@ -6,7 +8,6 @@ import {
   moveScheduleStart,
   parseSchedule,
 } from './schedule';
-import { HOUR_MS } from '../time/types';
 
 const TIME_ZONE = 'America/New_York';
 const EVENING = parseSchedule({

@@ -1,9 +1,16 @@
 import { parseISO } from 'date-fns';
 
-import type { Schedule, ScheduleInput } from './types';
-import { addCalendarDays, countDaysBetween, getCalendarDate, getZonedTime } from '../time/calendar';
-import { formatClockTime, formatZonedTime } from '../time/format';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatZonedTime,
+  getCalendarDate,
+  getZonedTime,
+} from '../time/calendar';
+import { formatClockTime } from '../time/format';
 import { DAY_MS, type CalendarDate, type EpochMs } from '../time/types';
+
+import type { Schedule, ScheduleInput } from './types';
 
 const DAYS_PER_WEEK = 7;
 

@@ -1,7 +1,3 @@
-import { DomainError } from './DomainError';
-import { generalErrorMessages } from './generalErrors';
-import { activityErrorMessages } from '../activity/errors';
-import { attendanceErrorMessages } from '../attendance/errors';
 import { authErrorMessages } from '../auth/errors';
 import { campaignErrorMessages } from '../campaigns/errors';
 import { dealerErrorMessages } from '../dealers/errors';
@@ -11,7 +7,6 @@ import { guestImportErrorMessages } from '../guestImport/errors';
 import { guestErrorMessages } from '../guests/errors';
 import { insightErrorMessages } from '../insights/errors';
 import { membershipErrorMessages } from '../memberships/errors';
-import { notificationErrorMessages } from '../notifications/errors';
 import { playerErrorMessages } from '../players/errors';
 import { privacyErrorMessages } from '../privacy/errors';
 import { seatingErrorMessages } from '../seating/errors';
@@ -20,11 +15,12 @@ import { tableErrorMessages } from '../tables/errors';
 import { venueErrorMessages } from '../venues/errors';
 import { waitlistErrorMessages } from '../waitlist/errors';
 
+import { DomainError } from './DomainError';
+import { generalErrorMessages } from './generalErrors';
+
 /** The codes are this map's keys, so no code can lack its text for users. */
 export const errorMessages = {
   ...generalErrorMessages,
-  ...activityErrorMessages,
-  ...attendanceErrorMessages,
   ...authErrorMessages,
   ...campaignErrorMessages,
   ...dealerErrorMessages,
@@ -34,7 +30,6 @@ export const errorMessages = {
   ...guestErrorMessages,
   ...insightErrorMessages,
   ...membershipErrorMessages,
-  ...notificationErrorMessages,
   ...playerErrorMessages,
   ...privacyErrorMessages,
   ...seatRequestErrorMessages,

@@ -1,6 +1,5 @@
 import type { InferType } from 'yup';
 
-import type { PlayerEvent } from './types';
 import { publicationShape } from '../engage/schemas';
 import {
   booleanSchema,
@@ -9,6 +8,8 @@ import {
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import type { PlayerEvent } from './types';
 
 export const MAX_DESCRIPTION_LENGTH = 2000;
 

@@ -1,12 +1,12 @@
-import type { EventFields } from './api';
-import type { VenueEvent } from './types';
 import { getInstant, serializeSchedule } from '../engage/schedule';
 import type { Schedule } from '../engage/types';
 import type { PushMessage } from '../notifications/types';
-import { addCalendarDays, getCalendarDate } from '../time/calendar';
-import { formatZonedTime } from '../time/format';
+import { addCalendarDays, formatZonedTime, getCalendarDate } from '../time/calendar';
 import type { EpochMs } from '../time/types';
 import type { Venue } from '../venues/types';
+
+import type { EventFields } from './api';
+import type { VenueEvent } from './types';
 
 /** Tomorrow evening. */
 export function getDefaultEventSchedule(timeZone: string, now: EpochMs): Schedule {

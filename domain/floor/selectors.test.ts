@@ -1,5 +1,6 @@
-import { countFloor, getSortedTables } from './selectors';
 import { createFloorBuilder } from '../../tests/support/floorBuilder';
+
+import { countFloor, getSortedTables } from './selectors';
 
 describe('getSortedTables', () => {
   it('puts T2 before T10', () => {

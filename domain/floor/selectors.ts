@@ -1,4 +1,3 @@
-import type { Floor } from './types';
 import type { DealerShift } from '../dealers/types';
 import { sortOldestFirst } from '../floorRequests/rules';
 import type { FloorRequest } from '../floorRequests/types';
@@ -8,6 +7,8 @@ import type { Seat } from '../seating/types';
 import { getSeatNumbers, isTableRunning, sortTables } from '../tables/rules';
 import type { Table } from '../tables/types';
 import type { VenueCounters } from '../venues/types';
+
+import type { Floor } from './types';
 
 const sortedTablesCache = new WeakMap<Floor['tables'], readonly Table[]>();
 

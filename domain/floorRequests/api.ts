@@ -1,5 +1,3 @@
-import { MAX_REQUEST_NOTE_LENGTH } from './rules';
-import { FLOOR_REQUEST_TYPES } from './types';
 import { seatNoSchema } from '../seating/api';
 import {
   booleanSchema,
@@ -9,6 +7,9 @@ import {
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { MAX_REQUEST_NOTE_LENGTH } from './rules';
+import { FLOOR_REQUEST_TYPES } from './types';
 
 export const requestFieldsSchema = createObjectSchema({
   note: createTextSchema(MAX_REQUEST_NOTE_LENGTH),
@@ -29,7 +30,3 @@ export const floorRequestCommandSchemas = {
 export interface FloorRequestCommandResults {
   createFloorRequest: { requestId: string };
 }
-
-export const floorRequestQuerySchemas = {};
-
-export type FloorRequestQueryResults = Record<never, never>;

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../time/types';
+
 import {
   findRepeatedRequest,
   formatAcknowledgement,
@@ -5,7 +7,6 @@ import {
   sortOldestFirst,
 } from './rules';
 import type { FloorRequest } from './types';
-import { MINUTE_MS } from '../time/types';
 
 function createRequest(fields: Partial<FloorRequest> = {}) {
   return {

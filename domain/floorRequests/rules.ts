@@ -1,9 +1,10 @@
-import { FLOOR_REQUEST_LABELS, type FloorRequest } from './types';
 import { getGivenName } from '../dealers/rules';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import type { Table } from '../tables/types';
 import { MINUTE_MS, type EpochMs } from '../time/types';
+
+import { FLOOR_REQUEST_LABELS, type FloorRequest } from './types';
 
 export const MAX_REQUEST_NOTE_LENGTH = 140;
 const RESPONSE_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -1,10 +1,11 @@
+import { DomainError } from '../errors/DomainError';
+
 import { analyzeDateOrder } from './birthDates';
 import { hasGarbledText } from './cells';
 import { checkColumnMapping, suggestColumnMapping } from './columns';
 import { checkRowCount } from './limits';
 import { getHeaders, getImportRows, summarizeColumns, type ColumnSummary } from './spreadsheet';
 import type { ColumnMapping, DateOrder, ImportRow, Spreadsheet } from './types';
-import { DomainError } from '../errors/DomainError';
 
 /** What the user has set on the preview, in place of what the file suggests. */
 export interface ImportChoices {

@@ -1,5 +1,3 @@
-import { MAX_CELL_LENGTH, MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROWS_PER_CHUNK } from './limits';
-import { DATE_ORDERS, FILE_ENCODINGS, type ImportReport } from './types';
 import {
   booleanSchema,
   createEnumSchema,
@@ -10,6 +8,9 @@ import {
   createTextSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { MAX_CELL_LENGTH, MAX_FILE_BYTES, MAX_FILE_MEGABYTES, MAX_ROWS_PER_CHUNK } from './limits';
+import { DATE_ORDERS, FILE_ENCODINGS, type ImportReport } from './types';
 
 const MAX_BASE64_LENGTH = Math.ceil(MAX_FILE_BYTES / 3) * 4;
 

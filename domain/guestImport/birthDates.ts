@@ -1,7 +1,8 @@
-import { readOptionalCell } from './cells';
-import type { DateOrder, ImportRow } from './types';
 import { isCalendarDate } from '../time/calendar';
 import type { CalendarDate } from '../time/types';
+
+import { readOptionalCell } from './cells';
+import type { DateOrder, ImportRow } from './types';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(

@@ -1,5 +1,6 @@
-import type { ImportRow } from './types';
 import { normalizeMultilineText } from '../text/normalize';
+
+import type { ImportRow } from './types';
 
 /** What exports write for a missing value. */
 const PLACEHOLDER = /^([\p{Pd}?]+|#?n\/a|null|none|nan|unknown|\\N|0000-00-00)$/iu;

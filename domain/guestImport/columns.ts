@@ -1,6 +1,7 @@
-import { IMPORT_FIELDS, type ColumnMapping, type ImportField } from './types';
 import { DomainError } from '../errors/DomainError';
 import { getSearchWords } from '../text/normalize';
+
+import { IMPORT_FIELDS, type ColumnMapping, type ImportField } from './types';
 
 /** Matched against a header without its case, spaces or punctuation. An earlier pattern wins. */
 const HEADER_PATTERNS: Record<ImportField, RegExp[]> = {

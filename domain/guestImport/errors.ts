@@ -1,6 +1,7 @@
-import { MAX_FILE_MEGABYTES, MAX_IMPORT_ROWS } from './limits';
 import type { ErrorMessages } from '../errors/types';
 import { formatNumber } from '../text/format';
+
+import { MAX_FILE_MEGABYTES, MAX_IMPORT_ROWS } from './limits';
 
 export const guestImportErrorMessages = {
   importFileTooLarge: `This file is over the limit of ${MAX_FILE_MEGABYTES} MB. Split it and import each part.`,

@@ -1,7 +1,8 @@
-import { parseImportRow } from './parseRow';
-import type { ImportRow } from './types';
 import { DEFAULT_VENUE_SETTINGS } from '../venues/rules';
 import type { Venue } from '../venues/types';
+
+import { parseImportRow } from './parseRow';
+import type { ImportRow } from './types';
 
 const VENUE = { timeZone: 'America/New_York', settings: DEFAULT_VENUE_SETTINGS } as Venue;
 const NOW = Date.parse('2027-01-10T20:00:00-05:00');

@@ -1,9 +1,5 @@
 import { ValidationError } from 'yup';
 
-import { analyzeDateOrder, parseBirthDate } from './birthDates';
-import { hasGarbledText, readOptionalCell, unwrapCell } from './cells';
-import { IMPORT_FIELD_LABELS } from './labels';
-import type { DateOrder, ImportField, ImportRow } from './types';
 import { getErrorMessage } from '../errors/errorMessages';
 import { guestFieldsSchema, type GuestFields } from '../guests/api';
 import { splitFullName, type GuestName } from '../guests/names';
@@ -11,6 +7,11 @@ import { checkBirthDate } from '../guests/rules';
 import { getCalendarDate } from '../time/calendar';
 import type { EpochMs } from '../time/types';
 import type { Venue } from '../venues/types';
+
+import { analyzeDateOrder, parseBirthDate } from './birthDates';
+import { hasGarbledText, readOptionalCell, unwrapCell } from './cells';
+import { IMPORT_FIELD_LABELS } from './labels';
+import type { DateOrder, ImportField, ImportRow } from './types';
 
 /** The row's guest, or the text that tells users why the row is refused. */
 export type ParsedRow = { fields: GuestFields } | { cause: string };

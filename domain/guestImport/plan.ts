@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 
+import { splitIntoChunks } from '../arrays/splitIntoChunks';
+import { getFullName } from '../guests/rules';
+
 import { hasGarbledText, readOptionalCell } from './cells';
 import { OUTCOME_LABELS } from './labels';
 import { MAX_ROWS_PER_CHUNK, MAX_ROWS_PER_QUERY } from './limits';
 import { getRowName } from './parseRow';
 import type { ImportReport, ImportRow, RowIssue } from './types';
-import { splitIntoChunks } from '../arrays/splitIntoChunks';
-import { getFullName } from '../guests/rules';
 
 const PREVIEW_ROWS_PER_KIND = 2;
 

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 
+import { DomainError } from '../errors/DomainError';
+
 import { countColumns, suggestColumnMapping } from './columns';
 import { MAX_CELL_LENGTH } from './limits';
 import type { ColumnMapping, ImportRow, Spreadsheet } from './types';
-import { DomainError } from '../errors/DomainError';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 

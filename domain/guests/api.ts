@@ -1,6 +1,5 @@
 import type { InferType } from 'yup';
 
-import { RESTRICTION_TYPES } from './types';
 import { normalizeText } from '../text/normalize';
 import {
   calendarDateSchema,
@@ -12,6 +11,8 @@ import {
   MAX_NAME_LENGTH,
   venueInputSchema,
 } from '../validation/fields';
+
+import { RESTRICTION_TYPES } from './types';
 
 export const MAX_NOTE_LENGTH = 2000;
 

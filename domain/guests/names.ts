@@ -1,5 +1,6 @@
-import type { GuestProfile } from './types';
 import { normalizeText } from '../text/normalize';
+
+import type { GuestProfile } from './types';
 
 export type GuestName = Pick<GuestProfile, 'firstName' | 'lastName'>;
 

@@ -1,10 +1,11 @@
-import { getActiveRestriction, RESTRICTION_LABELS } from './rules';
-import type { Guest, GuestIdentity, GuestRestriction } from './types';
 import { DomainError } from '../errors/DomainError';
 import { hasPermission } from '../memberships/permissions';
 import type { Role } from '../memberships/types';
 import { getCalendarDate } from '../time/calendar';
 import type { EpochMs } from '../time/types';
+
+import { getActiveRestriction, RESTRICTION_LABELS } from './rules';
+import type { Guest, GuestIdentity, GuestRestriction } from './types';
 
 /** Refuses an `identity` that has the name, and the phone or birth date, of a restricted guest. */
 export function checkRestrictedMatch(

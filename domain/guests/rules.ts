@@ -1,9 +1,10 @@
-import { getGuestIndexFields } from './search';
-import type { Guest, GuestProfile, GuestRestriction } from './types';
 import { DomainError } from '../errors/DomainError';
 import { getCalendarDate } from '../time/calendar';
 import type { CalendarDate, EpochMs } from '../time/types';
 import type { Venue } from '../venues/types';
+
+import { getGuestIndexFields } from './search';
+import type { Guest, GuestProfile, GuestRestriction } from './types';
 
 export const RESTRICTION_LABELS: Record<GuestRestriction['type'], string> = {
   barred: 'Barred',

@@ -1,7 +1,8 @@
-import type { GuestFields } from './api';
-import type { GuestIdentity, GuestIndexFields, GuestProfile } from './types';
 import { getSearchWords, matchesWordPrefixes } from '../text/normalize';
 import { getPrefixes, truncatePrefix } from '../text/prefixes';
+
+import type { GuestFields } from './api';
+import type { GuestIdentity, GuestIndexFields, GuestProfile } from './types';
 
 /** Enough digits to identify a line, and few enough to ignore country and trunk prefixes. */
 const PHONE_KEY_LENGTH = 9;

@@ -1,7 +1,8 @@
+import { compareNaturally } from '../text/format';
+
 import { normalizeMemberNo } from './api';
 import { matchesGuestSearch } from './search';
 import type { Guest } from './types';
-import { compareNaturally } from '../text/format';
 
 /** The fields of a guest who is not checked in, seated or listed. */
 const OFF_FLOOR_FIELDS: Partial<Guest> = {

@@ -1,8 +1,7 @@
 import type { Attendance } from '../attendance/types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
-import { getNextCutoff } from '../time/calendar';
-import { formatZonedTime } from '../time/format';
+import { formatZonedTime, getNextCutoff } from '../time/calendar';
 import type { EpochMs } from '../time/types';
 
 export type VisitTimes = Pick<Attendance, 'checkInAt' | 'checkOutAt'>;

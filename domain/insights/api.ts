@@ -1,11 +1,3 @@
-import { MAX_RANGE_DAY_COUNT } from './periods';
-import {
-  REPORTS,
-  type AttendanceRegister,
-  type CsvFile,
-  type Insights,
-  type OrganizationInsights,
-} from './types';
 import {
   calendarDateSchema,
   createEnumSchema,
@@ -16,6 +8,15 @@ import {
   organizationInputSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { MAX_RANGE_DAY_COUNT } from './periods';
+import {
+  REPORTS,
+  type AttendanceRegister,
+  type CsvFile,
+  type Insights,
+  type OrganizationInsights,
+} from './types';
 
 export const MAX_REASON_LENGTH = 200;
 
@@ -45,8 +46,6 @@ export const insightCommandSchemas = {
   }),
   voidAttendance: amendmentInputSchema,
 };
-
-export type InsightCommandResults = Record<never, never>;
 
 export const insightQuerySchemas = {
   getInsights: venueInputSchema.shape(periodShape),

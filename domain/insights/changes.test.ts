@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../time/types';
+
 import { getOccupancyChange, getTotalChange, getWaitChange } from './changes';
 import { summarizeRange } from './summaries';
-import { MINUTE_MS } from '../time/types';
 
 function createSummary(totals, previousTotals, isPreviousRangeComplete = true) {
   const summary = summarizeRange([], { startDate: '2027-01-03', endDate: '2027-01-09' });

@@ -1,7 +1,8 @@
-import { getAverageResponseMs, getAverageWaitMs, getOccupancy } from './totals';
-import type { InsightsSummary, Totals } from './types';
 import { formatNumber } from '../text/format';
 import { MINUTE_MS, SECOND_MS } from '../time/types';
+
+import { getAverageResponseMs, getAverageWaitMs, getOccupancy } from './totals';
+import type { InsightsSummary, Totals } from './types';
 
 /** How a figure differs from the previous range's. */
 export interface Change {

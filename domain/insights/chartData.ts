@@ -1,11 +1,12 @@
-import { formatDateRange, formatDecimal, formatHour } from './format';
-import { DAYS_PER_WEEK } from './summaries';
-import { HOURS_PER_DAY, mapHours, mergeRows, sumBy } from './sums';
-import type { DayAttendance, GameStats, InsightsSummary } from './types';
 import type { Game } from '../tables/types';
 import { formatCount } from '../text/format';
 import { CUTOFF_HOUR } from '../time/calendar';
 import { formatCalendarDate } from '../time/format';
+
+import { formatDateRange, formatDecimal, formatHour } from './format';
+import { DAYS_PER_WEEK } from './summaries';
+import { HOURS_PER_DAY, mapHours, mergeRows, sumBy } from './sums';
+import type { DayAttendance, GameStats, InsightsSummary } from './types';
 
 const MAX_DAILY_BAR_COUNT = 62;
 const MAX_GRID_INTERVAL_COUNT = 4;

@@ -1,10 +1,10 @@
 import * as yup from 'yup';
 
+import { formatZonedTime, getCalendarDate, getZonedTime } from '../time/calendar';
+import type { EpochMs } from '../time/types';
+
 import type { VisitTimes } from './amendments';
 import { reasonFieldsSchema } from './api';
-import { getCalendarDate, getZonedTime } from '../time/calendar';
-import { formatZonedTime } from '../time/format';
-import type { EpochMs } from '../time/types';
 
 /** Dates are `YYYY-MM-DD` and times `HH:mm`, on the venue's clock. */
 export const correctionFormSchema = reasonFieldsSchema.shape({

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 
-import type { CsvFile, DateRange } from './types';
 import { DomainError } from '../errors/DomainError';
 import { getSearchWords } from '../text/normalize';
-import { formatZonedTime } from '../time/format';
+import { formatZonedTime } from '../time/calendar';
 import type { EpochMs } from '../time/types';
+
+import type { CsvFile, DateRange } from './types';
 
 export const MAX_EXPORT_ROW_COUNT = 20_000;
 

@@ -1,5 +1,13 @@
 import { TZDate } from '@date-fns/tz';
 
+import type { Attendance } from '../attendance/types';
+import type { FloorRequest } from '../floorRequests/types';
+import type { SeatSession } from '../seating/types';
+import { getGameKey } from '../tables/games';
+import type { GameStakes, TableSession } from '../tables/types';
+import { MINUTE_MS, type EpochMs, type TimeRange } from '../time/types';
+import type { WaitlistEntry } from '../waitlist/types';
+
 import { mapHours, mergeRows, sumBy } from './sums';
 import type {
   AttendanceStats,
@@ -13,13 +21,6 @@ import type {
   TableSums,
   WaitSums,
 } from './types';
-import type { Attendance } from '../attendance/types';
-import type { FloorRequest } from '../floorRequests/types';
-import type { SeatSession } from '../seating/types';
-import { getGameKey } from '../tables/games';
-import type { GameStakes, TableSession } from '../tables/types';
-import { MINUTE_MS, type EpochMs, type TimeRange } from '../time/types';
-import type { WaitlistEntry } from '../waitlist/types';
 
 /** Every UTC offset and daylight-saving shift is a multiple of this, so a slice lies in one hour. */
 const SLICE_MS = 15 * MINUTE_MS;

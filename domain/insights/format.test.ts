@@ -1,5 +1,6 @@
-import { formatDateRange, formatHours, formatResponse, formatWait } from './format';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/types';
+
+import { formatDateRange, formatHours, formatResponse, formatWait } from './format';
 
 describe('the formats of Insights', () => {
   it.each([

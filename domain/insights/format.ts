@@ -1,7 +1,8 @@
-import type { DateRange } from './types';
 import { formatNumber } from '../text/format';
 import { formatCalendarDate, formatDuration } from '../time/format';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/types';
+
+import type { DateRange } from './types';
 
 /** Shown for an average that has nothing to average over. */
 export const NO_VALUE = '–';

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { checkDateRange, getPreviousRange, getUnstoredDays } from './periods';
 import { DAY_MS } from '../time/types';
+
+import { checkDateRange, getPreviousRange, getUnstoredDays } from './periods';
 
 const TIME_ZONES = [
   'Pacific/Pago_Pago',

@@ -1,4 +1,3 @@
-import type { BusinessDay, DateRange, Period } from './types';
 import { DomainError, throwIfRefused } from '../errors/DomainError';
 import {
   addCalendarDays,
@@ -8,6 +7,8 @@ import {
 } from '../time/calendar';
 import type { CalendarDate, EpochMs } from '../time/types';
 import type { Venue } from '../venues/types';
+
+import type { BusinessDay, DateRange, Period } from './types';
 
 export const MAX_RANGE_DAY_COUNT = 366;
 

@@ -1,3 +1,7 @@
+import { GAME_LABELS } from '../tables/games';
+import { GAMES } from '../tables/types';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type CalendarDate } from '../time/types';
+
 import { formatCsv, formatCsvTime } from './csv';
 import { getRangeDates } from './periods';
 import { sumBy } from './sums';
@@ -9,9 +13,6 @@ import {
   getOccupancy,
 } from './totals';
 import type { DailyStats, DateRange, DealerStats, RegisterRecord, Totals } from './types';
-import { GAME_LABELS } from '../tables/games';
-import { GAMES } from '../tables/types';
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type CalendarDate } from '../time/types';
 
 const PERCENT = 0.01;
 

@@ -1,5 +1,8 @@
 import { parseISO } from 'date-fns';
 
+import { getGameKey } from '../tables/games';
+import { compareNaturally } from '../text/format';
+
 import { countRangeDays, getPreviousRange, getRangeDates, isDateInRange } from './periods';
 import { addRows, getRatio, mapHours, mergeRows, sumByHour } from './sums';
 import { computeTotals, countVisits } from './totals';
@@ -14,8 +17,6 @@ import type {
   RequestStats,
   TableStats,
 } from './types';
-import { getGameKey } from '../tables/games';
-import { compareNaturally } from '../text/format';
 
 export const DAYS_PER_WEEK = 7;
 

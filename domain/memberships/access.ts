@@ -1,8 +1,9 @@
-import { coversVenue, hasPermission } from './permissions';
-import type { Membership } from './types';
 import type { Organization } from '../organizations/types';
 import type { User } from '../users/types';
 import type { Venue } from '../venues/types';
+
+import { coversVenue, hasPermission } from './permissions';
+import type { Membership } from './types';
 
 /** Everything that one signed-in user belongs to. */
 export interface Access {

@@ -1,5 +1,3 @@
-import { INVITE_CODE_LENGTH, parseInviteCode } from './invites';
-import { ROLES, type Team } from './types';
 import {
   createEnumSchema,
   createListSchema,
@@ -10,6 +8,9 @@ import {
   organizationInputSchema,
 } from '../validation/fields';
 import { MAX_VENUES_PER_ORGANIZATION } from '../venues/rules';
+
+import { INVITE_CODE_LENGTH, parseInviteCode } from './invites';
+import { ROLES, type Team } from './types';
 
 export const accessFieldsSchema = createObjectSchema({
   role: createEnumSchema(ROLES, 'Choose a role.'),

@@ -1,3 +1,5 @@
+import { DAY_MS, type EpochMs } from '../time/types';
+
 import { checkAccessGrant } from './rules';
 import {
   ROLE_LABELS,
@@ -6,7 +8,6 @@ import {
   type Membership,
   type Role,
 } from './types';
-import { DAY_MS, type EpochMs } from '../time/types';
 
 export const INVITE_LIFETIME_DAYS = 7;
 export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;

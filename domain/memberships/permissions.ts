@@ -1,6 +1,7 @@
-import type { Membership, Role } from './types';
 import { SECOND_MS, type EpochMs } from '../time/types';
 import type { Venue } from '../venues/types';
+
+import type { Membership, Role } from './types';
 
 /** Checked against the Membership that covers the input's `venueId`. */
 const VENUE_PERMISSION_ROLES = {

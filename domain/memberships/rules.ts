@@ -1,6 +1,7 @@
+import { DomainError } from '../errors/DomainError';
+
 import { hasPermission } from './permissions';
 import type { AccessGrant, Role, TeamEntry } from './types';
-import { DomainError } from '../errors/DomainError';
 
 export function getAssignableRoles(actorRole: Role): Role[] {
   if (actorRole === 'owner') return ['owner', 'manager', 'supervisor', 'dealer'];

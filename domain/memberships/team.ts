@@ -1,7 +1,8 @@
-import { ROLES, type AccessGrant, type Team, type TeamInvite, type TeamMember } from './types';
 import { compareNaturally } from '../text/format';
 import { matchesWordPrefixes } from '../text/normalize';
 import type { Venue } from '../venues/types';
+
+import { ROLES, type AccessGrant, type Team, type TeamInvite, type TeamMember } from './types';
 
 const MAX_LISTED_VENUE_COUNT = 2;
 

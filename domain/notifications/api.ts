@@ -7,9 +7,3 @@ export const notificationCommandSchemas = {
     pushToken: createTextSchema(MAX_PUSH_TOKEN_LENGTH).required(),
   }),
 };
-
-export type NotificationCommandResults = Record<never, never>;
-
-export const notificationQuerySchemas = {};
-
-export type NotificationQueryResults = Record<never, never>;

@@ -1,7 +1,8 @@
-import type { PushData } from './types';
 import { findVenueMembership, type Access } from '../memberships/access';
 import { hasPermission, type MemberPermission } from '../memberships/permissions';
 import type { Venue } from '../venues/types';
+
+import type { PushData } from './types';
 
 /** The other screens belong to the companion player app. */
 const PERMISSIONS_BY_SCREEN: Partial<Record<PushData['screen'], MemberPermission>> = {

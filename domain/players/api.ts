@@ -1,4 +1,3 @@
-import type { PlayerEntry, PlayerGame, PlayerRequest, PlayerVenue } from './types';
 import {
   createObjectSchema,
   createTextSchema,
@@ -6,9 +5,7 @@ import {
   venueInputSchema,
 } from '../validation/fields';
 
-export const playerCommandSchemas = {};
-
-export type PlayerCommandResults = Record<never, never>;
+import type { PlayerEntry, PlayerGame, PlayerRequest, PlayerVenue } from './types';
 
 export const playerQuerySchemas = {
   searchPlayerVenues: createObjectSchema({

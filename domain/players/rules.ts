@@ -1,10 +1,11 @@
-import type { PlayerGame, PlayerVenue } from './types';
 import { getDistinctGames, getSummaryKey, isSameGame } from '../tables/games';
 import { GAMES, type GameStakes, type Table } from '../tables/types';
 import type { Venue } from '../venues/types';
 import { findEstimatedMinutes } from '../waitlist/estimates';
 import { compareGames } from '../waitlist/lists';
 import type { WaitEstimate } from '../waitlist/types';
+
+import type { PlayerGame, PlayerVenue } from './types';
 
 export function toPlayerVenue({ id, name, addressText, timeZone }: Venue): PlayerVenue {
   return { venueId: id, name, addressText, timeZone };

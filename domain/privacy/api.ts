@@ -1,12 +1,3 @@
-import { MAX_PRIVACY_TEXT_LENGTH } from './rules';
-import {
-  PRIVACY_REQUEST_TYPES,
-  type AccountDataExport,
-  type GuestDataExport,
-  type OrganizationOption,
-  type ReceivedPrivacyRequest,
-  type SentPrivacyRequest,
-} from './types';
 import { guestInputSchema } from '../guests/api';
 import {
   createEnumSchema,
@@ -18,6 +9,16 @@ import {
   MAX_NAME_LENGTH,
   organizationInputSchema,
 } from '../validation/fields';
+
+import { MAX_PRIVACY_TEXT_LENGTH } from './rules';
+import {
+  PRIVACY_REQUEST_TYPES,
+  type AccountDataExport,
+  type GuestDataExport,
+  type OrganizationOption,
+  type ReceivedPrivacyRequest,
+  type SentPrivacyRequest,
+} from './types';
 
 export const privacyCommandSchemas = {
   deleteAccount: emptyInputSchema,

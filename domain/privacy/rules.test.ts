@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '../time/types';
+
 import { pickExportedFields } from './exportRecords';
 import { checkOrganizationName, formatDueStatus } from './rules';
-import { DAY_MS, HOUR_MS } from '../time/types';
 
 describe('checkOrganizationName', () => {
   it('accepts the name in any case and spacing, with either apostrophe', () => {

@@ -23,7 +23,3 @@ export interface SeatRequestCommandResults {
   createSeatRequest: { requestId: string };
   acceptSeatRequest: { entryId: string };
 }
-
-export const seatRequestQuerySchemas = {};
-
-export type SeatRequestQueryResults = Record<never, never>;

@@ -1,8 +1,9 @@
-import type { SeatRequest } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import { formatGame, isSameGame } from '../tables/games';
 import type { GameStakes } from '../tables/types';
+
+import type { SeatRequest } from './types';
 
 export const MAX_REQUESTS_PER_HOUR = 20;
 

@@ -33,9 +33,3 @@ export const seatingCommandSchemas = {
     waitlistedGuestIds: createListSchema(idSchema, MAX_SEATS),
   }),
 };
-
-export type SeatingCommandResults = Record<never, never>;
-
-export const seatingQuerySchemas = {};
-
-export type SeatingQueryResults = Record<never, never>;

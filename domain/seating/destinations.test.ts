@@ -1,5 +1,6 @@
-import { getDestinationTables } from './destinations';
 import { createFloorBuilder } from '../../tests/support/floorBuilder';
+
+import { getDestinationTables } from './destinations';
 
 describe('getDestinationTables', () => {
   it('gives a player their table, then their game with empty seats first, then other games', () => {

@@ -1,6 +1,7 @@
-import { checkDrawComplete, drawSeats, getDrawnGuestIds } from './draw';
 import { createFloorBuilder } from '../../tests/support/floorBuilder';
 import { getTableSeats } from '../floor/selectors';
+
+import { checkDrawComplete, drawSeats, getDrawnGuestIds } from './draw';
 
 describe('drawSeats', () => {
   it('draws every player exactly once', () => {

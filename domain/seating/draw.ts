@@ -1,9 +1,10 @@
-import type { Seat, SeatLocation } from './types';
 import { DomainError } from '../errors/DomainError';
 import { getEmptySeatNumbers, getTableSeats } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { isSameGame } from '../tables/games';
 import type { Table } from '../tables/types';
+
+import type { Seat, SeatLocation } from './types';
 
 export interface SeatAssignment extends SeatLocation {
   guestId: string;

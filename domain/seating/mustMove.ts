@@ -1,10 +1,11 @@
-import { getRequiredSeat } from './rules';
 import { DomainError } from '../errors/DomainError';
 import { getTableGuests } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import type { Guest } from '../guests/types';
 import { checkSameGame, checkTableOpen, checkTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
+
+import { getRequiredSeat } from './rules';
 
 /** The players who must move to `mainTableId`, in the order in which they sat down. */
 export function getMustMoveQueue(

@@ -1,10 +1,11 @@
-import type { GuestSeat, Seat, SeatLocation } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import { checkTableOpen, checkTableRunning } from '../tables/rules';
 import type { Table } from '../tables/types';
 import { MINUTE_MS, type EpochMs } from '../time/types';
 import type { VenueSettings } from '../venues/types';
+
+import type { GuestSeat, Seat, SeatLocation } from './types';
 
 export function getSeatId({ tableId, seatNo }: SeatLocation): string {
   return `${tableId}_${seatNo}`;

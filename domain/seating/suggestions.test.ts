@@ -1,6 +1,7 @@
-import { getSeatingSuggestions } from './suggestions';
 import { createFloorBuilder } from '../../tests/support/floorBuilder';
 import type { Floor } from '../floor/types';
+
+import { getSeatingSuggestions } from './suggestions';
 
 function formatSuggestions(floor: Floor) {
   return getSeatingSuggestions(floor).map(

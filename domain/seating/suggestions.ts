@@ -1,12 +1,13 @@
-import { getMustMoveQueue } from './mustMove';
-import { getSeatId } from './rules';
-import { getTransferRequests } from './transfers';
-import type { SeatLocation } from './types';
 import { countSeatsByTable, getEmptySeatNumbers, getSortedTables } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { isSameGame } from '../tables/games';
 import type { Table } from '../tables/types';
 import { compareEntries, hasArrived } from '../waitlist/rules';
+
+import { getMustMoveQueue } from './mustMove';
+import { getSeatId } from './rules';
+import { getTransferRequests } from './transfers';
+import type { SeatLocation } from './types';
 
 export interface SeatingSuggestion extends SeatLocation {
   guestId: string;

@@ -1,8 +1,9 @@
-import type { TransferRequest } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Floor } from '../floor/types';
 import { checkSameGame, checkTableOpen } from '../tables/rules';
 import type { Table } from '../tables/types';
+
+import type { TransferRequest } from './types';
 
 /** The oldest first. */
 export function getTransferRequests(floor: Pick<Floor, 'transferRequests'>): TransferRequest[] {

@@ -1,6 +1,3 @@
-import { normalizeStakesLabel } from './games';
-import { MAX_SEATS, MIN_SEATS } from './rules';
-import { GAMES } from './types';
 import {
   createEnumSchema,
   createIntegerSchema,
@@ -9,6 +6,10 @@ import {
   idSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { normalizeStakesLabel } from './games';
+import { MAX_SEATS, MIN_SEATS } from './rules';
+import { GAMES } from './types';
 
 export const gameStakesSchema = createObjectSchema({
   game: createEnumSchema(GAMES, 'Choose a game.'),
@@ -35,7 +36,3 @@ export const tableCommandSchemas = {
 export interface TableCommandResults {
   openTable: { tableId: string };
 }
-
-export const tableQuerySchemas = {};
-
-export type TableQueryResults = Record<never, never>;

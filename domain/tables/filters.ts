@@ -1,9 +1,10 @@
-import { getDistinctGames, getGameKey } from './games';
-import { isTableRunning } from './rules';
-import type { GameStakes, Table } from './types';
 import { getEmptySeatNumbers } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { compareNaturally } from '../text/format';
+
+import { getDistinctGames, getGameKey } from './games';
+import { isTableRunning } from './rules';
+import type { GameStakes, Table } from './types';
 
 /** A room with fewer tables is quicker to scan than to filter. */
 export const MIN_TABLES_FOR_FILTERS = 13;

@@ -1,5 +1,6 @@
-import type { Game, GameStakes, Table } from './types';
 import { normalizeText } from '../text/normalize';
+
+import type { Game, GameStakes, Table } from './types';
 
 export const GAME_LABELS: Record<Game, string> = {
   holdem: 'Hold’em',

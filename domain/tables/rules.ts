@@ -1,9 +1,10 @@
-import { formatGame, isSameGame } from './games';
-import type { Table } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Seat } from '../seating/types';
 import { compareNaturally } from '../text/format';
 import { normalizeText } from '../text/normalize';
+
+import { formatGame, isSameGame } from './games';
+import type { Table } from './types';
 
 export const MIN_SEATS = 2;
 export const MAX_SEATS = 10;

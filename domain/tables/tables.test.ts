@@ -1,7 +1,8 @@
+import { createFloorBuilder } from '../../tests/support/floorBuilder';
+
 import { filterTables, getRunningGames, NO_TABLE_FILTER } from './filters';
 import { formatGame, getGameKey, getRecentGames, normalizeStakesLabel } from './games';
 import { suggestTableLabel } from './rules';
-import { createFloorBuilder } from '../../tests/support/floorBuilder';
 
 describe('normalizeStakesLabel', () => {
   it.each(['1/2', '$1/$2', '1-2', ' 1 / 2 ', '1.00/2.00', '€1–€2', '１／２'])(

@@ -1,5 +1,6 @@
-import type { EpochMs } from './types';
 import { emptyInputSchema } from '../validation/fields';
+
+import type { EpochMs } from './types';
 
 export const timeQuerySchemas = { getServerTime: emptyInputSchema };
 

@@ -3,8 +3,6 @@ import { format, parseISO } from 'date-fns';
 import { countDaysBetween, formatZonedTime, getCalendarDate } from './calendar';
 import { MINUTE_MS, SECOND_MS, type CalendarDate, type EpochMs } from './types';
 
-export { formatZonedTime };
-
 /** `9:41 PM` */
 export function formatClockTime(time: EpochMs, timeZone: string): string {
   return formatZonedTime(time, timeZone, 'h:mm a');

@@ -1,6 +1,7 @@
-import type { Identity, User } from './types';
 import type { EpochMs } from '../time/types';
 import { MAX_NAME_LENGTH } from '../validation/fields';
+
+import type { Identity, User } from './types';
 
 export function createUser({ userId, email, displayName }: Identity): User {
   const emailName = email.split('@')[0] ?? '';

@@ -1,6 +1,5 @@
 import type { NumberSchema } from 'yup';
 
-import { VENUE_SETTING_RANGES } from './rules';
 import { isTimeZone } from '../time/calendar';
 import {
   booleanSchema,
@@ -11,6 +10,8 @@ import {
   organizationInputSchema,
   venueInputSchema,
 } from '../validation/fields';
+
+import { VENUE_SETTING_RANGES } from './rules';
 
 export const venueFieldsSchema = createObjectSchema({
   name: createTextSchema(MAX_NAME_LENGTH).required('Enter the venue’s name.'),
@@ -50,7 +51,3 @@ export interface VenueCommandResults {
   createOrganization: { organizationId: string };
   createVenue: { venueId: string };
 }
-
-export const venueQuerySchemas = {};
-
-export type VenueQueryResults = Record<never, never>;

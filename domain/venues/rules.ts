@@ -1,7 +1,8 @@
-import type { Venue, VenueCounters, VenueSettings } from './types';
 import { DomainError } from '../errors/DomainError';
 import { getSearchWords } from '../text/normalize';
 import { getPrefixes } from '../text/prefixes';
+
+import type { Venue, VenueCounters, VenueSettings } from './types';
 
 export const MAX_VENUES_PER_ORGANIZATION = 100;
 

@@ -1,6 +1,7 @@
+import { formatCount } from '../text/format';
+
 import { ZERO_VENUE_COUNTERS } from './rules';
 import type { VenueCounters } from './types';
-import { formatCount } from '../text/format';
 
 const COUNTER_NAMES = Object.keys(ZERO_VENUE_COUNTERS) as (keyof VenueCounters)[];
 

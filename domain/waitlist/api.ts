@@ -1,8 +1,9 @@
-import { MAX_ENTRIES_PER_GUEST, type WaitEstimate } from './types';
 import { guestInputSchema } from '../guests/api';
 import { gameStakesSchema, tableFieldsSchema } from '../tables/api';
 import { MAX_SEATS } from '../tables/rules';
 import { booleanSchema, createListSchema, idSchema, venueInputSchema } from '../validation/fields';
+
+import { MAX_ENTRIES_PER_GUEST, type WaitEstimate } from './types';
 
 const entryInputSchema = venueInputSchema.shape({ entryId: idSchema });
 

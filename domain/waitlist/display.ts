@@ -1,8 +1,9 @@
+import type { GuestProfile } from '../guests/types';
+import { getInitials } from '../text/format';
+
 import { formatEstimatedWait } from './estimates';
 import { formatTableCount, type Waitlist } from './lists';
 import type { WaitlistEntry } from './types';
-import type { GuestProfile } from '../guests/types';
-import { getInitials } from '../text/format';
 
 /** The part of a list that one page of the lobby board shows. */
 export interface DisplayColumn {

@@ -1,5 +1,6 @@
-import { estimateWaits } from './estimates';
 import { MINUTE_MS } from '../time/types';
+
+import { estimateWaits } from './estimates';
 
 const HOLDEM = { game: 'holdem', stakesLabel: '1/2' } as const;
 

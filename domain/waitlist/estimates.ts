@@ -1,8 +1,9 @@
-import type { WaitEstimate, WaitlistEntry } from './types';
 import { getDistinctGames, isSameGame } from '../tables/games';
 import type { GameStakes } from '../tables/types';
 import { formatDuration } from '../time/format';
 import { HOUR_MS, MINUTE_MS } from '../time/types';
+
+import type { WaitEstimate, WaitlistEntry } from './types';
 
 /** Older seatings say little about the present wait. */
 export const ESTIMATE_WINDOW_MS = 3 * HOUR_MS;

@@ -1,5 +1,6 @@
-import { formatWait, getEntryNote } from './labels';
 import { MINUTE_MS, SECOND_MS } from '../time/types';
+
+import { formatWait, getEntryNote } from './labels';
 
 const HOLDEM = { game: 'holdem', stakesLabel: '1/2' };
 const ENTRY = {

@@ -1,9 +1,10 @@
-import { getCallDeadline, hasArrived, isArrivalOverdue } from './rules';
-import type { WaitlistEntry } from './types';
 import type { Guest } from '../guests/types';
 import { formatGame } from '../tables/games';
 import { formatDuration, formatStopwatch } from '../time/format';
 import { MINUTE_MS, type EpochMs } from '../time/types';
+
+import { getCallDeadline, hasArrived, isArrivalOverdue } from './rules';
+import type { WaitlistEntry } from './types';
 
 export interface EntryNote {
   kind: 'called' | 'notArrived' | 'overdue' | 'detail';

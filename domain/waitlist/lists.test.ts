@@ -1,5 +1,6 @@
-import { canStartGame, getWaitlists, suggestPlayerEntries } from './lists';
 import { DEFAULT_VENUE_SETTINGS } from '../venues/rules';
+
+import { canStartGame, getWaitlists, suggestPlayerEntries } from './lists';
 
 const HOLDEM = { game: 'holdem', stakesLabel: '1/2' };
 

@@ -1,5 +1,3 @@
-import { compareEntries, hasArrived, isEntryActive } from './rules';
-import type { WaitlistEntry } from './types';
 import { getEmptySeatNumbers } from '../floor/selectors';
 import type { Floor } from '../floor/types';
 import { getDistinctGames, getGameKey, isSameGame } from '../tables/games';
@@ -7,6 +5,9 @@ import { isTableRunning } from '../tables/rules';
 import { GAMES, type GameStakes } from '../tables/types';
 import { compareNaturally, formatCount } from '../text/format';
 import type { VenueSettings } from '../venues/types';
+
+import { compareEntries, hasArrived, isEntryActive } from './rules';
+import type { WaitlistEntry } from './types';
 
 /** The list of one game and stakes. It exists while the game has a running table or an entry. */
 export interface Waitlist extends GameStakes {

@@ -1,5 +1,6 @@
-import type { WaitlistEntry } from './types';
 import type { EpochMs } from '../time/types';
+
+import type { WaitlistEntry } from './types';
 
 /** Keeps positions safe integers until the year 2255. */
 const POSITIONS_PER_MS = 1000;

@@ -1,10 +1,11 @@
-import { MAX_ENTRIES_PER_GUEST, type WaitlistEntry } from './types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest, GuestEntry } from '../guests/types';
 import { formatGame, isSameGame } from '../tables/games';
 import type { GameStakes } from '../tables/types';
 import { MINUTE_MS, type EpochMs } from '../time/types';
 import type { VenueSettings } from '../venues/types';
+
+import { MAX_ENTRIES_PER_GUEST, type WaitlistEntry } from './types';
 
 export const MAX_ENTRIES_PER_LIST = 300;
 export const CALL_TIMEOUT_MS = 10 * MINUTE_MS;

@@ -2,9 +2,10 @@ import { getInitials } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { AVATAR_COLORS } from '../theme/colors';
 import { radii } from '../theme/layout';
+
+import { Text } from './Text';
 
 function getAvatarColor(name: string): string | undefined {
   const codeSum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { applyOpacity, type Tone } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface BadgeProps {
   /** Text or a LiveText. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { mixColors, type Tone } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+
+import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;

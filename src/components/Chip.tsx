@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { radii, sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { radii, sizes, spacing } from '../theme/layout';
-import { createThemedStyles } from '../theme/useTheme';
 
 interface ChipProps {
   label: string;

@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useConfirmationStore } from '../stores/confirmationStore';
+
 import { Button } from './Button';
 import { Sheet, useClose } from './Sheet';
 import { Text } from './Text';
-import { useConfirmationStore } from '../stores/confirmationStore';
 
 /** The route behind `useConfirm`. Closing it in any other way than the confirm button answers no. */
 export function ConfirmSheet(): ReactNode {

@@ -3,12 +3,13 @@ import { format, parse } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from './ButtonRow';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
 import { useServices } from '../services/services';
 import { spacing } from '../theme/layout';
 import { useColorSchemeName } from '../theme/useTheme';
+
+import { ButtonRow } from './ButtonRow';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 
 export interface DateTimeField extends FieldProps {
   label: string;

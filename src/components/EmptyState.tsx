@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/layout';
+
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/layout';
 
 interface EmptyStateProps {
   /** An icon's name, or a drawing. */

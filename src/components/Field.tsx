@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { radii, sizes, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+
+import { Text } from './Text';
 
 export interface FieldProps {
   label?: string;

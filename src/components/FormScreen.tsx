@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen, scrollStyles, type ScreenProps } from './Screen';
 import { spacing } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+
+import { Screen, scrollStyles, type ScreenProps } from './Screen';
 
 /** A Screen whose focused field and `footer` stay above the keyboard. */
 export function FormScreen({ header, children, footer }: ScreenProps): ReactNode {

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVenue } from '../stores/sessionStore';
+import { sizes, spacing } from '../theme/layout';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useVenue } from '../stores/sessionStore';
-import { sizes, spacing } from '../theme/layout';
 
 interface HeaderProps {
   title: string;

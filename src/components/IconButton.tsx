@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { radii, sizes } from '../theme/layout';
+import { useColors } from '../theme/useTheme';
+
 import { getButtonColors, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { radii, sizes } from '../theme/layout';
-import { useColors } from '../theme/useTheme';
 
 interface IconButtonProps extends Pick<
   ButtonProps,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { applyOpacity, type Tone } from '../theme/colors';
 import { radii } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

@@ -1,10 +1,11 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from './Card';
 import type { Tone } from '../theme/colors';
 import { radii } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+
+import { Card } from './Card';
 
 /** A card of rows with dividers between them. */
 export function ListGroup({ children, tone }: { children: ReactNode; tone?: Tone }): ReactNode {

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { useColors } from '../theme/useTheme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;

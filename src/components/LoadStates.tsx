@@ -2,10 +2,11 @@ import { hasErrorCode } from '@floorcall/domain/errors/DomainError';
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from './EmptyState';
-import { ListSkeleton } from './Skeleton';
 import { useIsOffline } from '../stores/connectionStore';
 import { useFloorStore } from '../stores/floorStore';
+
+import { EmptyState } from './EmptyState';
+import { ListSkeleton } from './Skeleton';
 
 export function NoAccessState(): ReactNode {
   return (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../theme/colors';
+import { radii, spacing } from '../theme/layout';
+
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import type { Tone } from '../theme/colors';
-import { radii, spacing } from '../theme/layout';
 
 interface NoticeProps {
   /** Nothing is rendered for null, so a command's `errorMessage` can be passed as it is. */

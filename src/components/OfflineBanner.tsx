@@ -3,11 +3,12 @@ import { formatClockTime, formatRelativeDay } from '@floorcall/domain/time/forma
 import type { EpochMs } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 
-import { Notice } from './Notice';
 import { getServerTime } from '../stores/clockStore';
 import { useConnectionStore, useIsOffline } from '../stores/connectionStore';
 import { useFloorStore } from '../stores/floorStore';
 import { selectCurrentVenue, useSessionStore } from '../stores/sessionStore';
+
+import { Notice } from './Notice';
 
 function formatStaleTime(time: EpochMs, timeZone: string): string {
   const now = getServerTime();

@@ -3,11 +3,12 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/layout';
+
 import { Button } from './Button';
 import { ListGroupItem } from './ListGroup';
 import { FetchedContent } from './LoadStates';
 import { ScreenScrollView, scrollStyles } from './Screen';
-import { spacing } from '../theme/layout';
 
 interface GroupedListProps<Item> {
   items: readonly Item[];

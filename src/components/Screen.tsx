@@ -3,9 +3,10 @@ import { useContext, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflineBanner } from './OfflineBanner';
 import { sizes, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+
+import { OfflineBanner } from './OfflineBanner';
 
 export interface ScreenProps {
   header?: ReactNode;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '../theme/layout';
+
+import { Text } from './Text';
 
 export function SectionLabel({
   label,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { radii, sizes, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   segments: readonly { value: Value; label: string }[];

@@ -6,11 +6,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MOTION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
-import { MOTION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
-import { createThemedStyles } from '../theme/useTheme';
 
 const ENTRY_OFFSET = 120;
 const DISMISS_DISTANCE = 90;

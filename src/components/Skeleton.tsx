@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
-import { ListGroup } from './ListGroup';
 import { radii, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
+
+import { ListGroup } from './ListGroup';
 
 interface SkeletonBlockProps {
   height: number;

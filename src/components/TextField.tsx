@@ -1,10 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Field, useFieldBoxStyles, type FieldProps } from './Field';
-import { Icon, type IconName } from './Icon';
 import { fonts, MAX_FONT_SCALE } from '../theme/typography';
 import { useColors, useColorSchemeName } from '../theme/useTheme';
+
+import { Field, useFieldBoxStyles, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;

@@ -2,8 +2,9 @@ import type { VenueCounters } from '@floorcall/domain/venues/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
 import { spacing } from '../theme/layout';
+
+import { Text } from './Text';
 
 function Counter({
   label,

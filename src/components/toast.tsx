@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { radii, sizes, spacing } from '../theme/layout';
+import { createThemedStyles } from '../theme/useTheme';
+
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radii, sizes, spacing } from '../theme/layout';
-import { createThemedStyles } from '../theme/useTheme';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;

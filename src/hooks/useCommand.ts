@@ -2,11 +2,12 @@ import type { CommandInput, CommandName, CommandResult } from '@floorcall/domain
 import { DomainError, hasErrorCode } from '@floorcall/domain/errors/DomainError';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useAction, type Action, type ActionOptions } from './useAction';
-import { getIsWritable, useIsWritable } from './useIsWritable';
 import { playHaptic } from '../components/haptics';
 import { prepareSnapshotCheck } from '../services/listenerWatchdog';
 import { useServices } from '../services/services';
+
+import { useAction, type Action, type ActionOptions } from './useAction';
+import { getIsWritable, useIsWritable } from './useIsWritable';
 
 export interface Command<Name extends CommandName> extends Action<
   CommandInput<Name>,

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import type { Confirmation } from '../stores/confirmationStore';
+
 import { useConfirm } from './useConfirm';
 
 const DISCARD_CONFIRMATION: Confirmation = {

@@ -1,9 +1,10 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { RootNavigator } from './RootNavigator';
 import { InviteLinkHandler } from '../features/memberships/InviteLinkHandler';
 import { useColors, useColorSchemeName } from '../theme/useTheme';
+
+import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation(): ReactNode {
   const colors = useColors();

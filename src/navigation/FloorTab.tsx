@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { DealersView } from '../features/dealers/DealersView';
 import { TablesView } from '../features/tables/TablesView';
+
 import { useBackToSummaries } from './useBackToSummaries';
 
 const SEGMENTS = [

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { WorkspaceTabs } from './WorkspaceTabs';
 import { DealerHomeScreen } from '../features/dealers/DealerHomeScreen';
 import { NotificationSync } from '../features/notifications/NotificationSync';
 import { NoVenueAccessScreen } from '../features/venues/NoVenueAccessScreen';
 import { VenueSummariesScreen } from '../features/venues/VenueSummariesScreen';
 import { useAccess, useHasPermission, useSessionStore } from '../stores/sessionStore';
+
+import { WorkspaceTabs } from './WorkspaceTabs';
 
 function HomeContent(): ReactNode {
   const hasMembership = useAccess().memberships.length > 0;

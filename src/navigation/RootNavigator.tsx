@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { HomeScreen } from './HomeScreen';
-import { LoadingScreen } from './LoadingScreen';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from './stack';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { renderAuthScreens } from '../features/auth/screens';
 import { renderCampaignScreens } from '../features/campaigns/screens';
@@ -25,6 +22,10 @@ import { renderOrganizationScreens, renderVenueScreens } from '../features/venue
 import { renderWaitlistScreens } from '../features/waitlist/screens';
 import { WaitlistDisplayScreen } from '../features/waitlist/WaitlistDisplayScreen';
 import { selectCurrentMembership, useHasPermission, useSessionStore } from '../stores/sessionStore';
+
+import { HomeScreen } from './HomeScreen';
+import { LoadingScreen } from './LoadingScreen';
+import { SHEET_OPTIONS, Stack, type VenueAccess } from './stack';
 
 /** Screens for every signed-in user, with or without a venue. */
 function renderAccountScreens(): ReactNode {

@@ -5,9 +5,6 @@ import {
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FloorTab } from './FloorTab';
-import { ManageTab } from './ManageTab';
-import type { WorkspaceTabParams } from './routes';
 import { Icon, type IconName } from '../components/Icon';
 import { FloorRequestAlerts } from '../features/floorRequests/FloorRequestAlerts';
 import { RequestsScreen } from '../features/floorRequests/RequestsScreen';
@@ -17,6 +14,10 @@ import { useFloorStore } from '../stores/floorStore';
 import { useHasPermission } from '../stores/sessionStore';
 import { fonts } from '../theme/typography';
 import { createThemedStyles, useColors } from '../theme/useTheme';
+
+import { FloorTab } from './FloorTab';
+import { ManageTab } from './ManageTab';
+import type { WorkspaceTabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<WorkspaceTabParams>();
 

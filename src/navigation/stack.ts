@@ -3,8 +3,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 
-import type { RouteParams } from './routes';
 import { MOTION_DURATION_MS } from '../theme/layout';
+
+import type { RouteParams } from './routes';
 
 export const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -2,13 +2,14 @@ import { SECOND_MS } from '@floorcall/domain/time/types';
 import * as yup from 'yup';
 import { create } from 'zustand';
 
+import type { PushGateway, PushPermission } from '../services/pushGateway';
+import type { Services } from '../services/services';
+import { applyTimeout } from '../services/timeout';
+
 import { getServerTime } from './clockStore';
 import { useConnectionStore } from './connectionStore';
 import { useSessionStore } from './sessionStore';
 import { readStoredJson, writeStoredJson } from './sync/userStorage';
-import type { PushGateway, PushPermission } from '../services/pushGateway';
-import type { Services } from '../services/services';
-import { applyTimeout } from '../services/timeout';
 
 // Neither is a snapshot key: both describe the phone, and outlive a sign-out.
 const HAS_PROMPTED_KEY = 'floorcall/push/hasPrompted';

@@ -1,6 +1,7 @@
+import type { Services } from '../services/services';
+
 import { removeDeviceToken } from './pushRegistration';
 import { useSessionStore, type SignOutReason } from './sessionStore';
-import type { Services } from '../services/services';
 
 /** The only way the app signs out. The session sync then clears the stores and the saved floors. */
 export async function signOutUser(

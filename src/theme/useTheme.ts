@@ -1,7 +1,8 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { COLORS_BY_SCHEME, type Colors } from './colors';
 import { useAppearanceStore } from '../stores/appearanceStore';
+
+import { COLORS_BY_SCHEME, type Colors } from './colors';
 
 export function useColorSchemeName(): 'dark' | 'light' {
   const appearance = useAppearanceStore((state) => state.appearance);

@@ -1,7 +1,8 @@
 import type { RotationStep } from '@floorcall/domain/dealers/types';
 
-import type { Room } from './room';
 import type { Account } from '../../dev/backend/account';
+
+import type { Room } from './room';
 
 /** Adds a dealer and clocks them on. With `tableId` it also assigns them. */
 export async function addDealerOnDuty<TestAccount extends Account>(

@@ -2,8 +2,9 @@ import type { CommandInput } from '@floorcall/domain/api';
 import { serializeSchedule } from '@floorcall/domain/engage/schedule';
 import { DAY_MS, type EpochMs } from '@floorcall/domain/time/types';
 
-import { createAccount, type Room } from './room';
 import type { LocalBackend } from '../../dev/backend/LocalBackend';
+
+import { createAccount, type Room } from './room';
 
 /** A room on a LocalBackend, whose clock a test can set. */
 export type LocalRoom = Room & { backend: LocalBackend };

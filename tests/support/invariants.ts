@@ -8,6 +8,7 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { LocalBackend } from '../../dev/backend/LocalBackend';
 import { getCollectionGroup } from '../../functions/src/database/refs';
+
 import { readDocument, readDocuments } from './documents';
 
 async function readById<Data extends { id: string }>(query: Query<Data>) {

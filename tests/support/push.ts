@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import { readDocuments } from './documents';
 import type { LocalBackend } from '../../dev/backend/LocalBackend';
 import type { FakePushGateway } from '../../dev/fakes/fakePushGateway';
 import { getUserRefs } from '../../functions/src/database/refs';
 import type { IncomingPushMessage } from '../../src/services/pushGateway';
+
+import { readDocuments } from './documents';
 
 /** The development entry point exposes its gateway under this name. */
 declare const fakePushGateway: FakePushGateway;

@@ -3,10 +3,11 @@ import { appendFileSync } from 'node:fs';
 
 import type { CommandInput } from '@floorcall/domain/api';
 
-import { readDocument, readDocuments } from './documents';
-import { createRoom } from './room';
 import { LocalBackend } from '../../dev/backend/LocalBackend';
 import { TEST_PROJECTS_PATH } from '../../dev/emulatorConfig';
+
+import { readDocument, readDocuments } from './documents';
+import { createRoom } from './room';
 
 const openBackends: LocalBackend[] = [];
 

@@ -2,10 +2,6 @@ import { buildGuest } from '@floorcall/domain/guests/rules';
 import { getHeadPositions } from '@floorcall/domain/waitlist/positions';
 import { getListEntries } from '@floorcall/domain/waitlist/rules';
 
-import { readDocument, readDocuments } from './documents';
-import { createAccount } from './room';
-import type { TestRoom } from './testBackend';
-import { acceptRequest, HOLDEM, requestSeat } from './waitlistCommands';
 import type { LocalBackend } from '../../dev/backend/LocalBackend';
 import { admitGuest } from '../../functions/src/attendance/attendanceWrites';
 import { getUserRefs } from '../../functions/src/database/refs';
@@ -13,6 +9,11 @@ import { saveGuest } from '../../functions/src/guests/guestWrites';
 import { createContext, scopeToVenue } from '../../functions/src/pipeline/context';
 import { runTransaction } from '../../functions/src/pipeline/runTransaction';
 import { addEntry } from '../../functions/src/waitlist/entryWrites';
+
+import { readDocument, readDocuments } from './documents';
+import { createAccount } from './room';
+import type { TestRoom } from './testBackend';
+import { acceptRequest, HOLDEM, requestSeat } from './waitlistCommands';
 
 export function readEntry(room: TestRoom, { entryId }) {
   return readDocument(room.refs.waitlist.doc(entryId));

@@ -1,6 +1,7 @@
+import type { Account } from '../../dev/backend/account';
+
 import type { Room } from './room';
 import { HOLDEM, OMAHA } from './waitingGuests';
-import type { Account } from '../../dev/backend/account';
 
 export { HOLDEM, OMAHA };
 

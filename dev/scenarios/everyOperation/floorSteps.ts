@@ -1,4 +1,5 @@
 import { addMember } from '../../backend/account';
+
 import { SCENARIO_GAME, type Scenario } from './scenario';
 
 async function openTable({ owner, venueId }: Scenario, label: string): Promise<string> {

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@floorcall/domain/time/types';
 
 import { addMember } from '../../backend/account';
+
 import type { Scenario } from './scenario';
 
 export async function runGuestSteps({

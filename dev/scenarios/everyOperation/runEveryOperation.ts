@@ -1,5 +1,6 @@
 import type { LocalBackend } from '../../backend/LocalBackend';
 import type { LargeRoom } from '../largeRoom';
+
 import { runDealerSteps, runPlayerSteps, runSeatingSteps, runWaitlistSteps } from './floorSteps';
 import {
   runAccountSteps,

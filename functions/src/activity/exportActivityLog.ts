@@ -3,10 +3,11 @@ import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkExportSize, createCsvFile } from '@floorcall/domain/insights/csv';
 import { resolvePeriod } from '@floorcall/domain/insights/periods';
 
-import { createLogQuery, describeEntries, matchesTable } from './activityReads';
 import { loadTimeRange, loadUnstoredDays } from '../insights/dayReads';
 import { whereInRange } from '../insights/historyReads';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { createLogQuery, describeEntries, matchesTable } from './activityReads';
 
 export const exportActivityLog: VenueQuery<'exportActivityLog'> = {
   permission: 'manageVenue',

@@ -1,7 +1,8 @@
 import type { ActivityLogEntry } from '@floorcall/domain/activity/types';
 
-import { createLogQuery, describeEntries, matchesTable } from './activityReads';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { createLogQuery, describeEntries, matchesTable } from './activityReads';
 
 const DEFAULT_PAGE_SIZE = 40;
 

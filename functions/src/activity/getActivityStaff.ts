@@ -1,7 +1,8 @@
 import { findStaffName } from '@floorcall/domain/activity/names';
 
-import { loadDirectory } from './activityReads';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { loadDirectory } from './activityReads';
 
 /** The people by whom the log can be filtered. Revoked members stay, since their entries do. */
 export const getActivityStaff: VenueQuery<'getActivityStaff'> = {

@@ -1,7 +1,8 @@
-import { admitGuest } from './attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { admitGuest } from './attendanceWrites';
 
 export const checkInGuest: VenueCommand<'checkInGuest'> = {
   permission: 'operateFloor',

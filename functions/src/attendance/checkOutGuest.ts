@@ -1,10 +1,11 @@
 import type { Guest } from '@floorcall/domain/guests/types';
 
-import { dismissGuest } from './attendanceWrites';
 import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { dismissGuest } from './attendanceWrites';
 
 /** Takes the guest as they were before the check-out. */
 export function getCheckOutActivity({ id, seat }: Guest): Activity {

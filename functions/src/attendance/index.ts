@@ -5,6 +5,4 @@ import { runCutoffs } from './runCutoffs';
 
 export const attendanceCommands = { checkInGuest, checkOutGuest, resolveCutoffReview };
 
-export const attendanceQueries = {};
-
 export const attendanceJobs = { runCutoffs };

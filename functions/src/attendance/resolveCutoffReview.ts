@@ -1,8 +1,9 @@
 import { checkGuestAdmission } from '@floorcall/domain/guests/rules';
 
-import { admitGuest, dismissGuest } from './attendanceWrites';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { admitGuest, dismissGuest } from './attendanceWrites';
 
 /** Ignores a guest who is no longer under review, since a colleague may have answered first. */
 export const resolveCutoffReview: VenueCommand<'resolveCutoffReview'> = {

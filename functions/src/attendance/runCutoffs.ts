@@ -2,7 +2,6 @@ import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { getNextCutoff } from '@floorcall/domain/time/calendar';
 
-import { applyCutoff } from './attendanceWrites';
 import { logActivity } from '../activity/activityWrites';
 import { saveGuest } from '../guests/guestWrites';
 import { scopeToVenue, type VenueContext, type VenueWriteContext } from '../pipeline/context';
@@ -10,6 +9,8 @@ import type { ScheduledJob } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
 import { removeEntries } from '../waitlist/entryWrites';
+
+import { applyCutoff } from './attendanceWrites';
 
 /** Short transactions, since a running game's commands wait on the same guest documents. */
 const GUESTS_PER_TRANSACTION = 100;

@@ -4,11 +4,12 @@ import { checkPublicationDeletion, checkPublicationEdit } from '@floorcall/domai
 import { parseSchedule } from '@floorcall/domain/engage/schedule';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 
-import { loadCampaign } from './campaignReads';
 import type { Activity } from '../activity/activityWrites';
 import { createPublicationActivity, savePublication } from '../engage/publications';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { loadCampaign } from './campaignReads';
 
 function saveCampaign(context: VenueWriteContext, campaign: Campaign): Activity {
   throwIfRefused(checkCampaignWording(campaign));

@@ -2,7 +2,6 @@ import type { Campaign } from '@floorcall/domain/campaigns/types';
 import { checkPublicationWithdrawal } from '@floorcall/domain/engage/rules';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 
-import { loadCampaign } from './campaignReads';
 import { logActivity } from '../activity/activityWrites';
 import { getCollectionGroup, getVenueRefs } from '../database/refs';
 import { createPublicationActivity } from '../engage/publications';
@@ -10,6 +9,8 @@ import type { WriteContext } from '../pipeline/context';
 import type { ScheduledJob, VenueCommand } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
+
+import { loadCampaign } from './campaignReads';
 
 export const endCampaign: VenueCommand<'endCampaign'> = {
   permission: 'manageVenue',

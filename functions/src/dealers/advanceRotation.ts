@@ -5,11 +5,12 @@ import {
 } from '@floorcall/domain/dealers/rotations';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createRotationActivity } from './dealerActivity';
 import { notifyDealer } from './notifyDealer';
 import { loadRotation, loadRotationSlots } from './rotationReads';
 import { endAssignment, saveShift, startAssignment, startBreak } from './shiftWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const advanceRotation: VenueCommand<'advanceRotation'> = {
   permission: 'operateFloor',

@@ -2,13 +2,14 @@ import { checkReassignment } from '@floorcall/domain/dealers/rules';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkTableRunning } from '@floorcall/domain/tables/rules';
 
+import type { VenueCommand } from '../pipeline/definitions';
+import { loadTable } from '../tables/tableReads';
+
 import { createShiftActivity } from './dealerActivity';
 import { notifyDealer } from './notifyDealer';
 import { loadNextStepFields } from './rotationReads';
 import { loadDealerShift } from './shiftReads';
 import { endAssignment, releaseTableDealer, saveShift, startAssignment } from './shiftWrites';
-import type { VenueCommand } from '../pipeline/definitions';
-import { loadTable } from '../tables/tableReads';
 
 export const assignDealer: VenueCommand<'assignDealer'> = {
   permission: 'operateFloor',

@@ -7,14 +7,15 @@ import type {
 } from '@floorcall/domain/dealers/types';
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 
+import type { Activity } from '../activity/activityWrites';
+import type { VenueWriteContext } from '../pipeline/context';
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createShiftActivity } from './dealerActivity';
 import { notifyDealer } from './notifyDealer';
 import { loadRotation, loadRotationSlots } from './rotationReads';
 import { findOwnShift, loadDealerShift } from './shiftReads';
 import { endAssignment, endBreak, saveShift, startBreak } from './shiftWrites';
-import type { Activity } from '../activity/activityWrites';
-import type { VenueWriteContext } from '../pipeline/context';
-import type { VenueCommand } from '../pipeline/definitions';
 
 /** Records the dealer in the rotation, and returns where it sends them after the break. */
 async function claimBreakStep(

@@ -1,7 +1,8 @@
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createRotationActivity } from './dealerActivity';
 import { loadRotation, loadRotationSlots } from './rotationReads';
 import { detachDealers } from './rotationWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const deleteRotation: VenueCommand<'deleteRotation'> = {
   permission: 'operateFloor',

@@ -18,7 +18,3 @@ export const dealerCommands = {
   deleteRotation,
   advanceRotation,
 };
-
-export const dealerQueries = {};
-
-export const dealerJobs = {};

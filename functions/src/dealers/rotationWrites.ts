@@ -6,9 +6,10 @@ import {
 import { NO_NEXT_STEP } from '@floorcall/domain/dealers/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import type { VenueWriteContext } from '../pipeline/context';
+
 import { findTableRotation, loadRotationShifts, loadRotationTables } from './rotationReads';
 import { saveShift } from './shiftWrites';
-import type { VenueWriteContext } from '../pipeline/context';
 
 /** Writes each dealer's next step to their shift, where it has changed. */
 export function saveNextSteps(context: VenueWriteContext, slots: readonly RotationSlot[]): void {

@@ -7,11 +7,12 @@ import {
 import type { Rotation } from '@floorcall/domain/dealers/types';
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
 
+import type { VenueCommand } from '../pipeline/definitions';
+import { loadTable } from '../tables/tableReads';
+
 import { createRotationActivity } from './dealerActivity';
 import { loadRotation, loadRotationSlots } from './rotationReads';
 import { detachDealers, saveNextSteps } from './rotationWrites';
-import type { VenueCommand } from '../pipeline/definitions';
-import { loadTable } from '../tables/tableReads';
 
 /** Creates a rotation, or replaces the name and steps of `rotationId`. No dealer moves. */
 export const saveRotation: VenueCommand<'saveRotation'> = {

@@ -3,9 +3,10 @@ import type { BreakStepLocation, DealerShift } from '@floorcall/domain/dealers/t
 import type { Table } from '@floorcall/domain/tables/types';
 import type { EpochMs } from '@floorcall/domain/time/types';
 
-import { findOpenShift } from './shiftReads';
 import { scopeToVenue, type VenueWriteContext, type WriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
+
+import { findOpenShift } from './shiftReads';
 
 /** Writes an open shift and its copy in `openShifts`. */
 export function saveShift({ refs, rootRefs, writes }: VenueWriteContext, shift: DealerShift): void {

@@ -1,12 +1,13 @@
 import { NO_NEXT_STEP } from '@floorcall/domain/dealers/rules';
 import type { DealerShift } from '@floorcall/domain/dealers/types';
 
-import { createShiftActivity } from './dealerActivity';
-import { findOwnShift, loadDealerShift } from './shiftReads';
-import { closeShift } from './shiftWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { ensureUser } from '../users/userWrites';
 import { incrementCounter } from '../venues/summaryWrites';
+
+import { createShiftActivity } from './dealerActivity';
+import { findOwnShift, loadDealerShift } from './shiftReads';
+import { closeShift } from './shiftWrites';
 
 export const startShift: VenueCommand<'startShift'> = {
   permission: 'deal',

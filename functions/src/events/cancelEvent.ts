@@ -1,11 +1,12 @@
 import { checkPublicationWithdrawal } from '@floorcall/domain/engage/rules';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 
-import { sendCancellationNotices } from './cancellationNotices';
-import { loadEvent } from './eventReads';
 import { createPublicationActivity } from '../engage/publications';
 import { scopeToVenue } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { sendCancellationNotices } from './cancellationNotices';
+import { loadEvent } from './eventReads';
 
 export const cancelEvent: VenueCommand<'cancelEvent'> = {
   permission: 'manageVenue',

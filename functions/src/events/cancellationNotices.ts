@@ -1,7 +1,6 @@
 import { createCancellationNotice } from '@floorcall/domain/events/rules';
 import type { VenueEvent } from '@floorcall/domain/events/types';
 
-import { loadEvent } from './eventReads';
 import { getCollectionGroup } from '../database/refs';
 import { isGuestRestricted } from '../engage/publications';
 import { notifyUsers } from '../notifications/notify';
@@ -10,6 +9,8 @@ import type { ScheduledJob } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
 import { findLinkedGuest } from '../players/playerReads';
+
+import { loadEvent } from './eventReads';
 
 export const NOTICE_BATCH_SIZE = 100;
 

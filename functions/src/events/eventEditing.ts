@@ -3,11 +3,12 @@ import { parseSchedule } from '@floorcall/domain/engage/schedule';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import type { VenueEvent } from '@floorcall/domain/events/types';
 
-import { loadEvent } from './eventReads';
 import type { Activity } from '../activity/activityWrites';
 import { createPublicationActivity, savePublication } from '../engage/publications';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { loadEvent } from './eventReads';
 
 function saveEvent(context: VenueWriteContext, event: VenueEvent): Activity {
   savePublication(context, context.refs.events, event);

@@ -8,12 +8,13 @@ import {
 } from '@floorcall/domain/floorRequests/rules';
 import type { FloorRequest } from '@floorcall/domain/floorRequests/types';
 
-import { createRequestActivity } from './requestActivity';
 import { notifyFloorStaff } from '../notifications/notify';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
 import { incrementCounter } from '../venues/summaryWrites';
+
+import { createRequestActivity } from './requestActivity';
 
 function notifyOfRequest(
   { afterCommit, venue }: VenueWriteContext,

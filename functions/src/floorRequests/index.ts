@@ -11,7 +11,3 @@ export const floorRequestCommands = {
   resolveFloorRequest,
   withdrawFloorRequest,
 };
-
-export const floorRequestQueries = {};
-
-export const floorRequestJobs = {};

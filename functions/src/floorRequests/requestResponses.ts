@@ -2,13 +2,14 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import { checkRequestUnresolved, holdsRequestSeat } from '@floorcall/domain/floorRequests/rules';
 import type { FloorRequest } from '@floorcall/domain/floorRequests/types';
 
-import { closeFloorRequest } from './floorRequestWrites';
-import { createRequestActivity } from './requestActivity';
 import { logActivity } from '../activity/activityWrites';
 import type { VenueContext } from '../pipeline/context';
 import type { VenueCommand, VenueCommandContext } from '../pipeline/definitions';
 import { unseatGuest } from '../seating/unseatGuest';
 import { ensureUser } from '../users/userWrites';
+
+import { closeFloorRequest } from './floorRequestWrites';
+import { createRequestActivity } from './requestActivity';
 
 async function loadRequest(
   { reader, refs }: VenueContext,

@@ -6,12 +6,13 @@ import { checkRestrictedMatch } from '@floorcall/domain/guests/restrictions';
 import { getGuestIdentity } from '@floorcall/domain/guests/search';
 import type { Guest } from '@floorcall/domain/guests/types';
 
-import { GuestDirectory } from './GuestDirectory';
 import { registerGuest } from '../guests/createGuest';
 import { createMemberNoInUseError } from '../guests/memberNumbers';
 import { getRestrictedGuestsQuery } from '../guests/restrictedMatches';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { GuestDirectory } from './GuestDirectory';
 
 /**
  * Adds the row's guest, or returns why not. A member number identifies a row that has one; name,

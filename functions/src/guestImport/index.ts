@@ -4,5 +4,3 @@ import { importGuests } from './importGuests';
 export const guestImportCommands = { importGuests };
 
 export const guestImportQueries = { decodeGuestFile };
-
-export const guestImportJobs = {};

@@ -3,12 +3,13 @@ import type { GuestFields } from '@floorcall/domain/guests/api';
 import { buildGuest, checkBirthDate } from '@floorcall/domain/guests/rules';
 import { getGuestIdentity } from '@floorcall/domain/guests/search';
 
+import type { VenueWriteContext } from '../pipeline/context';
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { setPrivateNote } from './guestNotes';
 import { saveGuest } from './guestWrites';
 import { generateMemberNo, reserveMemberNo } from './memberNumbers';
 import { checkIdentityAllowed } from './restrictedMatches';
-import type { VenueWriteContext } from '../pipeline/context';
-import type { VenueCommand } from '../pipeline/definitions';
 
 /** Writes a new guest with their member number and note, and returns the guest's id. */
 export async function registerGuest(

@@ -1,5 +1,6 @@
-import { loadPrivateNote } from './guestNotes';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { loadPrivateNote } from './guestNotes';
 
 export const getGuestNote: VenueQuery<'getGuestNote'> = {
   permission: 'operateFloor',

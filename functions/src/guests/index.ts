@@ -7,5 +7,3 @@ import { updateGuest } from './updateGuest';
 export const guestCommands = { createGuest, updateGuest, restrictGuest, liftGuestRestriction };
 
 export const guestQueries = { getGuestNote };
-
-export const guestJobs = {};

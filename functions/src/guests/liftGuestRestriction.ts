@@ -1,6 +1,7 @@
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { loadGuest } from './guestReads';
 import { saveGuest } from './guestWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const liftGuestRestriction: VenueCommand<'liftGuestRestriction'> = {
   permission: 'manageVenue',

@@ -1,12 +1,13 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkRestrictionEndDate } from '@floorcall/domain/guests/restrictions';
 
-import { loadGuest } from './guestReads';
-import { saveGuest } from './guestWrites';
 import { logActivity } from '../activity/activityWrites';
 import { dismissGuest } from '../attendance/attendanceWrites';
 import { getCheckOutActivity } from '../attendance/checkOutGuest';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { loadGuest } from './guestReads';
+import { saveGuest } from './guestWrites';
 
 /** Sets or replaces the guest's restriction, and checks them out. */
 export const restrictGuest: VenueCommand<'restrictGuest'> = {

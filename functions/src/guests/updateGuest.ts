@@ -5,12 +5,13 @@ import { getGuestIndexFields, isSameIdentity } from '@floorcall/domain/guests/se
 import type { Guest } from '@floorcall/domain/guests/types';
 import { hasPermission } from '@floorcall/domain/memberships/permissions';
 
+import type { VenueCommand, VenueCommandContext } from '../pipeline/definitions';
+
 import { setPrivateNote } from './guestNotes';
 import { loadGuest } from './guestReads';
 import { saveGuest } from './guestWrites';
 import { generateMemberNo, getReservationRef, reserveMemberNo } from './memberNumbers';
 import { checkIdentityAllowed } from './restrictedMatches';
-import type { VenueCommand, VenueCommandContext } from '../pipeline/definitions';
 
 /** An omitted field keeps its value. An empty one is cleared, or for `memberNo` generated. */
 async function applyChanges(

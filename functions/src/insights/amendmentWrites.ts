@@ -10,11 +10,12 @@ import { computeAttendanceStats, isTimeInRange } from '@floorcall/domain/insight
 import type { DailyStats } from '@floorcall/domain/insights/types';
 import type { EpochMs } from '@floorcall/domain/time/types';
 
-import { getFirstUnstoredDay, loadUnstoredDays } from './dayReads';
-import { createAttendanceQuery } from './registerReads';
 import { applyCutoff } from '../attendance/attendanceWrites';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
+
+import { getFirstUnstoredDay, loadUnstoredDays } from './dayReads';
+import { createAttendanceQuery } from './registerReads';
 
 /** The record to amend, and all records of its guest, itself included. */
 export async function loadVisits(

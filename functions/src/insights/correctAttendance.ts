@@ -1,8 +1,9 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkCorrection, checkVisitOverlap } from '@floorcall/domain/insights/amendments';
 
-import { loadVisits, saveAmendment } from './amendmentWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { loadVisits, saveAmendment } from './amendmentWrites';
 
 export const correctAttendance: VenueCommand<'correctAttendance'> = {
   permission: 'manageVenue',

@@ -9,8 +9,9 @@ import type { BusinessDay, DailyStats, DateRange, Period } from '@floorcall/doma
 import { addCalendarDays } from '@floorcall/domain/time/calendar';
 import type { CalendarDate, EpochMs, TimeRange } from '@floorcall/domain/time/types';
 
-import { computeDays } from './historyReads';
 import type { VenueContext } from '../pipeline/context';
+
+import { computeDays } from './historyReads';
 
 export async function loadUnstoredDays({
   now,

@@ -9,11 +9,12 @@ import {
 } from '@floorcall/domain/insights/reports';
 import type { DateRange, Report } from '@floorcall/domain/insights/types';
 
-import { loadDailyStats, loadTimeRange, loadUnstoredDays } from './dayReads';
-import { createAttendanceQuery, loadRegisterRecords } from './registerReads';
 import { loadDirectory } from '../activity/activityReads';
 import type { VenueContext } from '../pipeline/context';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { loadDailyStats, loadTimeRange, loadUnstoredDays } from './dayReads';
+import { createAttendanceQuery, loadRegisterRecords } from './registerReads';
 
 interface ReportDefinition {
   fileSubject: string;

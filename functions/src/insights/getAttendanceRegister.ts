@@ -1,8 +1,9 @@
 import { getRangeEndingOn } from '@floorcall/domain/insights/periods';
 
+import type { VenueQuery } from '../pipeline/definitions';
+
 import { loadTimeRange, loadUnstoredDays } from './dayReads';
 import { loadRegisterRecords } from './registerReads';
-import type { VenueQuery } from '../pipeline/definitions';
 
 export const getAttendanceRegister: VenueQuery<'getAttendanceRegister'> = {
   permission: 'manageVenue',

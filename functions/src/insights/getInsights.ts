@@ -9,9 +9,10 @@ import {
   summarizeTables,
 } from '@floorcall/domain/insights/summaries';
 
-import { loadComparedDays } from './dayReads';
 import { loadDirectory } from '../activity/activityReads';
 import type { VenueQuery } from '../pipeline/definitions';
+
+import { loadComparedDays } from './dayReads';
 
 const FREQUENT_GUEST_COUNT = 10;
 

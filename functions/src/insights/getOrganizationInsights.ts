@@ -6,9 +6,10 @@ import { compareNaturally } from '@floorcall/domain/text/format';
 import { getBusinessDate } from '@floorcall/domain/time/calendar';
 import type { Venue } from '@floorcall/domain/venues/types';
 
-import { loadComparedDays } from './dayReads';
 import { scopeToVenue, type Context } from '../pipeline/context';
 import type { OrganizationQuery } from '../pipeline/definitions';
+
+import { loadComparedDays } from './dayReads';
 
 /** Bounds how many venues' days are in memory at once. */
 const CONCURRENT_VENUE_COUNT = 10;

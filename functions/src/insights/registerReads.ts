@@ -5,9 +5,10 @@ import type { RegisterRecord } from '@floorcall/domain/insights/types';
 import type { TimeRange } from '@floorcall/domain/time/types';
 import type { Query } from 'firebase-admin/firestore';
 
-import { whereInRange } from './historyReads';
 import { loadDirectory } from '../activity/activityReads';
 import type { VenueContext } from '../pipeline/context';
+
+import { whereInRange } from './historyReads';
 
 /** The earliest check-in first. */
 export function createAttendanceQuery({ refs }: VenueContext, range: TimeRange): Query<Attendance> {

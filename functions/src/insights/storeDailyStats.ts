@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@floorcall/domain/time/types';
 
-import { loadUnstoredDays } from './dayReads';
-import { computeDays } from './historyReads';
 import { scopeToVenue, type WriteContext } from '../pipeline/context';
 import type { ScheduledJob } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
+
+import { loadUnstoredDays } from './dayReads';
+import { computeDays } from './historyReads';
 
 /** Lets a command that began just before the cutoff commit, or be undone, before its day is stored. */
 const STORAGE_DELAY_MS = 2 * MINUTE_MS;

@@ -1,5 +1,6 @@
-import { loadVisits, saveAmendment } from './amendmentWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { loadVisits, saveAmendment } from './amendmentWrites';
 
 export const voidAttendance: VenueCommand<'voidAttendance'> = {
   permission: 'manageVenue',

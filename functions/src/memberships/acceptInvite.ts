@@ -3,10 +3,11 @@ import { isInvited, matchesInvitedEmail } from '@floorcall/domain/memberships/in
 import { getMembershipId } from '@floorcall/domain/memberships/permissions';
 import type { Membership } from '@floorcall/domain/memberships/types';
 
-import { hashInviteCode } from './inviteCodes';
-import { loadCoveredVenueIds, loadInviteStatus } from './membershipReads';
 import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
 import { ensureUser } from '../users/userWrites';
+
+import { hashInviteCode } from './inviteCodes';
+import { loadCoveredVenueIds, loadInviteStatus } from './membershipReads';
 
 async function loadPendingInvite(
   context: AccountCommandContext,

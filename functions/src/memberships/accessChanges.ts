@@ -2,10 +2,11 @@ import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { isSameAccessGrant } from '@floorcall/domain/memberships/rules';
 import type { AccessGrant, Membership } from '@floorcall/domain/memberships/types';
 
-import { loadCoveredVenueIds } from './membershipReads';
-import { changeMembership, findOtherOwner } from './membershipWrites';
 import type { Activity } from '../activity/activityWrites';
 import type { OrganizationCommandContext } from '../pipeline/definitions';
+
+import { loadCoveredVenueIds } from './membershipReads';
+import { changeMembership, findOtherOwner } from './membershipWrites';
 
 /**
  * Call it before `member` loses their role. Only an owner can remove another owner, and the

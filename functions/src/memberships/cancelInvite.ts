@@ -1,6 +1,7 @@
+import type { OrganizationCommand } from '../pipeline/definitions';
+
 import { cancelInviteCode } from './inviteWrites';
 import { loadCoveredVenueIds, loadManagedInvite } from './membershipReads';
-import type { OrganizationCommand } from '../pipeline/definitions';
 
 export const cancelInvite: OrganizationCommand<'cancelInvite'> = {
   permission: 'manageTeam',

@@ -2,10 +2,11 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import { isInvited } from '@floorcall/domain/memberships/invites';
 import { checkAccessGrant, normalizeAccessGrant } from '@floorcall/domain/memberships/rules';
 
+import type { OrganizationCommand, OrganizationCommandContext } from '../pipeline/definitions';
+
 import { getInviteMembershipId } from './inviteCodes';
 import { cancelInviteCode, issueInvite } from './inviteWrites';
 import { assertVenuesInOrganization, loadInviteStatus } from './membershipReads';
-import type { OrganizationCommand, OrganizationCommandContext } from '../pipeline/definitions';
 
 /** Needs no lock, since `acceptInvite` also refuses an active member. */
 async function assertNotMember(

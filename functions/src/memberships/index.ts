@@ -18,5 +18,3 @@ export const membershipCommands = {
 };
 
 export const membershipQueries = { getTeam };
-
-export const membershipJobs = {};

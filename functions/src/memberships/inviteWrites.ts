@@ -2,10 +2,11 @@ import type { ActivityAction } from '@floorcall/domain/activity/types';
 import { INVITE_LIFETIME_MS } from '@floorcall/domain/memberships/invites';
 import type { InvitedMembership, Membership } from '@floorcall/domain/memberships/types';
 
-import { generateInviteCode, hashInviteCode } from './inviteCodes';
-import { loadCoveredVenueIds } from './membershipReads';
 import type { WriteContext } from '../pipeline/context';
 import type { CommandOutcome, OrganizationCommandContext } from '../pipeline/definitions';
+
+import { generateInviteCode, hashInviteCode } from './inviteCodes';
+import { loadCoveredVenueIds } from './membershipReads';
 
 type InviteFields = Pick<
   Membership,

@@ -1,6 +1,7 @@
+import type { OrganizationCommand } from '../pipeline/definitions';
+
 import { cancelInviteCode, issueInvite } from './inviteWrites';
 import { loadManagedInvite } from './membershipReads';
-import type { OrganizationCommand } from '../pipeline/definitions';
 
 export const reissueInvite: OrganizationCommand<'reissueInvite'> = {
   permission: 'manageTeam',

@@ -1,10 +1,11 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkRoleAssignable, partitionVenueIds } from '@floorcall/domain/memberships/rules';
 
+import type { OrganizationCommand } from '../pipeline/definitions';
+
 import { assertOwnerRemains, replaceAccessGrant } from './accessChanges';
 import { loadActiveMember, loadCoveredVenueIds } from './membershipReads';
 import { endMembership } from './membershipWrites';
-import type { OrganizationCommand } from '../pipeline/definitions';
 
 /** A member who also works outside the caller's venues loses only the caller's. */
 export const revokeMembership: OrganizationCommand<'revokeMembership'> = {

@@ -1,9 +1,10 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 
-import { replaceAccessGrant } from './accessChanges';
-import { loadActiveMember, loadCoveredVenueIds } from './membershipReads';
 import { logActivity } from '../activity/activityWrites';
 import type { OrganizationCommand } from '../pipeline/definitions';
+
+import { replaceAccessGrant } from './accessChanges';
+import { loadActiveMember, loadCoveredVenueIds } from './membershipReads';
 
 /** Makes the member an owner, and the caller a manager of every venue. */
 export const transferOwnership: OrganizationCommand<'transferOwnership'> = {

@@ -5,9 +5,10 @@ import {
   partitionVenueIds,
 } from '@floorcall/domain/memberships/rules';
 
+import type { OrganizationCommand } from '../pipeline/definitions';
+
 import { assertOwnerRemains, replaceAccessGrant } from './accessChanges';
 import { assertVenuesInOrganization, loadActiveMember } from './membershipReads';
-import type { OrganizationCommand } from '../pipeline/definitions';
 
 /** `venueIds` replaces the member's access within the caller's venues; the rest is retained. */
 export const updateMembership: OrganizationCommand<'updateMembership'> = {

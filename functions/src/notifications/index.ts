@@ -1,7 +1,3 @@
 import { releasePushToken } from './releasePushToken';
 
 export const notificationCommands = { releasePushToken };
-
-export const notificationQueries = {};
-
-export const notificationJobs = {};

@@ -2,10 +2,11 @@ import { coversVenue } from '@floorcall/domain/memberships/permissions';
 import type { PushMessage } from '@floorcall/domain/notifications/types';
 import type { Venue } from '@floorcall/domain/venues/types';
 
-import { applyPushTimeout } from './pushTimeout';
 import { getUserRefs } from '../database/refs';
 import type { Context } from '../pipeline/context';
 import { runIsolated } from '../pipeline/runIsolated';
+
+import { applyPushTimeout } from './pushTimeout';
 
 /** Sends `message` to every device of each user. Call it from `afterCommit`. */
 export async function notifyUsers(

@@ -1,5 +1,6 @@
-import { PUSH_TIMEOUT_MS } from './pushTimeout';
 import type { PushSender } from '../dependencies';
+
+import { PUSH_TIMEOUT_MS } from './pushTimeout';
 
 /** Deploy parameters are readable only while a function runs, hence the getters. */
 interface RelayOptions {

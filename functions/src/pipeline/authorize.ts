@@ -11,9 +11,10 @@ import {
 import type { Membership } from '@floorcall/domain/memberships/types';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
+import { getVenueRefs } from '../database/refs';
+
 import { scopeToVenue, type CallerScope, type Context, type VenueScope } from './context';
 import type { UntypedDefinition } from './definitions';
-import { getVenueRefs } from '../database/refs';
 
 /** A venue never changes organization, so an entry never becomes wrong. */
 const organizationIdsByVenueId = new Map<string, string>();

@@ -14,9 +14,10 @@ import type {
 } from '@floorcall/domain/memberships/permissions';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import type { CallerScope, Context, MemberScope, VenueScope, WriteContext } from './context';
 import type { Activity } from '../activity/activityWrites';
 import type { RootRefs, VenueRefs } from '../database/refs';
+
+import type { CallerScope, Context, MemberScope, VenueScope, WriteContext } from './context';
 
 export interface Definition<RequiredPermission, HandlerContext, Input, Output> {
   permission: RequiredPermission;

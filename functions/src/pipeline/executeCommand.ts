@@ -6,6 +6,7 @@ import { checkVenueActive } from '@floorcall/domain/venues/rules';
 import { logActivity } from '../activity/activityWrites';
 import type { Dependencies } from '../dependencies';
 import { commandRegistry } from '../registry';
+
 import { authorizeRequest } from './authorize';
 import { createContext } from './context';
 import type { AccountCommandContext, UntypedDefinition, UntypedOutcome } from './definitions';

@@ -2,6 +2,7 @@ import type { Identity } from '@floorcall/domain/users/types';
 
 import type { Dependencies } from '../dependencies';
 import { queryRegistry } from '../registry';
+
 import { authorizeRequest } from './authorize';
 import { createContext, type CallerScope, type Context } from './context';
 import type { UntypedDefinition } from './definitions';

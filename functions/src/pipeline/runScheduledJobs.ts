@@ -2,6 +2,7 @@ import { SYSTEM_ACTOR_ID } from '@floorcall/domain/activity/types';
 
 import type { Dependencies } from '../dependencies';
 import { scheduledJobs } from '../registry';
+
 import { createContext } from './context';
 import { runIsolated } from './runIsolated';
 

@@ -1,10 +1,11 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-import type { Context, WriteContext } from './context';
-import { runIsolated } from './runIsolated';
 import { DocumentReader } from '../database/DocumentReader';
 import { WriteBuffer } from '../database/WriteBuffer';
+
+import type { Context, WriteContext } from './context';
+import { runIsolated } from './runIsolated';
 
 type AfterCommitTask = (context: Context) => Promise<void>;
 

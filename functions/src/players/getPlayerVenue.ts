@@ -1,8 +1,9 @@
 import { getPlayerGames, toPlayerVenue } from '@floorcall/domain/players/rules';
 
-import { scopeToPlayerVenue } from './playerReads';
 import type { AccountQuery } from '../pipeline/definitions';
 import { loadWaitEstimates } from '../waitlist/getWaitEstimates';
+
+import { scopeToPlayerVenue } from './playerReads';
 
 export const getPlayerVenue: AccountQuery<'getPlayerVenue'> = {
   permission: 'player',

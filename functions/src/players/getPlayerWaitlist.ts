@@ -2,10 +2,11 @@ import type { PlayerEntry, PlayerRequest } from '@floorcall/domain/players/types
 import { getCallDeadline, isEntryActive } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
-import { findLinkedGuest, scopeToPlayerVenue } from './playerReads';
 import type { VenueContext } from '../pipeline/context';
 import type { AccountQuery } from '../pipeline/definitions';
 import { getListQuery } from '../waitlist/entryReads';
+
+import { findLinkedGuest, scopeToPlayerVenue } from './playerReads';
 
 const MAX_REQUESTS_READ = 20;
 

@@ -2,8 +2,4 @@ import { getPlayerVenue } from './getPlayerVenue';
 import { getPlayerWaitlist } from './getPlayerWaitlist';
 import { searchPlayerVenues } from './searchPlayerVenues';
 
-export const playerCommands = {};
-
 export const playerQueries = { searchPlayerVenues, getPlayerVenue, getPlayerWaitlist };
-
-export const playerJobs = {};

@@ -1,9 +1,10 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkOrganizationName } from '@floorcall/domain/privacy/rules';
 
-import { scheduleDeletion } from './pendingDeletions';
 import { loadCoveredVenues } from '../memberships/membershipReads';
 import type { OrganizationCommand } from '../pipeline/definitions';
+
+import { scheduleDeletion } from './pendingDeletions';
 
 /**
  * Deletes everything that grants access, at once. `purgeOrganization` then deletes the records.

@@ -4,10 +4,11 @@ import {
   MAX_OPEN_PRIVACY_REQUESTS,
 } from '@floorcall/domain/privacy/rules';
 
-import { loadUserPrivacyRequests } from './accountReads';
-import { loadPrivacyRecipients } from './privacyRecipients';
 import type { AccountCommand } from '../pipeline/definitions';
 import { ensureUser } from '../users/userWrites';
+
+import { loadUserPrivacyRequests } from './accountReads';
+import { loadPrivacyRecipients } from './privacyRecipients';
 
 export const createPrivacyRequest: AccountCommand<'createPrivacyRequest'> = {
   permission: 'signedIn',

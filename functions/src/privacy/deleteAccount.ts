@@ -2,12 +2,13 @@ import { checkRecentSignIn } from '@floorcall/domain/auth/rules';
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { createDeletedUser } from '@floorcall/domain/users/rules';
 
-import { loadUserMemberships } from './accountReads';
-import { scheduleDeletion } from './pendingDeletions';
-import { loadSoleOwnedOrganizations } from './soleOwnership';
 import { loadCoveredVenues } from '../memberships/membershipReads';
 import { endMembership } from '../memberships/membershipWrites';
 import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
+
+import { loadUserMemberships } from './accountReads';
+import { scheduleDeletion } from './pendingDeletions';
+import { loadSoleOwnedOrganizations } from './soleOwnership';
 
 /** Done in the transaction, since nothing that outlives it may hold the email to search by. */
 async function deleteInvites({

@@ -3,6 +3,10 @@ import { MAX_EXPORTED_ACTIVITY_COUNT } from '@floorcall/domain/privacy/rules';
 import type { ExportedRecord, GuestDataExport } from '@floorcall/domain/privacy/types';
 import { createUser } from '@floorcall/domain/users/rules';
 
+import { getCollectionGroup, getUserRefs } from '../database/refs';
+import { scopeToVenue, type Context } from '../pipeline/context';
+import type { AccountQuery } from '../pipeline/definitions';
+
 import {
   loadLinkedGuests,
   loadOrganizationOptions,
@@ -12,9 +16,6 @@ import {
   loadUserSeatRequests,
 } from './accountReads';
 import { loadGuestData } from './exportGuestData';
-import { getCollectionGroup, getUserRefs } from '../database/refs';
-import { scopeToVenue, type Context } from '../pipeline/context';
-import type { AccountQuery } from '../pipeline/definitions';
 
 type SourceRecord<Field extends string> = Record<NoInfer<Field>, ExportedRecord[string]>;
 

@@ -1,12 +1,13 @@
 import { MINUTE_MS, type EpochMs } from '@floorcall/domain/time/types';
 import type { CollectionReference } from 'firebase-admin/firestore';
 
-import { purgeAccount } from './purgeAccount';
-import { purgeOrganization } from './purgeOrganization';
 import type { Context, WriteContext } from '../pipeline/context';
 import type { ScheduledJob } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
+
+import { purgeAccount } from './purgeAccount';
+import { purgeOrganization } from './purgeOrganization';
 
 /** Exists from the commit of a deletion until the last of its data is gone. */
 interface PendingDeletion {

@@ -1,5 +1,9 @@
 import type { OrganizationOption } from '@floorcall/domain/privacy/types';
 
+import { getUserRefs } from '../database/refs';
+import type { Context } from '../pipeline/context';
+import type { AccountQuery } from '../pipeline/definitions';
+
 import {
   loadLinkedGuests,
   loadOrganizationOptions,
@@ -7,9 +11,6 @@ import {
   loadUserMemberships,
   loadUserSeatRequests,
 } from './accountReads';
-import { getUserRefs } from '../database/refs';
-import type { Context } from '../pipeline/context';
-import type { AccountQuery } from '../pipeline/definitions';
 
 /** The organizations that know the user, as present or former staff or as a player. */
 export async function loadPrivacyRecipients(

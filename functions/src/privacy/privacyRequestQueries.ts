@@ -1,5 +1,6 @@
-import { loadOrganizationOptions, loadUserPrivacyRequests } from './accountReads';
 import type { AccountQuery, OrganizationQuery } from '../pipeline/definitions';
+
+import { loadOrganizationOptions, loadUserPrivacyRequests } from './accountReads';
 
 const MAX_LISTED_COMPLETED_COUNT = 20;
 

@@ -1,9 +1,10 @@
-import { loadLinkedGuests, loadRecordVenues, loadUserSeatRequests } from './accountReads';
-import { deleteDocuments } from './deleteDocuments';
 import { getCollectionGroup, getVenueRefs } from '../database/refs';
 import { scopeToVenue, type Context, type WriteContext } from '../pipeline/context';
 import { runTransaction } from '../pipeline/runTransaction';
 import { closeSeatRequest } from '../seatRequests/requestWrites';
+
+import { loadLinkedGuests, loadRecordVenues, loadUserSeatRequests } from './accountReads';
+import { deleteDocuments } from './deleteDocuments';
 
 async function deleteSignIn({ dependencies }: Context, userId: string): Promise<void> {
   try {

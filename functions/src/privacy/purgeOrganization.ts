@@ -1,8 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 
-import { deleteDocuments } from './deleteDocuments';
 import { getCollectionGroup } from '../database/refs';
 import type { Context } from '../pipeline/context';
+
+import { deleteDocuments } from './deleteDocuments';
 
 /** Keeps one attempt within a callable's timeout, and the other jobs on time. */
 export const MAX_DELETED_DOCUMENTS_PER_ATTEMPT = 2000;

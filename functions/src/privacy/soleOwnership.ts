@@ -1,10 +1,11 @@
 import type { Membership } from '@floorcall/domain/memberships/types';
 import type { OrganizationOption } from '@floorcall/domain/privacy/types';
 
-import { loadOrganizationOptions, loadUserMemberships } from './accountReads';
 import { findOtherOwner } from '../memberships/membershipWrites';
 import type { Context } from '../pipeline/context';
 import type { AccountQuery } from '../pipeline/definitions';
+
+import { loadOrganizationOptions, loadUserMemberships } from './accountReads';
 
 /** The organizations that would have no owner without `memberships`. */
 export async function loadSoleOwnedOrganizations(

@@ -5,18 +5,19 @@ import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { formatGame } from '@floorcall/domain/tables/games';
 import { findGuestEntry } from '@floorcall/domain/waitlist/rules';
 
-import {
-  closeSeatRequest,
-  createRequestActivity,
-  loadSeatRequest,
-  notifyPlayer,
-} from './requestWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 import { findLinkedGuest } from '../players/playerReads';
 import { appendEntries } from '../waitlist/appendEntries';
+
+import {
+  closeSeatRequest,
+  createRequestActivity,
+  loadSeatRequest,
+  notifyPlayer,
+} from './requestWrites';
 
 /** Returns the player's guest, linked. The caller saves it. */
 async function linkPlayer(

@@ -1,14 +1,15 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkRequestPending } from '@floorcall/domain/seatRequests/rules';
 
+import type { AccountCommand } from '../pipeline/definitions';
+import { scopeToPlayerVenue } from '../players/playerReads';
+
 import {
   closeSeatRequest,
   createRequestActivity,
   createRequestNotFoundError,
   loadSeatRequest,
 } from './requestWrites';
-import type { AccountCommand } from '../pipeline/definitions';
-import { scopeToPlayerVenue } from '../players/playerReads';
 
 export const cancelSeatRequest: AccountCommand<'cancelSeatRequest'> = {
   permission: 'player',

@@ -4,11 +4,12 @@ import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { HOUR_MS } from '@floorcall/domain/time/types';
 import { MAX_NAME_LENGTH } from '@floorcall/domain/validation/fields';
 
-import { createRequestActivity } from './requestWrites';
 import { getCollectionGroup } from '../database/refs';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { AccountCommand } from '../pipeline/definitions';
 import { findLinkedGuest, scopeToPlayerVenue } from '../players/playerReads';
+
+import { createRequestActivity } from './requestWrites';
 
 async function loadPlayerStanding(
   context: VenueWriteContext,

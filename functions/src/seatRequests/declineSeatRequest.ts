@@ -2,13 +2,14 @@ import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkRequestPending } from '@floorcall/domain/seatRequests/rules';
 import { formatGame } from '@floorcall/domain/tables/games';
 
+import type { VenueCommand } from '../pipeline/definitions';
+
 import {
   closeSeatRequest,
   createRequestActivity,
   loadSeatRequest,
   notifyPlayer,
 } from './requestWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const declineSeatRequest: VenueCommand<'declineSeatRequest'> = {
   permission: 'operateFloor',

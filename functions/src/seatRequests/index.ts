@@ -9,7 +9,3 @@ export const seatRequestCommands = {
   acceptSeatRequest,
   declineSeatRequest,
 };
-
-export const seatRequestQueries = {};
-
-export const seatRequestJobs = {};

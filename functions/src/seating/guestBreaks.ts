@@ -1,11 +1,12 @@
 import { getRequiredSeat } from '@floorcall/domain/seating/rules';
 import type { Seat } from '@floorcall/domain/seating/types';
 
-import { createSeatActivity } from './seatActivity';
 import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createSeatActivity } from './seatActivity';
 
 /** Repeating the current state changes nothing, so a second tap does not restart the timer. */
 async function setSeatState(

@@ -19,7 +19,3 @@ export const seatingCommands = {
   cancelTransferRequest,
   redistributeGuests,
 };
-
-export const seatingQueries = {};
-
-export const seatingJobs = {};

@@ -1,13 +1,14 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkSeatOffered, getRequiredSeat } from '@floorcall/domain/seating/rules';
 
-import { createMoveActivity } from './seatActivity';
-import { reallocateSeat } from './seatWrites';
-import { loadSkipDetails } from './skippedEntries';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
+
+import { createMoveActivity } from './seatActivity';
+import { reallocateSeat } from './seatWrites';
+import { loadSkipDetails } from './skippedEntries';
 
 export const moveGuest: VenueCommand<'moveGuest'> = {
   permission: 'operateFloor',

@@ -11,7 +11,6 @@ import { checkSameGame, checkTableRunning } from '@floorcall/domain/tables/rules
 import type { Table } from '@floorcall/domain/tables/types';
 import { getHeadPositions } from '@floorcall/domain/waitlist/positions';
 
-import { reallocateSeats, releaseSeat, type SeatMove } from './seatWrites';
 import { loadGuest, loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueContext, VenueWriteContext } from '../pipeline/context';
@@ -21,6 +20,8 @@ import { loadSeats, loadTable } from '../tables/tableReads';
 import { stopTable } from '../tables/tableWrites';
 import { getListQuery } from '../waitlist/entryReads';
 import { addEntry } from '../waitlist/entryWrites';
+
+import { reallocateSeats, releaseSeat, type SeatMove } from './seatWrites';
 
 async function loadMove(
   context: VenueContext,

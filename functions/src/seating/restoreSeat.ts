@@ -5,13 +5,14 @@ import {
   getRequiredSeat,
 } from '@floorcall/domain/seating/rules';
 
-import { createSeatActivity } from './seatActivity';
-import { allocateSeat } from './seatWrites';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
+
+import { createSeatActivity } from './seatActivity';
+import { allocateSeat } from './seatWrites';
 
 /** Undoes `unseatGuest`. Unlike `seatGuest`, it keeps the guest's entries and their `seatedAt`. */
 export const restoreSeat: VenueCommand<'restoreSeat'> = {

@@ -7,15 +7,16 @@ import {
 import { isSameGame } from '@floorcall/domain/tables/games';
 import { getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
-import { createMoveActivity, createSeatActivity } from './seatActivity';
-import { allocateSeat, releaseSeat } from './seatWrites';
-import { loadSkipDetails } from './skippedEntries';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
 import { markEntriesSeated } from '../waitlist/entryWrites';
+
+import { createMoveActivity, createSeatActivity } from './seatActivity';
+import { allocateSeat, releaseSeat } from './seatWrites';
+import { loadSkipDetails } from './skippedEntries';
 
 export const seatGuest: VenueCommand<'seatGuest'> = {
   permission: 'operateFloor',

@@ -2,13 +2,14 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import type { Guest } from '@floorcall/domain/guests/types';
 import { checkSeatOffered, getRequiredSeat } from '@floorcall/domain/seating/rules';
 
-import { createMoveActivity } from './seatActivity';
-import { reallocateSeats, type SeatMove } from './seatWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
+
+import { createMoveActivity } from './seatActivity';
+import { reallocateSeats, type SeatMove } from './seatWrites';
 
 async function loadMove(context: VenueContext, guest: Guest, otherGuest: Guest): Promise<SeatMove> {
   const { tableId, seatNo } = getRequiredSeat(otherGuest);

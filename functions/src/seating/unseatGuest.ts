@@ -1,10 +1,11 @@
 import { getRequiredSeat } from '@floorcall/domain/seating/rules';
 
-import { createSeatActivity } from './seatActivity';
-import { releaseSeat } from './seatWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createSeatActivity } from './seatActivity';
+import { releaseSeat } from './seatWrites';
 
 export const unseatGuest: VenueCommand<'unseatGuest'> = {
   permission: 'operateFloor',

@@ -1,10 +1,11 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkTableClosing } from '@floorcall/domain/tables/rules';
 
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createTableActivity } from './tableActivity';
 import { loadSeats, loadTable } from './tableReads';
 import { stopTable } from './tableWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const closeTable: VenueCommand<'closeTable'> = {
   permission: 'operateFloor',

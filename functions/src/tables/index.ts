@@ -14,7 +14,3 @@ export const tableCommands = {
   resumeTable,
   setMainTable,
 };
-
-export const tableQueries = {};
-
-export const tableJobs = {};

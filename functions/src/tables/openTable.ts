@@ -1,6 +1,7 @@
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createTableActivity } from './tableActivity';
 import { startTable } from './tableWrites';
-import type { VenueCommand } from '../pipeline/definitions';
 
 export const openTable: VenueCommand<'openTable'> = {
   permission: 'operateFloor',

@@ -1,10 +1,11 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 
-import { createTableActivity } from './tableActivity';
-import { loadTable } from './tableReads';
 import type { VenueCommand } from '../pipeline/definitions';
 import { incrementCounter } from '../venues/summaryWrites';
+
+import { createTableActivity } from './tableActivity';
+import { loadTable } from './tableReads';
 
 export const removeTable: VenueCommand<'removeTable'> = {
   permission: 'manageVenue',

@@ -2,10 +2,11 @@ import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkMainTable } from '@floorcall/domain/seating/mustMove';
 import type { Table } from '@floorcall/domain/tables/types';
 
-import { createTableActivity } from './tableActivity';
-import { loadTable } from './tableReads';
 import type { VenueContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createTableActivity } from './tableActivity';
+import { loadTable } from './tableReads';
 
 /** `firstTable`, its main table, that table's main table, and so on, by id. */
 async function loadTableChain(

@@ -1,11 +1,12 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkTableRunning } from '@floorcall/domain/tables/rules';
 
-import { createTableActivity } from './tableActivity';
-import { loadTable } from './tableReads';
 import type { Activity } from '../activity/activityWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createTableActivity } from './tableActivity';
+import { loadTable } from './tableReads';
 
 async function setTableStatus(
   context: VenueWriteContext,

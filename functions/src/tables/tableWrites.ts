@@ -7,12 +7,13 @@ import {
 } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
-import { findTableByLabel } from './tableReads';
 import { refreshNextSteps } from '../dealers/rotationWrites';
 import { releaseTableDealer } from '../dealers/shiftWrites';
 import { endTableRequests } from '../floorRequests/floorRequestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
+
+import { findTableByLabel } from './tableReads';
 
 type TableFields = Pick<Table, 'label' | 'game' | 'stakesLabel' | 'maxSeats'>;
 

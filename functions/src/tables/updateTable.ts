@@ -8,14 +8,15 @@ import {
 } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
-import { createTableActivity } from './tableActivity';
-import { findTableByLabel, loadSeats, loadTable } from './tableReads';
-import { endTableLinks, endTableSession, startTableSession } from './tableWrites';
 import { refreshNextSteps } from '../dealers/rotationWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { restartSeatSession } from '../seating/seatWrites';
+
+import { createTableActivity } from './tableActivity';
+import { findTableByLabel, loadSeats, loadTable } from './tableReads';
+import { endTableLinks, endTableSession, startTableSession } from './tableWrites';
 
 export const updateTable: VenueCommand<'updateTable'> = {
   permission: 'operateFloor',

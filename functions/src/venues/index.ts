@@ -12,7 +12,3 @@ export const venueCommands = {
   deactivateVenue,
   reactivateVenue,
 };
-
-export const venueQueries = {};
-
-export const venueJobs = {};

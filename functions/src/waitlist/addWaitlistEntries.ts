@@ -1,10 +1,11 @@
 import { getDistinctGames } from '@floorcall/domain/tables/games';
 
-import { appendEntries } from './appendEntries';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { appendEntries } from './appendEntries';
 
 export const addWaitlistEntries: VenueCommand<'addWaitlistEntries'> = {
   permission: 'operateFloor',

@@ -5,11 +5,12 @@ import type { GameStakes } from '@floorcall/domain/tables/types';
 import { checkListJoining, getArrivalDeadline } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
+import { applyCutoff } from '../attendance/attendanceWrites';
+import type { VenueWriteContext } from '../pipeline/context';
+
 import { countListEntries } from './entryReads';
 import { addEntry } from './entryWrites';
 import { allocateEndPosition } from './positionWrites';
-import { applyCutoff } from '../attendance/attendanceWrites';
-import type { VenueWriteContext } from '../pipeline/context';
 
 /**
  * Adds the guest to the end of each list, as not arrived unless they are in the room. Returns the

@@ -2,10 +2,11 @@ import { formatGame } from '@floorcall/domain/tables/games';
 import { formatDuration } from '@floorcall/domain/time/format';
 import { CALL_TIMEOUT_MS } from '@floorcall/domain/waitlist/rules';
 
-import { createEntryActivity } from './entryActivity';
-import { loadActiveEntry } from './entryReads';
 import { notifyUsers } from '../notifications/notify';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createEntryActivity } from './entryActivity';
+import { loadActiveEntry } from './entryReads';
 
 /** Calling a called entry restarts its countdown. */
 export const callWaitlistEntry: VenueCommand<'callWaitlistEntry'> = {

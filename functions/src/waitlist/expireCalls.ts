@@ -1,13 +1,14 @@
 import { CALL_TIMEOUT_MS, isCallExpired } from '@floorcall/domain/waitlist/rules';
 
-import { createEntryActivity } from './entryActivity';
-import { allocateEndPosition } from './positionWrites';
 import { logActivity } from '../activity/activityWrites';
 import { getCollectionGroup } from '../database/refs';
 import { scopeToVenue, type WriteContext } from '../pipeline/context';
 import type { ScheduledJob } from '../pipeline/definitions';
 import { runIsolated } from '../pipeline/runIsolated';
 import { runTransaction } from '../pipeline/runTransaction';
+
+import { createEntryActivity } from './entryActivity';
+import { allocateEndPosition } from './positionWrites';
 
 async function expireVenueCalls(
   writeContext: WriteContext,

@@ -7,8 +7,9 @@ import {
 import { compareEntries, RESTORE_WINDOW_MS } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
-import { getListQuery, loadWaitlistCounters } from './entryReads';
 import type { VenueWriteContext } from '../pipeline/context';
+
+import { getListQuery, loadWaitlistCounters } from './entryReads';
 
 /** A position behind every entry. `appendIndex` counts the earlier appends of this transaction. */
 export async function allocateEndPosition(

@@ -1,9 +1,10 @@
-import { createEntryActivity } from './entryActivity';
-import { loadActiveEntry } from './entryReads';
-import { removeEntries } from './entryWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
+
+import { createEntryActivity } from './entryActivity';
+import { loadActiveEntry } from './entryReads';
+import { removeEntries } from './entryWrites';
 
 export const removeWaitlistEntry: VenueCommand<'removeWaitlistEntry'> = {
   permission: 'operateFloor',

@@ -4,11 +4,12 @@ import { findPositionBetween, getEndPosition } from '@floorcall/domain/waitlist/
 import { compareEntries, isEntryActive } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
+import type { VenueWriteContext } from '../pipeline/context';
+import type { VenueCommand } from '../pipeline/definitions';
+
 import { createEntryActivity } from './entryActivity';
 import { getListQuery, loadActiveEntry, loadWaitlistCounters } from './entryReads';
 import { renumberList } from './positionWrites';
-import type { VenueWriteContext } from '../pipeline/context';
-import type { VenueCommand } from '../pipeline/definitions';
 
 async function loadPreviousEntry(
   { reader, refs }: VenueWriteContext,

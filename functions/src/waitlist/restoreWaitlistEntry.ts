@@ -2,13 +2,14 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import { checkGuestAdmission } from '@floorcall/domain/guests/rules';
 import { checkEntryRestorable, checkListJoining } from '@floorcall/domain/waitlist/rules';
 
-import { createEntryActivity } from './entryActivity';
-import { countListEntries } from './entryReads';
-import { reopenEntry } from './entryWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { loadTable } from '../tables/tableReads';
+
+import { createEntryActivity } from './entryActivity';
+import { countListEntries } from './entryReads';
+import { reopenEntry } from './entryWrites';
 
 /** Undoes `removeWaitlistEntry`. The entry keeps its position and its `createdAt`. */
 export const restoreWaitlistEntry: VenueCommand<'restoreWaitlistEntry'> = {

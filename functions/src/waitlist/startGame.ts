@@ -2,14 +2,15 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import { isSameGame } from '@floorcall/domain/tables/games';
 import { checkPlayerCount, getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
-import { loadActiveEntry } from './entryReads';
-import { markEntriesSeated } from './entryWrites';
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 import { allocateSeat, releaseSeat } from '../seating/seatWrites';
 import { startTable } from '../tables/tableWrites';
+
+import { loadActiveEntry } from './entryReads';
+import { markEntriesSeated } from './entryWrites';
 
 /** Opens a table and seats the guests of `entryIds` from seat 1 on, all or none. */
 export const startGame: VenueCommand<'startGame'> = {

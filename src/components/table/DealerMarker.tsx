@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from '../Text';
+
 import { MARKER_WIDTH, NameTag, TagText } from './NameTag';
 
 export function DealerMarker({

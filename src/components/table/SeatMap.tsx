@@ -10,6 +10,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useTheme';
 import { Text } from '../Text';
+
 import { DealerMarker } from './DealerMarker';
 import { MARKER_WIDTH } from './NameTag';
 import { getSeatPoint, type Size } from './seatGeometry';

@@ -12,6 +12,7 @@ import { createThemedStyles, useColors } from '../../theme/useTheme';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+
 import { MARKER_WIDTH, NameTag, TagText } from './NameTag';
 
 const SEAT_CHANGE_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);

@@ -7,6 +7,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 import { fonts } from '../../theme/typography';
 import { Text } from '../Text';
+
 import { getSeatPoint } from './seatGeometry';
 import { TableSurface } from './TableSurface';
 

@@ -1,8 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import type { Point, Size } from './seatGeometry';
 import { useColors } from '../../theme/useTheme';
+
+import type { Point, Size } from './seatGeometry';
 
 interface TableSurfaceProps {
   center: Point;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { FILTER_LABELS, type FilterChoice } from './filterChoices';
-import { GuestOptions, KindOptions, StaffOptions, TableOptions } from './FilterOptions';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import type { RouteProps } from '../../navigation/routes';
+
+import { FILTER_LABELS, type FilterChoice } from './filterChoices';
+import { GuestOptions, KindOptions, StaffOptions, TableOptions } from './FilterOptions';
 
 const OPTION_LISTS = {
   kind: KindOptions,

@@ -1,8 +1,6 @@
 import type { ActivityCursor, ActivityItem } from '@floorcall/domain/activity/types';
 import type { ReactNode } from 'react';
 
-import { ActivityRow } from './ActivityRow';
-import { FILTER_FIELDS, FILTER_LABELS, getActivityFilter } from './filterChoices';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
@@ -13,6 +11,9 @@ import { usePagedFetch } from '../../hooks/useFetch';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useVenue } from '../../stores/sessionStore';
+
+import { ActivityRow } from './ActivityRow';
+import { FILTER_FIELDS, FILTER_LABELS, getActivityFilter } from './filterChoices';
 
 export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog'>): ReactNode {
   const choices = route.params;

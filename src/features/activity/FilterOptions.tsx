@@ -3,8 +3,6 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import { sortTables } from '@floorcall/domain/tables/rules';
 import { useState, type ReactNode } from 'react';
 
-import { KIND_ICONS } from './ActivityRow';
-import type { FilterChoice } from './filterChoices';
 import { Avatar } from '../../components/Avatar';
 import { Chip, ChipRow } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
@@ -17,6 +15,9 @@ import { useServerQuery } from '../../hooks/useFetch';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
+
+import { KIND_ICONS } from './ActivityRow';
+import type { FilterChoice } from './filterChoices';
 
 interface OptionsProps {
   selectedValue: string | undefined;

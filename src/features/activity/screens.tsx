@@ -1,11 +1,12 @@
 import type { ActivityFilter } from '@floorcall/domain/activity/types';
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
+
 import { ActivityExportSheet } from './ActivityExportSheet';
 import { ActivityFilterSheet } from './ActivityFilterSheet';
 import { ActivityLogScreen } from './ActivityLogScreen';
 import type { FilterChoices, FilterField } from './filterChoices';
-import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
 
 export type ActivityRouteParams = {
   ActivityLog: FilterChoices;

@@ -3,7 +3,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DisplayNameField, EmailField, PasswordField } from './CredentialFields';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { BackHeader } from '../../components/Headers';
@@ -13,6 +12,8 @@ import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
+
+import { DisplayNameField, EmailField, PasswordField } from './CredentialFields';
 
 export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): ReactNode {
   const { auth, userDocuments } = useServices();

@@ -3,7 +3,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { EmailField } from './CredentialFields';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
@@ -15,6 +14,8 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+
+import { EmailField } from './CredentialFields';
 
 export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>): ReactNode {
   const { auth } = useServices();

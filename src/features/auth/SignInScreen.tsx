@@ -5,9 +5,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { EmailField, PasswordField } from './CredentialFields';
-import { SignOutNotice } from './SignOutNotice';
-import { SocialSignInButtons } from './SocialSignInButtons';
 import { AppLogo } from '../../components/AppLogo';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -19,6 +16,10 @@ import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { sizes, spacing } from '../../theme/layout';
 import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
+
+import { EmailField, PasswordField } from './CredentialFields';
+import { SignOutNotice } from './SignOutNotice';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 const FORM_WIDTH = 440;
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SIGN_IN_METHODS } from './signInMethods';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -10,6 +9,8 @@ import { useServices } from '../../services/services';
 import type { SocialProvider } from '../../services/socialSignIn';
 import { spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import { SIGN_IN_METHODS } from './signInMethods';
 
 export function SocialSignInButtons({ isDisabled }: { isDisabled: boolean }): ReactNode {
   const styles = useStyles();

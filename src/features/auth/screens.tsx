@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { Stack } from '../../navigation/stack';
+
 import { CreateAccountScreen } from './CreateAccountScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
-import { Stack } from '../../navigation/stack';
 
 /** `email` is whatever was typed on Sign-in. */
 export type AuthRouteParams = {

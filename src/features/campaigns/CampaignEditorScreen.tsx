@@ -8,7 +8,6 @@ import { getPublicationPhase, isFinishedPhase } from '@floorcall/domain/engage/r
 import { serializeSchedule } from '@floorcall/domain/engage/schedule';
 import { useState, type ReactNode } from 'react';
 
-import { CampaignForm } from './CampaignForm';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -16,6 +15,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
 import { FinishedPublication } from '../engage/FinishedPublication';
+
+import { CampaignForm } from './CampaignForm';
 
 export function CampaignEditorScreen({
   navigation,

@@ -6,8 +6,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { CampaignRuleFields } from './CampaignRuleFields';
-import { useCampaignRemoval } from './useCampaignRemoval';
 import { FormTextField } from '../../components/FormTextField';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
@@ -15,6 +13,9 @@ import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor
 import { PublicationPreview } from '../engage/PublicationPreview';
 import { ScheduleFields } from '../engage/ScheduleFields';
 import { useScheduleField } from '../engage/useScheduleField';
+
+import { CampaignRuleFields } from './CampaignRuleFields';
+import { useCampaignRemoval } from './useCampaignRemoval';
 
 interface CampaignFormProps {
   /** Undefined for a new campaign. */

@@ -2,11 +2,12 @@ import { MAX_MIN_VISITS, MAX_WINDOW_DAYS } from '@floorcall/domain/campaigns/rul
 import type { CampaignRule } from '@floorcall/domain/campaigns/types';
 import type { ReactNode } from 'react';
 
-import { EligibilityCard } from './EligibilityCard';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StepperRow } from '../../components/StepperRow';
+
+import { EligibilityCard } from './EligibilityCard';
 
 const COMMON_WINDOW_DAYS = [7, 30, 90, 365];
 

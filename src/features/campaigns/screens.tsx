@@ -2,9 +2,10 @@ import type { CampaignFields } from '@floorcall/domain/campaigns/api';
 import type { Campaign, CampaignRule } from '@floorcall/domain/campaigns/types';
 import type { ReactNode } from 'react';
 
+import { Stack, type VenueAccess } from '../../navigation/stack';
+
 import { CampaignEditorScreen } from './CampaignEditorScreen';
 import { EligibleGuestsScreen } from './EligibleGuestsScreen';
-import { Stack, type VenueAccess } from '../../navigation/stack';
 
 export type CampaignRouteParams = {
   /** Edits `campaign`, or starts a new one, from `initialFields` for a duplicate. */

@@ -14,7 +14,6 @@ import { formatCount } from '@floorcall/domain/text/format';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StepTile } from './StepTile';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
@@ -26,6 +25,8 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
+
+import { StepTile } from './StepTile';
 
 function MoveList({ slots }: { slots: RotationSlot[] }): ReactNode {
   const unstaffedLabels = getTablesLeftWithoutDealer(slots).map((table) => table.label);

@@ -2,12 +2,13 @@ import { getDealerName } from '@floorcall/domain/dealers/rules';
 import type { DealerShift } from '@floorcall/domain/dealers/types';
 import type { ReactNode } from 'react';
 
-import { DealerPicker } from './DealerPicker';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
+
+import { DealerPicker } from './DealerPicker';
 
 export function AssignBreakSheet({ route }: RouteProps<'AssignBreak'>): ReactNode {
   const closeSheet = useClose();

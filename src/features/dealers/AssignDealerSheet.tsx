@@ -6,8 +6,6 @@ import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 
-import { DealerPicker } from './DealerPicker';
-import { useDealerAssignment } from './useDealerAssignment';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
@@ -15,6 +13,9 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { DealerPicker } from './DealerPicker';
+import { useDealerAssignment } from './useDealerAssignment';
 
 function RunningTableSheet({ table }: { table: Table }): ReactNode {
   const closeSheet = useClose();

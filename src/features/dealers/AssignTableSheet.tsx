@@ -8,9 +8,6 @@ import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { OffDutySheet } from './OffDutySheet';
-import { StepTile } from './StepTile';
-import { useDealerAssignment, useShiftTable } from './useDealerAssignment';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -20,6 +17,10 @@ import { Sheet, useClose } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { OffDutySheet } from './OffDutySheet';
+import { StepTile } from './StepTile';
+import { useDealerAssignment, useShiftTable } from './useDealerAssignment';
 
 function OnDutySheet({ shift }: { shift: DealerShift }): ReactNode {
   const closeSheet = useClose();

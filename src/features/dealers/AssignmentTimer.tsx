@@ -5,11 +5,12 @@ import { formatDuration } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAssignmentProgress } from './useAssignmentProgress';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/layout';
+
+import { useAssignmentProgress } from './useAssignmentProgress';
 
 function formatProgress(
   { isOverdue, remainingMs }: AssignmentProgress,

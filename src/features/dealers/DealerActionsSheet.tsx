@@ -5,8 +5,6 @@ import { findDealerShift } from '@floorcall/domain/floor/selectors';
 import { formatDuration } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 
-import { OffDutySheet } from './OffDutySheet';
-import { useShiftTable } from './useDealerAssignment';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -19,6 +17,9 @@ import { useCommand, type Command } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { OffDutySheet } from './OffDutySheet';
+import { useShiftTable } from './useDealerAssignment';
 
 /** Any command whose input is a venue and a dealer. */
 type DealerCommand = Pick<Command<'unassignDealer'>, 'execute' | 'isPending' | 'isDisabled'>;

@@ -1,16 +1,17 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
-import { AssignmentTimer } from './AssignmentTimer';
-import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
-import { BreakState, OffDutyState, WaitingState } from './DutyStates';
-import { DutySwitch } from './DutySwitch';
-import { useDealerDuty, type DealerDuty } from './useDealerDuty';
 import { VenueHeader } from '../../components/Headers';
 import { LoadingState, NoAccessState } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { OwnRequestList } from '../floorRequests/OwnRequestList';
 import { RequestButtons } from '../floorRequests/RequestButtons';
+
+import { AssignmentTimer } from './AssignmentTimer';
+import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
+import { BreakState, OffDutyState, WaitingState } from './DutyStates';
+import { DutySwitch } from './DutySwitch';
+import { useDealerDuty, type DealerDuty } from './useDealerDuty';
 
 /** Keeps the screen on while it is mounted. */
 function KeepAwake(): ReactNode {

@@ -2,11 +2,12 @@ import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDealerSeats } from './useDealerSeats';
 import { LoadingState } from '../../components/LoadStates';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { SeatMap } from '../../components/table/SeatMap';
 import { radii, spacing } from '../../theme/layout';
+
+import { useDealerSeats } from './useDealerSeats';
 
 export function DealerTableSkeleton(): ReactNode {
   return (

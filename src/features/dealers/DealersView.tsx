@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { RosterList } from './RosterList';
 import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { FloorContent } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { RosterList } from './RosterList';
 
 export function DealersView({ switcher }: { switcher: ReactNode }): ReactNode {
   const navigation = useNavigation();

@@ -2,12 +2,13 @@ import type { DealerShift } from '@floorcall/domain/dealers/types';
 import { formatClockTime } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 
-import { AssignmentTimer } from './AssignmentTimer';
-import { useOtherShiftVenue } from './useDealerDuty';
 import { EmptyState } from '../../components/EmptyState';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { useCommand } from '../../hooks/useCommand';
 import { selectVenue, useVenue } from '../../stores/sessionStore';
+
+import { AssignmentTimer } from './AssignmentTimer';
+import { useOtherShiftVenue } from './useDealerDuty';
 
 export function OffDutyState(): ReactNode {
   const venue = useVenue();

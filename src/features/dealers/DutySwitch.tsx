@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { DealerDuty } from './useDealerDuty';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
@@ -10,6 +9,8 @@ import { useVenue } from '../../stores/sessionStore';
 import { applyOpacity } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import type { DealerDuty } from './useDealerDuty';
 
 /** In a narrower window the label would cut the screen's title short. */
 const MIN_WIDTH_FOR_LABEL = 360;

@@ -4,9 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { DealerRow, SlotRow, TableRow, WaitingRow } from './RosterRows';
-import { RotationCard } from './RotationCard';
-import { useDealerAssignment } from './useDealerAssignment';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroupItem } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
@@ -14,6 +11,10 @@ import { ScreenScrollView, scrollStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
+
+import { DealerRow, SlotRow, TableRow, WaitingRow } from './RosterRows';
+import { RotationCard } from './RotationCard';
+import { useDealerAssignment } from './useDealerAssignment';
 
 const CLOCK_ON_HINT = 'Dealers appear here when they clock on from their own phones.';
 

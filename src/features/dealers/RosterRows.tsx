@@ -13,8 +13,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StepTile } from './StepTile';
-import { useAssignmentProgress } from './useAssignmentProgress';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, type ButtonProps } from '../../components/Button';
@@ -23,6 +21,9 @@ import { ListRow } from '../../components/ListRow';
 import { LiveText } from '../../components/LiveText';
 import { Text, type TextProps } from '../../components/Text';
 import { useIsWritable } from '../../hooks/useIsWritable';
+
+import { StepTile } from './StepTile';
+import { useAssignmentProgress } from './useAssignmentProgress';
 
 function RowButton(props: ButtonProps): ReactNode {
   return <Button isCompact isDisabled={!useIsWritable()} {...props} />;

@@ -11,7 +11,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAssignmentProgress } from './useAssignmentProgress';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -20,6 +19,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { spacing } from '../../theme/layout';
+
+import { useAssignmentProgress } from './useAssignmentProgress';
 
 function formatCountdown({ remainingMs }: AssignmentProgress): string {
   return remainingMs === 0 ? 'Now' : formatDuration(Math.abs(remainingMs));

@@ -5,8 +5,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { RotationStepList } from './RotationStepList';
-import { RotationStepOptions } from './RotationStepOptions';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -21,6 +19,9 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { RotationStepList } from './RotationStepList';
+import { RotationStepOptions } from './RotationStepOptions';
 
 type RotationFields = Pick<Rotation, 'name' | 'steps'>;
 

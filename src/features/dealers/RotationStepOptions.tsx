@@ -4,12 +4,13 @@ import { isTableRunning, sortTables } from '@floorcall/domain/tables/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RotationStepsProps } from './RotationStepList';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
+
+import type { RotationStepsProps } from './RotationStepList';
 
 /** One button for a break, and one for each table that is in no rotation yet. */
 export function RotationStepOptions({

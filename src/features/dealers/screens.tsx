@@ -1,13 +1,14 @@
 import type { BreakStepLocation } from '@floorcall/domain/dealers/types';
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { AdvanceRotationSheet } from './AdvanceRotationSheet';
 import { AssignBreakSheet } from './AssignBreakSheet';
 import { AssignDealerSheet } from './AssignDealerSheet';
 import { AssignTableSheet } from './AssignTableSheet';
 import { DealerActionsSheet } from './DealerActionsSheet';
 import { RotationEditorScreen } from './RotationEditorScreen';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 export type DealerRouteParams = {
   /** Picks a dealer for the table. */

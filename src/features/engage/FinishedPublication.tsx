@@ -1,14 +1,15 @@
 import type { Publication } from '@floorcall/domain/engage/types';
 import type { ReactNode } from 'react';
 
-import { PhaseBadge } from './PhaseBadge';
-import { PublicationPreview } from './PublicationPreview';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useVenue } from '../../stores/sessionStore';
+
+import { PhaseBadge } from './PhaseBadge';
+import { PublicationPreview } from './PublicationPreview';
 
 interface FinishedPublicationProps {
   noun: 'Event' | 'Campaign';

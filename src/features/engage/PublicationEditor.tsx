@@ -2,8 +2,6 @@ import { getPublicationPhase } from '@floorcall/domain/engage/rules';
 import type { Publication } from '@floorcall/domain/engage/types';
 import type { ReactNode } from 'react';
 
-import { PhaseBadge } from './PhaseBadge';
-import { PublicationActions, type PublicationRemoval } from './PublicationActions';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormScreen } from '../../components/FormScreen';
@@ -14,6 +12,9 @@ import { showToast } from '../../components/toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNow } from '../../hooks/useNow';
 import { useVenue } from '../../stores/sessionStore';
+
+import { PhaseBadge } from './PhaseBadge';
+import { PublicationActions, type PublicationRemoval } from './PublicationActions';
 
 export interface SaveRequest {
   shouldPublish: boolean;

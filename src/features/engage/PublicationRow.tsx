@@ -2,12 +2,13 @@ import { getPublicationPhase } from '@floorcall/domain/engage/rules';
 import type { Publication } from '@floorcall/domain/engage/types';
 import type { ReactNode } from 'react';
 
-import { PhaseBadge } from './PhaseBadge';
 import { Button } from '../../components/Button';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { showToast } from '../../components/toast';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useNow } from '../../hooks/useNow';
+
+import { PhaseBadge } from './PhaseBadge';
 
 interface PublicationRowProps extends Pick<ListRowProps, 'subtitle' | 'leading' | 'onPress'> {
   publication: Publication;

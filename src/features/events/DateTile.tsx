@@ -1,4 +1,4 @@
-import { formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
 import type { EpochMs } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,11 +3,12 @@ import { getRepeatedSchedule, serializeSchedule } from '@floorcall/domain/engage
 import { getDefaultEventSchedule, getEventFields } from '@floorcall/domain/events/rules';
 import { useState, type ReactNode } from 'react';
 
-import { EventForm } from './EventForm';
 import type { RouteProps } from '../../navigation/routes';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
 import { FinishedPublication } from '../engage/FinishedPublication';
+
+import { EventForm } from './EventForm';
 
 export function EventEditorScreen({ navigation, route }: RouteProps<'EventEditor'>): ReactNode {
   const { event, initialFields } = route.params ?? {};

@@ -9,7 +9,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useEventRemoval } from './useEventRemoval';
 import { FormTextField } from '../../components/FormTextField';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
@@ -17,6 +16,8 @@ import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor
 import { PublicationPreview } from '../engage/PublicationPreview';
 import { ScheduleFields } from '../engage/ScheduleFields';
 import { useScheduleField } from '../engage/useScheduleField';
+
+import { useEventRemoval } from './useEventRemoval';
 
 interface EventFormProps {
   /** Undefined for a new event. */

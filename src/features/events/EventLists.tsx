@@ -3,7 +3,6 @@ import type { VenueEvent } from '@floorcall/domain/events/types';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { DateTile } from './DateTile';
 import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useCommand } from '../../hooks/useCommand';
@@ -13,6 +12,8 @@ import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
 import { EARLIEST_END_FIRST, LATEST_END_FIRST, PublicationLists } from '../engage/PublicationLists';
 import { PublicationRow } from '../engage/PublicationRow';
+
+import { DateTile } from './DateTile';
 
 const NON_DRAFT_FILTER = ['status', 'in', ['published', 'cancelled']] as const;
 

@@ -2,8 +2,9 @@ import type { EventFields } from '@floorcall/domain/events/api';
 import type { VenueEvent } from '@floorcall/domain/events/types';
 import type { ReactNode } from 'react';
 
-import { EventEditorScreen } from './EventEditorScreen';
 import { Stack, type VenueAccess } from '../../navigation/stack';
+
+import { EventEditorScreen } from './EventEditorScreen';
 
 export type EventRouteParams = {
   /** Edits `event`, or starts a new one, from `initialFields` for a duplicate. */

@@ -9,8 +9,6 @@ import { formatStopwatch } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { REQUEST_ICONS } from './requestIcons';
-import { useOwnRequests } from './useOwnRequests';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -19,6 +17,9 @@ import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
+
+import { REQUEST_ICONS } from './requestIcons';
+import { useOwnRequests } from './useOwnRequests';
 
 function RequestProgress({ request }: { request: FloorRequest }): ReactNode {
   if (request.status === 'open') {

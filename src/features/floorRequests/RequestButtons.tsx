@@ -4,8 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { REQUEST_ICONS } from './requestIcons';
-import { useOwnRequests } from './useOwnRequests';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -15,6 +13,9 @@ import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles, useColors } from '../../theme/useTheme';
+
+import { REQUEST_ICONS } from './requestIcons';
+import { useOwnRequests } from './useOwnRequests';
 
 const TILE_TYPES = ['playerChange', 'chips', 'break', 'other'] as const;
 /** These open a form, since the floor needs more than the type. One tap sends the others. */

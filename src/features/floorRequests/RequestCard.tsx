@@ -9,8 +9,6 @@ import { HOUR_MS } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RequestActions } from './RequestActions';
-import { REQUEST_ICONS } from './requestIcons';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -19,6 +17,9 @@ import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
+
+import { RequestActions } from './RequestActions';
+import { REQUEST_ICONS } from './requestIcons';
 
 /** `Tomás · Omaha 2/5` or `Priya · seat 7`. A dealer who has clocked off is left out. */
 function formatOrigin(floor: Floor, request: FloorRequest): string {

@@ -2,8 +2,6 @@ import { sortOldestFirst } from '@floorcall/domain/floorRequests/rules';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { RequestCard } from './RequestCard';
-import { ResolvedRequestList } from './ResolvedRequestList';
 import { EmptyState } from '../../components/EmptyState';
 import { VenueHeader } from '../../components/Headers';
 import { FloorContent } from '../../components/LoadStates';
@@ -12,6 +10,9 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { WorkspaceTabParams } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { RequestCard } from './RequestCard';
+import { ResolvedRequestList } from './ResolvedRequestList';
 
 const SKELETON = (
   <Skeleton>

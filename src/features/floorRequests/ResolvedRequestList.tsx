@@ -5,7 +5,6 @@ import { formatClockTime, formatDuration } from '@floorcall/domain/time/format';
 import { MINUTE_MS } from '@floorcall/domain/time/types';
 import { useEffect, type ReactNode } from 'react';
 
-import { REQUEST_ICONS } from './requestIcons';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -16,6 +15,8 @@ import { useNow } from '../../hooks/useNow';
 import { createVenueQuery } from '../../services/database';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { REQUEST_ICONS } from './requestIcons';
 
 const PAGE_SIZE = 30;
 

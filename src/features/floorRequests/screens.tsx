@@ -1,8 +1,9 @@
 import type { FloorRequestType } from '@floorcall/domain/floorRequests/types';
 import type { ReactNode } from 'react';
 
-import { RequestFormSheet } from './RequestFormSheet';
 import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
+import { RequestFormSheet } from './RequestFormSheet';
 
 export type FloorRequestRouteParams = {
   /** Raises a request, or with `sentRequest` changes the note of that unresolved one. */

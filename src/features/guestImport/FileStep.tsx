@@ -2,7 +2,6 @@ import { MAX_FILE_MEGABYTES, MAX_IMPORT_ROWS } from '@floorcall/domain/guestImpo
 import { formatNumber } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 
-import type { GuestFile } from './useGuestFile';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
@@ -13,6 +12,8 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useVenue } from '../../stores/sessionStore';
+
+import type { GuestFile } from './useGuestFile';
 
 export function FileStep({ file }: { file: GuestFile }): ReactNode {
   const isDisabled = !useIsWritable();

@@ -9,10 +9,6 @@ import { DATE_ORDERS, FILE_ENCODINGS } from '@floorcall/domain/guestImport/types
 import { formatCount } from '@floorcall/domain/text/format';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { ColumnMappingList } from './ColumnMappingList';
-import { PreviewRows } from './PreviewRows';
-import type { GuestFile } from './useGuestFile';
-import type { ImportRun } from './useImportRun';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
@@ -22,6 +18,11 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useIsWritable } from '../../hooks/useIsWritable';
+
+import { ColumnMappingList } from './ColumnMappingList';
+import { PreviewRows } from './PreviewRows';
+import type { GuestFile } from './useGuestFile';
+import type { ImportRun } from './useImportRun';
 
 function EncodingField({ file }: { file: GuestFile }): ReactNode {
   return (

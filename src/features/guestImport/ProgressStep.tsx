@@ -3,7 +3,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ImportProgress, ImportRun } from './useImportRun';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
@@ -13,6 +12,8 @@ import { Text } from '../../components/Text';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { spacing } from '../../theme/layout';
+
+import type { ImportProgress, ImportRun } from './useImportRun';
 
 interface ProgressStepProps {
   run: ImportRun;

@@ -4,7 +4,6 @@ import { formatNumber } from '@floorcall/domain/text/format';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ImportProgress } from './useImportRun';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -20,6 +19,8 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/services';
 import type { Tone } from '../../theme/colors';
+
+import type { ImportProgress } from './useImportRun';
 
 function CountCard({
   label,

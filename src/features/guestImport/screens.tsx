@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { GuestImportScreen } from './GuestImportScreen';
 import { Stack, type VenueAccess } from '../../navigation/stack';
+
+import { GuestImportScreen } from './GuestImportScreen';
 
 export type GuestImportRouteParams = {
   GuestImport: undefined;

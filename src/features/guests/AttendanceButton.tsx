@@ -2,11 +2,12 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
 
-import { describeCheckOut } from './guestStatus';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+
+import { describeCheckOut } from './guestStatus';
 
 /** Checks the guest in or out. A check-out that frees a seat or waitlist entries asks first. */
 export function AttendanceButton({

@@ -5,13 +5,14 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { formatCount } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 
-import { describeCheckOut } from './guestStatus';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useVenue } from '../../stores/sessionStore';
+
+import { describeCheckOut } from './guestStatus';
 
 /** "Still here" and "Gone", for one flagged guest or for many. */
 export function CutoffReviewButtons({ guests }: { guests: readonly Guest[] }): ReactNode {

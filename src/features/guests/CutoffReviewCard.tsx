@@ -2,9 +2,10 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CutoffReviewButtons } from './CutoffReviewButtons';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+
+import { CutoffReviewButtons } from './CutoffReviewButtons';
 
 export function CutoffReviewCard({ guests }: { guests: readonly Guest[] }): ReactNode {
   return (

@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList } from '../../components/PagedList';
+import { spacing } from '../../theme/layout';
+
 import { CutoffReviewButtons } from './CutoffReviewButtons';
 import { CutoffReviewCard } from './CutoffReviewCard';
 import { GuestRow } from './GuestRow';
 import { useFloorGuests } from './useFloorGuests';
-import { EmptyState } from '../../components/EmptyState';
-import { GroupedList } from '../../components/PagedList';
-import { spacing } from '../../theme/layout';
 
 function ReviewRow({ guest, hasButtons }: { guest: Guest; hasButtons: boolean }): ReactNode {
   const navigation = useNavigation();

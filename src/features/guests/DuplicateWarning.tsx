@@ -3,8 +3,6 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { GuestRow } from './GuestRow';
-import type { GuestForm } from './useGuestForm';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -12,6 +10,9 @@ import { useFetch } from '../../hooks/useFetch';
 import { createVenueQuery } from '../../services/database';
 import { useServices } from '../../services/services';
 import { useVenue } from '../../stores/sessionStore';
+
+import { GuestRow } from './GuestRow';
+import type { GuestForm } from './useGuestForm';
 
 const MAX_DUPLICATES_PER_FIELD = 3;
 

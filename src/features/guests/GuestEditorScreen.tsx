@@ -4,10 +4,6 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DuplicateWarning } from './DuplicateWarning';
-import { GuestProfileFields } from './GuestProfileFields';
-import { getRefusalMessages, useGuestForm } from './useGuestForm';
-import { useLiveGuest } from './useLiveGuest';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -24,6 +20,11 @@ import { useServerQuery } from '../../hooks/useFetch';
 import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
 import { sizes } from '../../theme/layout';
+
+import { DuplicateWarning } from './DuplicateWarning';
+import { GuestProfileFields } from './GuestProfileFields';
+import { getRefusalMessages, useGuestForm } from './useGuestForm';
+import { useLiveGuest } from './useLiveGuest';
 
 const FORM_SKELETON = (
   <Skeleton>

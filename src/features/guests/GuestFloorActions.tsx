@@ -10,8 +10,6 @@ import { formatCalendarDate, formatClockTime } from '@floorcall/domain/time/form
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { AttendanceButton } from './AttendanceButton';
-import { CutoffReviewCard } from './CutoffReviewCard';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconTile } from '../../components/IconTile';
@@ -22,6 +20,9 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { AttendanceButton } from './AttendanceButton';
+import { CutoffReviewCard } from './CutoffReviewCard';
 
 function SeatAndEntries({ guest: { seat, activeEntries } }: { guest: Guest }): ReactNode {
   const navigation = useNavigation();

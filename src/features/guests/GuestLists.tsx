@@ -5,11 +5,6 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { AttendanceButton } from './AttendanceButton';
-import { GuestRow } from './GuestRow';
-import { GuestSearchEmptyState, GuestSearchFooter } from './GuestSearchStatus';
-import { useFloorGuests } from './useFloorGuests';
-import { useGuestSearch } from './useGuestSearch';
 import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList, PagedList } from '../../components/PagedList';
@@ -20,6 +15,12 @@ import { getServerTime } from '../../stores/clockStore';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { AttendanceButton } from './AttendanceButton';
+import { GuestRow } from './GuestRow';
+import { GuestSearchEmptyState, GuestSearchFooter } from './GuestSearchStatus';
+import { useFloorGuests } from './useFloorGuests';
+import { useGuestSearch } from './useGuestSearch';
 
 const PAGE_SIZE = 30;
 

@@ -2,13 +2,14 @@ import { addCalendarDays, getCalendarDate } from '@floorcall/domain/time/calenda
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { GuestForm } from './useGuestForm';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DateTimeFields } from '../../components/DateTimeFields';
 import { FormTextField } from '../../components/FormTextField';
 import { useNow } from '../../hooks/useNow';
 import { useVenue } from '../../stores/sessionStore';
+
+import type { GuestForm } from './useGuestForm';
 
 /** The picker starts at a typical guest's age, so that few years have to be scrolled. */
 const INITIAL_AGE_DAYS = 35 * 365;

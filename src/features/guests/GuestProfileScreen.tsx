@@ -1,12 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { GuestDetails, PrivateNote } from './GuestDetails';
-import { GuestFloorActions } from './GuestFloorActions';
-import { GuestSummaryCard } from './GuestSummaryCard';
-import { RestrictionActions } from './RestrictionActions';
-import { useLiveGuest } from './useLiveGuest';
-import { RecentVisits } from './VisitHistory';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -17,6 +11,13 @@ import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useHasPermission } from '../../stores/sessionStore';
 import { GuestPrivacyActions } from '../privacy/GuestPrivacyActions';
+
+import { GuestDetails, PrivateNote } from './GuestDetails';
+import { GuestFloorActions } from './GuestFloorActions';
+import { GuestSummaryCard } from './GuestSummaryCard';
+import { RestrictionActions } from './RestrictionActions';
+import { useLiveGuest } from './useLiveGuest';
+import { RecentVisits } from './VisitHistory';
 
 const PROFILE_SKELETON = (
   <Skeleton>

@@ -3,12 +3,13 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getGuestStatus } from './guestStatus';
 import { Avatar } from '../../components/Avatar';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { getGuestStatus } from './guestStatus';
 
 /** Under this width at the default text size, an avatar and a button leave the name no room. */
 const MIN_WIDTH_WITH_ACTION = 350;

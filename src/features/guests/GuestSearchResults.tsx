@@ -1,11 +1,12 @@
 import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
 
+import type { ButtonProps } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+
 import { GuestRow } from './GuestRow';
 import { GuestSearchEmptyState, GuestSearchFooter } from './GuestSearchStatus';
 import { useGuestSearch } from './useGuestSearch';
-import type { ButtonProps } from '../../components/Button';
-import { ListGroup } from '../../components/ListGroup';
 
 interface GuestSearchResultsProps {
   /** Nothing is rendered while it is blank. */

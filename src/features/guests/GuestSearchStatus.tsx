@@ -1,13 +1,14 @@
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import type { ReactNode } from 'react';
 
-import type { GuestSearch } from './useGuestSearch';
 import { Button, type ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/LoadStates';
 import { Notice } from '../../components/Notice';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+
+import type { GuestSearch } from './useGuestSearch';
 
 /** Stands in for the list while a search has no results. */
 export function GuestSearchEmptyState({

@@ -1,11 +1,11 @@
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { formatNumber } from '@floorcall/domain/text/format';
-import { formatClockTime, formatRelativeDay, formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
+import { formatClockTime, formatRelativeDay } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getGuestStatus } from './guestStatus';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -14,6 +14,8 @@ import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import { getGuestStatus } from './guestStatus';
 
 /** A longer name is set smaller, so that its words fit beside the avatar. */
 const MAX_TITLE_LENGTH = 24;

@@ -4,8 +4,6 @@ import { formatNumber } from '@floorcall/domain/text/format';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { CutoffReviewList } from './CutoffReviewList';
-import { AllGuestsList, GuestSearchList, RoomGuestsList } from './GuestLists';
 import { Chip, ChipRow } from '../../components/Chip';
 import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +13,9 @@ import { SearchField } from '../../components/SearchField';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
 import { useHasPermission } from '../../stores/sessionStore';
+
+import { CutoffReviewList } from './CutoffReviewList';
+import { AllGuestsList, GuestSearchList, RoomGuestsList } from './GuestLists';
 
 type GuestFilter = 'all' | 'inRoom' | 'flagged';
 

@@ -2,13 +2,14 @@ import { parseGuestQuery } from '@floorcall/domain/guests/names';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import { useState, type ReactNode } from 'react';
 
-import { DuplicateWarning } from './DuplicateWarning';
-import { GuestProfileFields } from './GuestProfileFields';
-import { getRefusalMessages, useGuestForm } from './useGuestForm';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
+
+import { DuplicateWarning } from './DuplicateWarning';
+import { GuestProfileFields } from './GuestProfileFields';
+import { getRefusalMessages, useGuestForm } from './useGuestForm';
 
 interface QuickGuestFormProps {
   /** The search text, which prefills the name or the member number. */

@@ -9,8 +9,6 @@ import { RESTRICTION_TYPES, type Guest } from '@floorcall/domain/guests/types';
 import { addCalendarDays, getCalendarDate } from '@floorcall/domain/time/calendar';
 import { useState, type ReactNode } from 'react';
 
-import { describeCheckOut } from './guestStatus';
-import { useLiveGuest } from './useLiveGuest';
 import { Button } from '../../components/Button';
 import { DateTimeFields } from '../../components/DateTimeFields';
 import { ListGroup } from '../../components/ListGroup';
@@ -23,6 +21,9 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { getServerTime } from '../../stores/clockStore';
 import { useMembership, useVenue } from '../../stores/sessionStore';
+
+import { describeCheckOut } from './guestStatus';
+import { useLiveGuest } from './useLiveGuest';
 
 const SHEET_TITLE = 'Restrict admission';
 const INITIAL_DURATION_DAYS = 30;

@@ -1,11 +1,11 @@
 import type { Attendance } from '@floorcall/domain/attendance/types';
 import { getFullName } from '@floorcall/domain/guests/rules';
-import { formatClockTime, formatDuration, formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
+import { formatClockTime, formatDuration } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useLiveGuest } from './useLiveGuest';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,6 +22,8 @@ import { usePagedDocuments } from '../../hooks/useFetch';
 import type { RouteProps } from '../../navigation/routes';
 import { createVenueQuery } from '../../services/database';
 import { useVenue } from '../../stores/sessionStore';
+
+import { useLiveGuest } from './useLiveGuest';
 
 const RECENT_VISIT_COUNT = 3;
 const PAGE_SIZE = 25;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { GuestEditorScreen } from './GuestEditorScreen';
 import { GuestProfileScreen } from './GuestProfileScreen';
 import { RestrictionSheet } from './RestrictionSheet';
 import { VisitHistoryScreen } from './VisitHistory';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 export type GuestRouteParams = {
   GuestProfile: { guestId: string };

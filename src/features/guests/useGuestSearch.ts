@@ -2,13 +2,14 @@ import { mergeSearchResults } from '@floorcall/domain/guests/searchResults';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { useMemo } from 'react';
 
-import { fetchGuestMatches, MAX_SEARCH_READS } from './fetchGuestMatches';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFetch } from '../../hooks/useFetch';
 import { useServices } from '../../services/services';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { fetchGuestMatches, MAX_SEARCH_READS } from './fetchGuestMatches';
 
 export interface GuestSearch {
   /** Matches on the live floor are here at once, whatever `status` is. Empty for an empty query. */

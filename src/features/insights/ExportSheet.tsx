@@ -3,7 +3,6 @@ import { resolvePeriod } from '@floorcall/domain/insights/periods';
 import { getBusinessDate } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
-import { useCsvExport } from './useCsvExport';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +11,8 @@ import { Sheet } from '../../components/Sheet';
 import { useNow } from '../../hooks/useNow';
 import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
+
+import { useCsvExport } from './useCsvExport';
 
 const EXPORT_OPTIONS = [
   {

@@ -5,13 +5,14 @@ import type { InsightsSummary } from '@floorcall/domain/insights/types';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 
-import { useAutoRefresh } from './useAutoRefresh';
-import type { PeriodSelection } from './usePeriod';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FetchedContent } from '../../components/LoadStates';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+
+import { useAutoRefresh } from './useAutoRefresh';
+import type { PeriodSelection } from './usePeriod';
 
 function InsightsSkeleton(): ReactNode {
   return (

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { VenueHeader } from '../../components/Headers';
+import { IconButton } from '../../components/IconButton';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useServerQuery } from '../../hooks/useFetch';
+import { useVenue } from '../../stores/sessionStore';
+
 import { BusiestHoursCard, TablesCard, WaitsCard } from './cards/FloorCards';
 import { FrequentGuestsCard, GuestMixCard } from './cards/GuestCards';
 import { DealersCard, RequestsCard } from './cards/StaffCards';
@@ -9,12 +16,6 @@ import { InsightsContent } from './InsightsContent';
 import { CustomRangeFields, PeriodChips } from './PeriodPicker';
 import { RecordLinks } from './RecordLinks';
 import { usePeriod } from './usePeriod';
-import { VenueHeader } from '../../components/Headers';
-import { IconButton } from '../../components/IconButton';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
-import { useServerQuery } from '../../hooks/useFetch';
-import { useVenue } from '../../stores/sessionStore';
 
 export function InsightsView({ switcher }: { switcher: ReactNode }): ReactNode {
   const navigation = useNavigation();

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { BackHeader } from '../../components/Headers';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { useServerQuery } from '../../hooks/useFetch';
+import type { RouteProps } from '../../navigation/routes';
+import { useAccess } from '../../stores/sessionStore';
+
 import { WaitsCard } from './cards/FloorCards';
 import { GuestMixCard } from './cards/GuestCards';
 import { AttendanceCard, AverageTiles, GameHoursCard, TotalTiles } from './cards/SummaryCards';
@@ -7,11 +13,6 @@ import { VenueComparisonCard } from './cards/VenueComparisonCard';
 import { InsightsContent } from './InsightsContent';
 import { CustomRangeFields, PeriodChips } from './PeriodPicker';
 import { usePeriod } from './usePeriod';
-import { BackHeader } from '../../components/Headers';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { useServerQuery } from '../../hooks/useFetch';
-import type { RouteProps } from '../../navigation/routes';
-import { useAccess } from '../../stores/sessionStore';
 
 export function OrganizationInsightsScreen({
   route,

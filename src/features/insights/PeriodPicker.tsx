@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { PeriodSelection } from './usePeriod';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateTimeFields } from '../../components/DateTimeFields';
 import { Notice } from '../../components/Notice';
+
+import type { PeriodSelection } from './usePeriod';
 
 export const PERIOD_PRESETS = [
   { dayCount: 1, label: 'Today' },

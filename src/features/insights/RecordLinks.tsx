@@ -3,12 +3,13 @@ import { formatClockTime } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { PeriodSelection } from './usePeriod';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useServerQuery } from '../../hooks/useFetch';
 import { useVenue } from '../../stores/sessionStore';
+
+import type { PeriodSelection } from './usePeriod';
 
 /** Leads to the activity log, and to the register of the selected period's last day. */
 export function RecordLinks({ selection }: { selection: PeriodSelection }): ReactNode {

@@ -2,14 +2,15 @@ import type { Period, RegisterRecord } from '@floorcall/domain/insights/types';
 import type { CalendarDate } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+import { renderActivityScreens, type ActivityRouteParams } from '../activity/screens';
+
 import { ExportSheet } from './ExportSheet';
 import { OrganizationInsightsScreen } from './OrganizationInsightsScreen';
 import { AttendanceRecordSheet } from './register/AttendanceRecordSheet';
 import { AttendanceRegisterScreen } from './register/AttendanceRegisterScreen';
 import { CorrectAttendanceScreen } from './register/CorrectAttendanceScreen';
 import { VoidAttendanceSheet } from './register/VoidAttendanceSheet';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
-import { renderActivityScreens, type ActivityRouteParams } from '../activity/screens';
 
 export type InsightsRouteParams = ActivityRouteParams & {
   OrganizationInsights: { organizationId: string };

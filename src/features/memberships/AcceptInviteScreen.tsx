@@ -6,8 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { usePendingInviteStore } from './pendingInviteStore';
-import { useOpenJoinedOrganization } from './useOpenJoinedOrganization';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -25,6 +23,9 @@ import { useServices } from '../../services/services';
 import { useAccess, useIdentity } from '../../stores/sessionStore';
 import { signOutUser } from '../../stores/signOut';
 import { spacing } from '../../theme/layout';
+
+import { usePendingInviteStore } from './pendingInviteStore';
+import { useOpenJoinedOrganization } from './useOpenJoinedOrganization';
 
 function AcceptInviteForm({ linkedCode }: { linkedCode: string }): ReactNode {
   const services = useServices();

@@ -2,14 +2,15 @@ import { getAssignableRoles } from '@floorcall/domain/memberships/rules';
 import { ROLE_LABELS, type AccessGrant, type Role } from '@floorcall/domain/memberships/types';
 import type { ReactNode } from 'react';
 
-import { ROLE_DETAILS } from './roleDetails';
-import { useManagedVenues } from './useTeam';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useMembership } from '../../stores/sessionStore';
+
+import { ROLE_DETAILS } from './roleDetails';
+import { useManagedVenues } from './useTeam';
 
 interface RoleFieldProps {
   value: Role;

@@ -3,11 +3,12 @@ import { ROLE_LABELS, type TeamEntry } from '@floorcall/domain/memberships/types
 import { formatCount } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 
-import { ROLE_DETAILS } from './roleDetails';
-import { useManagedVenues } from './useTeam';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+
+import { ROLE_DETAILS } from './roleDetails';
+import { useManagedVenues } from './useTeam';
 
 /** The role and venues of a member or an invite. With `onPress` the rows open the editor. */
 export function AccessRows({

@@ -7,7 +7,6 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOrganizationName } from './useTeam';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -22,6 +21,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useAccess } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { useOrganizationName } from './useTeam';
 
 export function InviteCodeScreen({ route }: RouteProps<'InviteCode'>): ReactNode {
   const { inviteCode, email, role } = route.params;

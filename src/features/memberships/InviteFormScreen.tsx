@@ -5,9 +5,6 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
-import { RoleField, VenuesField } from './AccessFields';
-import { useReissueInvite } from './useReissueInvite';
-import { useOrganizationName } from './useTeam';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -17,6 +14,10 @@ import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
+
+import { RoleField, VenuesField } from './AccessFields';
+import { useReissueInvite } from './useReissueInvite';
+import { useOrganizationName } from './useTeam';
 
 export function InviteFormScreen({ navigation }: RouteProps<'InviteForm'>): ReactNode {
   const venue = useVenue();

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect, type ReactNode } from 'react';
 
-import { usePendingInviteStore } from './pendingInviteStore';
 import { useSessionStore } from '../../stores/sessionStore';
+
+import { usePendingInviteStore } from './pendingInviteStore';
 
 function storeLinkedInvite(url: string | null): void {
   const inviteCode = url && findLinkedInviteCode(url);

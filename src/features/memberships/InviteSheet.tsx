@@ -1,12 +1,9 @@
 import { errorMessages } from '@floorcall/domain/errors/errorMessages';
 import { canManageInvite } from '@floorcall/domain/memberships/rules';
 import type { TeamInvite } from '@floorcall/domain/memberships/types';
-import { formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
-import { AccessRows } from './AccessRows';
-import { useReissueInvite } from './useReissueInvite';
-import { useTeam } from './useTeam';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
@@ -15,6 +12,10 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useMembership, useVenue } from '../../stores/sessionStore';
+
+import { AccessRows } from './AccessRows';
+import { useReissueInvite } from './useReissueInvite';
+import { useTeam } from './useTeam';
 
 function describeInviteStatus({ status, expiresAt }: TeamInvite, timeZone: string): string {
   if (status === 'unauthorized')

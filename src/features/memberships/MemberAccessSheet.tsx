@@ -8,8 +8,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { RoleField, VenuesField } from './AccessFields';
-import { useManagedVenues, useTeam } from './useTeam';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
@@ -18,6 +16,9 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useMembership } from '../../stores/sessionStore';
+
+import { RoleField, VenuesField } from './AccessFields';
+import { useManagedVenues, useTeam } from './useTeam';
 
 function MemberAccessForm({ member }: { member: TeamMember }): ReactNode {
   const actor = useMembership();

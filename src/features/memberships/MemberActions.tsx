@@ -1,7 +1,6 @@
 import type { TeamMember } from '@floorcall/domain/memberships/types';
 import type { ReactNode } from 'react';
 
-import { useOrganizationName } from './useTeam';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,8 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useMembership } from '../../stores/sessionStore';
+
+import { useOrganizationName } from './useTeam';
 
 interface RemovalTexts {
   label: string;

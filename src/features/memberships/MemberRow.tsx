@@ -3,12 +3,13 @@ import { ROLE_LABELS, type TeamMember } from '@floorcall/domain/memberships/type
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useDutyState } from './useDutyState';
-import { useManagedVenues } from './useTeam';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { useIdentity } from '../../stores/sessionStore';
+
+import { useDutyState } from './useDutyState';
+import { useManagedVenues } from './useTeam';
 
 export function MemberRow({ member }: { member: TeamMember }): ReactNode {
   const navigation = useNavigation();

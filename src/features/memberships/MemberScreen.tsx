@@ -1,15 +1,11 @@
 import { checkRoleAssignable } from '@floorcall/domain/memberships/rules';
 import { includesVenue } from '@floorcall/domain/memberships/team';
 import type { Team, TeamMember } from '@floorcall/domain/memberships/types';
-import { formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccessRows } from './AccessRows';
-import { MemberActions } from './MemberActions';
-import { useDutyState } from './useDutyState';
-import { useOrganizationName, useTeam } from './useTeam';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -26,6 +22,11 @@ import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useMembership, useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { AccessRows } from './AccessRows';
+import { MemberActions } from './MemberActions';
+import { useDutyState } from './useDutyState';
+import { useOrganizationName, useTeam } from './useTeam';
 
 function MemberProfile({ member }: { member: TeamMember }): ReactNode {
   const { timeZone } = useVenue();

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { usePendingInviteStore } from './pendingInviteStore';
 import { Notice } from '../../components/Notice';
+
+import { usePendingInviteStore } from './pendingInviteStore';
 
 /** Tells a signed-out person who opened an invite link what to do first. */
 export function PendingInviteNotice(): ReactNode {

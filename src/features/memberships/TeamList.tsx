@@ -5,15 +5,16 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { InviteRow } from './InviteRow';
-import { MemberRow } from './MemberRow';
-import { useReissueInvite } from './useReissueInvite';
 import { ListGroupItem } from '../../components/ListGroup';
 import { scrollStyles } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useAction } from '../../hooks/useAction';
 import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/useTheme';
+
+import { InviteRow } from './InviteRow';
+import { MemberRow } from './MemberRow';
+import { useReissueInvite } from './useReissueInvite';
 
 type TeamListItem =
   | { type: 'heading'; key: string; label: string }

@@ -5,8 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TeamList } from './TeamList';
-import { useManagedVenues, useTeam } from './useTeam';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { VenueHeader } from '../../components/Headers';
@@ -18,6 +16,9 @@ import { SearchField } from '../../components/SearchField';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { TeamList } from './TeamList';
+import { useManagedVenues, useTeam } from './useTeam';
 
 export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
   const navigation = useNavigation();

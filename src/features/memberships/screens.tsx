@@ -1,13 +1,14 @@
 import type { Role } from '@floorcall/domain/memberships/types';
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { InviteCodeScreen } from './InviteCodeScreen';
 import { InviteFormScreen } from './InviteFormScreen';
 import { InviteSheet } from './InviteSheet';
 import { MemberAccessSheet } from './MemberAccessSheet';
 import { MemberScreen } from './MemberScreen';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 export type MembershipRouteParams = {
   AcceptInvite: { inviteCode?: string } | undefined;

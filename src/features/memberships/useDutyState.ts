@@ -2,10 +2,11 @@ import { findDealerShift } from '@floorcall/domain/floor/selectors';
 import type { TeamMember } from '@floorcall/domain/memberships/types';
 import { formatClockTime } from '@floorcall/domain/time/format';
 
-import { useManagedVenues } from './useTeam';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 import type { Tone } from '../../theme/colors';
+
+import { useManagedVenues } from './useTeam';
 
 interface DutyState {
   description: string;

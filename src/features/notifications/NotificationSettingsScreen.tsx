@@ -2,7 +2,6 @@ import { getFloorVenueIds } from '@floorcall/domain/memberships/access';
 import type { Venue } from '@floorcall/domain/venues/types';
 import type { ReactNode } from 'react';
 
-import { PermissionCard } from './PermissionCard';
 import { BackHeader } from '../../components/Headers';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -15,6 +14,8 @@ import { useAction } from '../../hooks/useAction';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useServices } from '../../services/services';
 import { useAccess, useIdentity } from '../../stores/sessionStore';
+
+import { PermissionCard } from './PermissionCard';
 
 function VenueAlertSwitches({ venues }: { venues: Venue[] }): ReactNode {
   const { userDocuments } = useServices();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { usePushPermission } from './usePushPermission';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -11,6 +10,8 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/services';
 import { requestPushPermission } from '../../stores/pushRegistration';
 import { spacing } from '../../theme/layout';
+
+import { usePushPermission } from './usePushPermission';
 
 const MESSAGES_BY_PERMISSION = {
   granted: 'You’re alerted even when Floorcall is closed or your phone is locked.',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { Stack } from '../../navigation/stack';
+
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 export type NotificationRouteParams = {
   NotificationSettings: undefined;

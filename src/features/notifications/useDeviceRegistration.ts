@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { usePushPermission } from './usePushPermission';
 import { getBackoffDelay } from '../../services/backoff';
 import { useServices } from '../../services/services';
 import { useConnectionStore } from '../../stores/connectionStore';
@@ -10,6 +9,8 @@ import {
   usePushPermissionStore,
 } from '../../stores/pushRegistration';
 import { useIdentity } from '../../stores/sessionStore';
+
+import { usePushPermission } from './usePushPermission';
 
 /** Asks for permission at the first sign-in, and saves the device's token whenever the app connects. */
 export function useDeviceRegistration(): void {

@@ -4,7 +4,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { formatRequester, PrivacyRequestCard } from './PrivacyRequestCard';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -15,6 +14,8 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
+
+import { formatRequester, PrivacyRequestCard } from './PrivacyRequestCard';
 
 export function CompletePrivacyRequestScreen({
   route,

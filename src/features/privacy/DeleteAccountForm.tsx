@@ -4,7 +4,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useDeleteAccount, type IdentityProof } from './useDeleteAccount';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { IconTile } from '../../components/IconTile';
@@ -18,6 +17,8 @@ import { useIsWritable } from '../../hooks/useIsWritable';
 import { useServices } from '../../services/services';
 import { PasswordField } from '../auth/CredentialFields';
 import { SIGN_IN_METHODS } from '../auth/signInMethods';
+
+import { useDeleteAccount, type IdentityProof } from './useDeleteAccount';
 
 function Consequences(): ReactNode {
   return (

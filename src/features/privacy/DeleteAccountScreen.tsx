@@ -2,7 +2,6 @@ import type { OrganizationOption } from '@floorcall/domain/privacy/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { DeleteAccountForm } from './DeleteAccountForm';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { BackHeader } from '../../components/Headers';
@@ -13,6 +12,8 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
+
+import { DeleteAccountForm } from './DeleteAccountForm';
 
 function SoleOwnedOrganizationCard({
   organization,

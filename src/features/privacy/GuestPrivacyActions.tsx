@@ -5,7 +5,6 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { checkGuestErasure } from '@floorcall/domain/privacy/rules';
 import type { ReactNode } from 'react';
 
-import { shareExport } from './shareExport';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -17,6 +16,8 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../services/services';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { shareExport } from './shareExport';
 
 interface GuestPrivacyActionsProps {
   guest: Guest;

@@ -1,8 +1,6 @@
 import { PRIVACY_RESPONSE_DAYS } from '@floorcall/domain/privacy/rules';
 import type { ReactNode } from 'react';
 
-import { PrivacyRequestCard } from './PrivacyRequestCard';
-import { shareExport } from './shareExport';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
 import { IconTile } from '../../components/IconTile';
@@ -17,6 +15,9 @@ import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+
+import { PrivacyRequestCard } from './PrivacyRequestCard';
+import { shareExport } from './shareExport';
 
 export function PrivacyRequestScreen({ navigation }: RouteProps<'PrivacyRequest'>): ReactNode {
   const { api, files } = useServices();

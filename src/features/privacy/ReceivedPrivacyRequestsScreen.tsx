@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { formatRequester, PrivacyRequestCard } from './PrivacyRequestCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
@@ -10,6 +9,8 @@ import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useAccess } from '../../stores/sessionStore';
+
+import { formatRequester, PrivacyRequestCard } from './PrivacyRequestCard';
 
 export function ReceivedPrivacyRequestsScreen({
   navigation,

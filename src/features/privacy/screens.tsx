@@ -1,13 +1,14 @@
 import type { ReceivedPrivacyRequest } from '@floorcall/domain/privacy/types';
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
+
 import { CloseOrganizationSheet } from './CloseOrganizationSheet';
 import { CompletePrivacyRequestScreen } from './CompletePrivacyRequestScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { PrivacyRequestFormScreen } from './PrivacyRequestFormScreen';
 import { PrivacyRequestScreen } from './PrivacyRequestScreen';
 import { ReceivedPrivacyRequestsScreen } from './ReceivedPrivacyRequestsScreen';
-import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
 
 export type PrivacyRouteParams = {
   PrivacyRequest: undefined;

@@ -4,7 +4,6 @@ import { getPlayerName } from '@floorcall/domain/seatRequests/rules';
 import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useAcceptRequest } from './useAcceptRequest';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
@@ -14,6 +13,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
 import { QuickGuestForm } from '../guests/QuickGuestForm';
+
+import { useAcceptRequest } from './useAcceptRequest';
 
 function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
   const confirm = useConfirm();

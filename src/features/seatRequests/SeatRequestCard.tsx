@@ -8,7 +8,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAcceptRequest } from './useAcceptRequest';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -23,6 +22,8 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { createVenueQuery } from '../../services/database';
 import { spacing } from '../../theme/layout';
+
+import { useAcceptRequest } from './useAcceptRequest';
 
 /** Null for a player whom staff have not linked to a guest, and undefined while that is unknown. */
 function useLinkedGuest({ venueId, playerAppUserId }: SeatRequest): Guest | null | undefined {

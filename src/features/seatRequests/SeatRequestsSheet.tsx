@@ -1,10 +1,11 @@
 import { sortSeatRequests } from '@floorcall/domain/seatRequests/rules';
 import { useEffect, type ReactNode } from 'react';
 
-import { SeatRequestCard } from './SeatRequestCard';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { SeatRequestCard } from './SeatRequestCard';
 
 /** Each card looks up its player's guest, so their number is bounded. */
 const MAX_VISIBLE_REQUESTS = 20;

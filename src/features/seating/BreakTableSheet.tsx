@@ -5,7 +5,6 @@ import type { Table } from '@floorcall/domain/tables/types';
 import { formatCount } from '@floorcall/domain/text/format';
 import { useState, type ReactNode } from 'react';
 
-import { DrawResult } from './DrawResult';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -14,6 +13,8 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useRunningTableSubject } from '../tables/useSheetSubject';
+
+import { DrawResult } from './DrawResult';
 
 /** The refusals that a new draw resolves. After any other, the same draw can be sent again. */
 const OUTDATED_DRAW_CODES: readonly ErrorCode[] = [

@@ -4,7 +4,6 @@ import type { GuestSeat, Seat } from '@floorcall/domain/seating/types';
 import type { Table } from '@floorcall/domain/tables/types';
 import { type ReactNode } from 'react';
 
-import { useSeatGuest } from './useSeatGuest';
 import { Notice } from '../../components/Notice';
 import { ScreenScrollView } from '../../components/Screen';
 import { useClose } from '../../components/Sheet';
@@ -14,6 +13,8 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { TableSeatMap } from '../tables/TableSeatMap';
+
+import { useSeatGuest } from './useSeatGuest';
 
 export function DestinationMap({ guest, table }: { guest: Guest; table: Table }): ReactNode {
   const closeScreen = useClose();

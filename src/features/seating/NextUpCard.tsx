@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectSuggestions } from './suggestionSelectors';
-import { SuggestionSummary } from './SuggestionSummary';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFloorStore } from '../../stores/floorStore';
 import { sizes } from '../../theme/layout';
+
+import { selectSuggestions } from './suggestionSelectors';
+import { SuggestionSummary } from './SuggestionSummary';
 
 /** The floor's first suggestion, and the way to the others. Renders nothing without one. */
 export function NextUpCard(): ReactNode {

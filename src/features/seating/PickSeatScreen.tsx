@@ -8,7 +8,6 @@ import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';
 
-import { DestinationMap } from './DestinationMap';
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
@@ -19,6 +18,8 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { DestinationMap } from './DestinationMap';
 
 function TableChip({
   table,

@@ -1,13 +1,14 @@
 import { formatGame } from '@floorcall/domain/tables/games';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useRetainedEntriesStore } from './retainedEntriesStore';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet, useClose } from '../../components/Sheet';
 import { useIsWritable } from '../../hooks/useIsWritable';
+
+import { useRetainedEntriesStore } from './retainedEntriesStore';
 
 /** The question that `useSeatGuest` asks. Closing it without an answer seats nobody. */
 export function RetainedEntriesSheet(): ReactNode {

@@ -6,8 +6,6 @@ import { getListEntries } from '@floorcall/domain/waitlist/rules';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { EntryWaitText } from './EntryWaitText';
-import { selectSuggestions } from './suggestionSelectors';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +14,9 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { EntryWaitText } from './EntryWaitText';
+import { selectSuggestions } from './suggestionSelectors';
 
 /** A guest further down a long list is quicker to find by search. */
 const MAX_VISIBLE_ENTRIES = 25;

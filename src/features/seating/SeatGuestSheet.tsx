@@ -4,8 +4,6 @@ import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';
 
-import { SeatCandidates } from './SeatCandidates';
-import { useSeatGuest, type Seating } from './useSeatGuest';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
@@ -16,6 +14,9 @@ import { useFloorStore } from '../../stores/floorStore';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
 import { QuickGuestForm } from '../guests/QuickGuestForm';
 import { useRunningTableSubject } from '../tables/useSheetSubject';
+
+import { SeatCandidates } from './SeatCandidates';
+import { useSeatGuest, type Seating } from './useSeatGuest';
 
 function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): ReactNode {
   const closeSheet = useClose();

@@ -4,8 +4,6 @@ import { formatSeat, getRequiredSeat, getSeatId } from '@floorcall/domain/seatin
 import { formatDuration } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 
-import { useSeatedGuestActions } from './useSeatedGuestActions';
-import { useSeatedGuestSubject } from './useSeatedGuestSubject';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconTile } from '../../components/IconTile';
@@ -17,6 +15,9 @@ import { Sheet } from '../../components/Sheet';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useTable } from '../tables/useTable';
+
+import { useSeatedGuestActions } from './useSeatedGuestActions';
+import { useSeatedGuestSubject } from './useSeatedGuestSubject';
 
 interface SeatedGuestActionsProps {
   guest: Guest;

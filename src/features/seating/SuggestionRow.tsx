@@ -1,11 +1,12 @@
 import type { SeatingSuggestion } from '@floorcall/domain/seating/suggestions';
 import type { ReactNode } from 'react';
 
-import { EntryWaitText } from './EntryWaitText';
-import { useSuggestion } from './useSuggestion';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+
+import { EntryWaitText } from './EntryWaitText';
+import { useSuggestion } from './useSuggestion';
 
 /** A suggestion, shown where the table is already named. */
 export function SuggestionRow({ suggestion }: { suggestion: SeatingSuggestion }): ReactNode {

@@ -2,8 +2,6 @@ import type { SeatingSuggestion } from '@floorcall/domain/seating/suggestions';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryWaitText } from './EntryWaitText';
-import { useSuggestion } from './useSuggestion';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -11,6 +9,9 @@ import { showToast } from '../../components/toast';
 import type { ActionOptions } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { spacing } from '../../theme/layout';
+
+import { EntryWaitText } from './EntryWaitText';
+import { useSuggestion } from './useSuggestion';
 
 /** With less room for the text, the buttons go on a line of their own. */
 const MIN_TEXT_WIDTH = 150;

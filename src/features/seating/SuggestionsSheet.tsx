@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { selectSuggestions } from './suggestionSelectors';
-import { SuggestionSummary } from './SuggestionSummary';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { Sheet } from '../../components/Sheet';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { selectSuggestions } from './suggestionSelectors';
+import { SuggestionSummary } from './SuggestionSummary';
 
 export function SuggestionsSheet(): ReactNode {
   const suggestions = useFloorStore(selectSuggestions);

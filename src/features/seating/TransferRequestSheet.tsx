@@ -6,7 +6,6 @@ import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useSeatedGuestSubject } from './useSeatedGuestSubject';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
@@ -20,6 +19,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { OPTION_DIAGRAM_WIDTH, TableOptionRow } from '../tables/TableOptionRow';
 import { useTable } from '../tables/useTable';
+
+import { useSeatedGuestSubject } from './useSeatedGuestSubject';
 
 function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }): ReactNode {
   const closeSheet = useClose();

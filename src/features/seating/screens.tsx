@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { BreakTableSheet } from './BreakTableSheet';
 import { PickSeatScreen } from './PickSeatScreen';
 import { RetainedEntriesSheet } from './RetainedEntriesSheet';
@@ -7,7 +9,6 @@ import { SeatedGuestSheet } from './SeatedGuestSheet';
 import { SeatGuestSheet } from './SeatGuestSheet';
 import { SuggestionsSheet } from './SuggestionsSheet';
 import { TransferRequestSheet } from './TransferRequestSheet';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 export type SeatingRouteParams = {
   /** Picks a table and a seat for the guest: a move if they are seated. `tableId` shows first. */

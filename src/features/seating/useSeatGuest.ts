@@ -4,12 +4,13 @@ import { isSameGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useNavigation } from '@react-navigation/native';
 
-import { useRetainedEntriesStore } from './retainedEntriesStore';
 import { showToast } from '../../components/toast';
 import { useAction, type ActionOptions } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { useRetainedEntriesStore } from './retainedEntriesStore';
 
 export interface Seating {
   guest: Pick<Guest, 'id' | 'firstName'>;

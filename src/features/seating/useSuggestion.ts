@@ -4,11 +4,12 @@ import type { SeatingSuggestion } from '@floorcall/domain/seating/suggestions';
 import { formatGame } from '@floorcall/domain/tables/games';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
-import { useSeatGuest } from './useSeatGuest';
 import type { ButtonProps } from '../../components/Button';
 import type { ActionOptions } from '../../hooks/useAction';
 import { useFloorStore } from '../../stores/floorStore';
 import { useTable } from '../tables/useTable';
+
+import { useSeatGuest } from './useSeatGuest';
 
 interface SuggestionDetails {
   guestName: string;

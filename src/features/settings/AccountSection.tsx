@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { APPEARANCE_OPTIONS } from './AppearanceSheet';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +12,8 @@ import { useServices } from '../../services/services';
 import { useAppearanceStore } from '../../stores/appearanceStore';
 import { signOutUser } from '../../stores/signOut';
 import { usePushPermission } from '../notifications/usePushPermission';
+
+import { APPEARANCE_OPTIONS } from './AppearanceSheet';
 
 export function AccountSection(): ReactNode {
   const services = useServices();

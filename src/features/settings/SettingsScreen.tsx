@@ -1,14 +1,15 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
-import { AccountSection } from './AccountSection';
-import { OrganizationsSection } from './OrganizationsSection';
-import { ProfileCard } from './ProfileCard';
-import { VenueSection } from './VenueSection';
 import { BackHeader } from '../../components/Headers';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
+
+import { AccountSection } from './AccountSection';
+import { OrganizationsSection } from './OrganizationsSection';
+import { ProfileCard } from './ProfileCard';
+import { VenueSection } from './VenueSection';
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNode {
   return (

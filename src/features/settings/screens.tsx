@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
+
 import { AppearanceSheet } from './AppearanceSheet';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
-import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
 
 export type SettingsRouteParams = {
   Settings: undefined;

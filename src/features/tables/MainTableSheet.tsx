@@ -8,8 +8,6 @@ import { formatClockTime } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { TableOptionRow } from './TableOptionRow';
-import { useRunningTableSubject } from './useSheetSubject';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -24,6 +22,9 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { TableOptionRow } from './TableOptionRow';
+import { useRunningTableSubject } from './useSheetSubject';
 
 function MustMoveQueue({ mainTableId }: { mainTableId: string }): ReactNode {
   const { timeZone } = useVenue();

@@ -8,9 +8,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TableAgenda } from './TableAgenda';
-import { TableSeatMap } from './TableSeatMap';
-import { useIsNarrow } from './useIsNarrow';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { playHaptic } from '../../components/haptics';
@@ -26,6 +23,10 @@ import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { TableAgenda } from './TableAgenda';
+import { TableSeatMap } from './TableSeatMap';
+import { useIsNarrow } from './useIsNarrow';
 
 function OpenTimeText({ openedAt }: { openedAt: EpochMs }): ReactNode {
   const prefix = useIsNarrow() ? 'Since' : 'Open since';

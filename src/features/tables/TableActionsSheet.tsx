@@ -2,8 +2,6 @@ import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 
-import { useRunningTableSubject } from './useSheetSubject';
-import { useMainTable } from './useTable';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +10,9 @@ import { Sheet, useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
+
+import { useRunningTableSubject } from './useSheetSubject';
+import { useMainTable } from './useTable';
 
 type Navigation = RouteProps<'TableActions'>['navigation'];
 

@@ -10,14 +10,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { describeRequestStatus } from './tableStatus';
-import { useMainTable, useTable } from './useTable';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFloorStore } from '../../stores/floorStore';
 import { SuggestionRow } from '../seating/SuggestionRow';
 import { selectSuggestions } from '../seating/suggestionSelectors';
+
+import { describeRequestStatus } from './tableStatus';
+import { useMainTable, useTable } from './useTable';
 
 function FloorRequestRow({ request }: { request: FloorRequest }): ReactNode {
   const navigation = useNavigation();

@@ -1,14 +1,15 @@
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { ReactNode } from 'react';
 
-import { ClosedTableView } from './ClosedTableView';
-import { RunningTableView } from './RunningTableView';
-import { useTable } from './useTable';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
 import { FloorContent } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/routes';
+
+import { ClosedTableView } from './ClosedTableView';
+import { RunningTableView } from './RunningTableView';
+import { useTable } from './useTable';
 
 export function TableDetailScreen({ route, navigation }: RouteProps<'TableDetail'>): ReactNode {
   const table = useTable(route.params.tableId);

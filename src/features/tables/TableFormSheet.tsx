@@ -12,7 +12,6 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
-import { GameStakesFields } from './GameStakesFields';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
@@ -24,6 +23,8 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { GameStakesFields } from './GameStakesFields';
 
 type TableFields = InferType<typeof tableFieldsSchema>;
 

@@ -10,14 +10,15 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { TableFilterChips } from './TableFilterChips';
-import { TableTile } from './TableTile';
 import { EmptyState } from '../../components/EmptyState';
 import { scrollStyles } from '../../components/Screen';
 import { VenueCountersRow } from '../../components/VenueCountersRow';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
 import { NextUpCard } from '../seating/NextUpCard';
+
+import { TableFilterChips } from './TableFilterChips';
+import { TableTile } from './TableTile';
 
 const MIN_TILE_WIDTH = 190;
 const TILE_MARGIN = 5;

@@ -3,10 +3,11 @@ import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { describeTableStatus } from './tableStatus';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { describeTableStatus } from './tableStatus';
 
 export const OPTION_DIAGRAM_WIDTH = 64;
 

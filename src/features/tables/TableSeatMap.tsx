@@ -4,9 +4,10 @@ import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDealerName } from './useTable';
 import { SeatMap, type GetSeatProps } from '../../components/table/SeatMap';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { useDealerName } from './useTable';
 
 /** The live SeatMap of a table, with the full names that floor staff may see. */
 export function TableSeatMap({

@@ -18,9 +18,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { describeRequestStatus, describeTableStatus } from './tableStatus';
-import { useIsNarrow } from './useIsNarrow';
-import { useMainTable } from './useTable';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { TableDiagram } from '../../components/table/TableDiagram';
@@ -29,6 +26,10 @@ import { useNow } from '../../hooks/useNow';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { describeRequestStatus, describeTableStatus } from './tableStatus';
+import { useIsNarrow } from './useIsNarrow';
+import { useMainTable } from './useTable';
 
 function DealerLine({ shift }: { shift: DealerShift }): ReactNode {
   const { settings } = useVenue();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { TableGrid } from './TableGrid';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { VenueHeader } from '../../components/Headers';
@@ -13,6 +12,8 @@ import { TableDiagram } from '../../components/table/TableDiagram';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
 import { radii } from '../../theme/layout';
+
+import { TableGrid } from './TableGrid';
 
 const SKELETON_TILE_HEIGHT = 160;
 

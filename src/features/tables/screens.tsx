@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { MainTableSheet } from './MainTableSheet';
 import { TableActionsSheet } from './TableActionsSheet';
 import { TableDetailScreen } from './TableDetailScreen';
 import { TableFormSheet } from './TableFormSheet';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 export type TableRouteParams = {
   TableDetail: { tableId: string };

@@ -2,8 +2,9 @@ import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { useEffect, useState } from 'react';
 
-import { useTable } from './useTable';
 import { useClose } from '../../components/Sheet';
+
+import { useTable } from './useTable';
 
 /**
  * Closes the sheet once `subject` is undefined, as when another device has closed its table.

@@ -4,8 +4,6 @@ import type { Venue } from '@floorcall/domain/venues/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { OrganizationTotalsCard } from './OrganizationTotalsCard';
-import { VenueCard } from './VenueCard';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -13,6 +11,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { selectVenue, useAccess } from '../../stores/sessionStore';
+
+import { OrganizationTotalsCard } from './OrganizationTotalsCard';
+import { VenueCard } from './VenueCard';
 
 function NoVenuesState({ membership }: { membership: Membership }): ReactNode {
   const navigation = useNavigation();

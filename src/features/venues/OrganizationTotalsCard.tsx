@@ -3,12 +3,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTotalCounters } from './useVenueSummaries';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useIsOffline } from '../../stores/connectionStore';
 import { COLORS_BY_SCHEME } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
+
+import { useTotalCounters } from './useVenueSummaries';
 
 const CARD_HEIGHT = 108;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { formatTimeZone } from './timeZones';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
@@ -12,6 +11,8 @@ import { Screen } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useAccess } from '../../stores/sessionStore';
+
+import { formatTimeZone } from './timeZones';
 
 /** An owner's list of venues to edit. It opens only for an organization that has some. */
 export function OrganizationVenuesScreen({

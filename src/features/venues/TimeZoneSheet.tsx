@@ -1,8 +1,6 @@
 import { formatClockTime } from '@floorcall/domain/time/format';
 import { useState, type ReactNode } from 'react';
 
-import { searchTimeZones } from './timeZones';
-import { useDeviceTimeZone } from './useDeviceTimeZone';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +9,9 @@ import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
+
+import { searchTimeZones } from './timeZones';
+import { useDeviceTimeZone } from './useDeviceTimeZone';
 
 const MAX_ROW_COUNT = 20;
 

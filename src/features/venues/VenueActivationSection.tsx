@@ -3,7 +3,6 @@ import { checkVenueDeactivation } from '@floorcall/domain/venues/rules';
 import type { Venue } from '@floorcall/domain/venues/types';
 import type { ReactNode } from 'react';
 
-import { useVenueSummary } from './useVenueSummaries';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,6 +12,8 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+
+import { useVenueSummary } from './useVenueSummaries';
 
 function DeactivationCard({ venue }: { venue: Venue }): ReactNode {
   const requestConfirmation = useConfirm();

@@ -7,7 +7,6 @@ import type { Venue, VenueCounters } from '@floorcall/domain/venues/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useVenueSummary } from './useVenueSummaries';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -19,6 +18,8 @@ import { VenueCountersRow } from '../../components/VenueCountersRow';
 import { useIsOffline } from '../../stores/connectionStore';
 import { selectVenue } from '../../stores/sessionStore';
 import { radii, spacing } from '../../theme/layout';
+
+import { useVenueSummary } from './useVenueSummaries';
 
 function StatusBadge({ counters }: { counters: VenueCounters }): ReactNode {
   if (counters.openRequestCount > 0)

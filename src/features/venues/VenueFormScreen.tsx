@@ -4,9 +4,6 @@ import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { formatTimeZone } from './timeZones';
-import { useDeviceTimeZone } from './useDeviceTimeZone';
-import { VenueActivationSection } from './VenueActivationSection';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -18,6 +15,10 @@ import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { selectVenue, useAccess } from '../../stores/sessionStore';
+
+import { formatTimeZone } from './timeZones';
+import { useDeviceTimeZone } from './useDeviceTimeZone';
+import { VenueActivationSection } from './VenueActivationSection';
 
 export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>): ReactNode {
   const { organizationId, venueId, timeZone: pickedTimeZone } = route.params;

@@ -5,11 +5,12 @@ import { formatCount } from '@floorcall/domain/text/format';
 import type { Venue, VenueCounters } from '@floorcall/domain/venues/types';
 import type { ReactNode } from 'react';
 
-import { useVenueSummary } from './useVenueSummaries';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { selectVenue, useAccess, useSessionStore } from '../../stores/sessionStore';
+
+import { useVenueSummary } from './useVenueSummaries';
 
 interface VenueListProps {
   /** Called after a venue has been selected, such as to close the screen. */

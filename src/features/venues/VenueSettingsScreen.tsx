@@ -3,7 +3,6 @@ import type { VenueSettings } from '@floorcall/domain/venues/types';
 import { useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { formatTimeZone } from './timeZones';
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +21,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useHasPermission, useVenue } from '../../stores/sessionStore';
+
+import { formatTimeZone } from './timeZones';
 
 const TIMER_STEP_MINUTES = 5;
 

@@ -4,7 +4,6 @@ import { formatCount } from '@floorcall/domain/text/format';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 
-import { OrganizationSection } from './OrganizationSection';
 import { Badge } from '../../components/Badge';
 import { HomeHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +11,8 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useAccess } from '../../stores/sessionStore';
+
+import { OrganizationSection } from './OrganizationSection';
 
 /** Only for the owner of exactly one organization. With several, each section has its own way. */
 function AddVenueButton(): ReactNode {

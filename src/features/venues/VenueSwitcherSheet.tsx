@@ -1,10 +1,11 @@
 import { hasVenueSummaries } from '@floorcall/domain/memberships/access';
 import type { ReactNode } from 'react';
 
-import { VenueList } from './VenueList';
 import { Button } from '../../components/Button';
 import { Sheet, useClose } from '../../components/Sheet';
 import { selectVenue, useAccess } from '../../stores/sessionStore';
+
+import { VenueList } from './VenueList';
 
 export function VenueSwitcherSheet(): ReactNode {
   const closeSheet = useClose();

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
+
 import { CreateOrganizationScreen } from './CreateOrganizationScreen';
 import { OrganizationVenuesScreen } from './OrganizationVenuesScreen';
 import { TimeZoneSheet } from './TimeZoneSheet';
 import { VenueFormScreen } from './VenueFormScreen';
 import { VenueSettingsScreen } from './VenueSettingsScreen';
 import { VenueSwitcherSheet } from './VenueSwitcherSheet';
-import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 interface VenueFormParams {
   organizationId: string;

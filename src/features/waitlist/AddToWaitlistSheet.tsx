@@ -3,16 +3,17 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { findGuestEntry, isGuestInRoom } from '@floorcall/domain/waitlist/rules';
 import type { ReactNode } from 'react';
 
-import { FindGuestSheet } from './FindGuestSheet';
-import { JoinFields } from './JoinFields';
-import { useJoinForm } from './useJoinForm';
-import { useWaitlists } from './useWaitlists';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { ListSkeleton } from '../../components/Skeleton';
 import type { RouteProps } from '../../navigation/routes';
 import { useLiveGuest } from '../guests/useLiveGuest';
+
+import { FindGuestSheet } from './FindGuestSheet';
+import { JoinFields } from './JoinFields';
+import { useJoinForm } from './useJoinForm';
+import { useWaitlists } from './useWaitlists';
 
 function ChooseListsSheet({ guest }: { guest: Guest }): ReactNode {
   const games = useWaitlists().filter((list) => !findGuestEntry(guest, list));

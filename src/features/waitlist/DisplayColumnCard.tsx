@@ -9,12 +9,13 @@ import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DisplayText } from './DisplayText';
 import { Card } from '../../components/Card';
 import { useFloorStore } from '../../stores/floorStore';
 import { applyOpacity } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import { DisplayText } from './DisplayText';
 
 const PADDING = 20;
 const HEADING_HEIGHT = 76;

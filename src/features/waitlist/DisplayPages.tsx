@@ -4,13 +4,14 @@ import { findEstimatedMinutes } from '@floorcall/domain/waitlist/estimates';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { countVisibleRows, DisplayColumnCard } from './DisplayColumnCard';
-import { useWaitEstimates } from './useWaitEstimates';
-import { useWaitlists } from './useWaitlists';
 import { EmptyState } from '../../components/EmptyState';
 import { useNow } from '../../hooks/useNow';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import { countVisibleRows, DisplayColumnCard } from './DisplayColumnCard';
+import { useWaitEstimates } from './useWaitEstimates';
+import { useWaitlists } from './useWaitlists';
 
 const PAGE_DURATION_MS = 8 * SECOND_MS;
 const MIN_COLUMN_WIDTH = 285;

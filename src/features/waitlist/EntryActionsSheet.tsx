@@ -6,15 +6,6 @@ import { hasArrived } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import { useEffect, type ReactNode } from 'react';
 
-import { EntryMoveButtons } from './EntryMoveButtons';
-import { EntryStatus } from './EntryStatus';
-import {
-  useCallEntry,
-  useEntryCommand,
-  useRemoveEntry,
-  useSuggestedSeating,
-  type EntryAction,
-} from './useEntryActions';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconTile } from '../../components/IconTile';
@@ -27,6 +18,16 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useSeatGuest } from '../seating/useSeatGuest';
+
+import { EntryMoveButtons } from './EntryMoveButtons';
+import { EntryStatus } from './EntryStatus';
+import {
+  useCallEntry,
+  useEntryCommand,
+  useRemoveEntry,
+  useSuggestedSeating,
+  type EntryAction,
+} from './useEntryActions';
 
 const INLINE_ERRORS = { errorDisplay: 'inline' } as const;
 

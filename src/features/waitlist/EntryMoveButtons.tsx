@@ -2,7 +2,6 @@ import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useListEntries } from './useWaitlists';
 import { Button, type ButtonProps } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
@@ -10,6 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useCommand } from '../../hooks/useCommand';
 import { spacing } from '../../theme/layout';
+
+import { useListEntries } from './useWaitlists';
 
 type Move = 'top' | 'up' | 'down';
 

@@ -6,8 +6,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { EntryStatus } from './EntryStatus';
-import { useCallEntry, useSuggestedSeating } from './useEntryActions';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -15,6 +13,9 @@ import { Text } from '../../components/Text';
 import { useFloorStore } from '../../stores/floorStore';
 import { sizes, spacing } from '../../theme/layout';
 import { useSeatGuest } from '../seating/useSeatGuest';
+
+import { EntryStatus } from './EntryStatus';
+import { useCallEntry, useSuggestedSeating } from './useEntryActions';
 
 /** Seat for a guest who is next for an open seat or has been called; Call for the others. */
 function EntryButton({ entry, guest }: { entry: WaitlistEntry; guest: Guest }): ReactNode {

@@ -4,9 +4,6 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { useState, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { JoinFields } from './JoinFields';
-import { useJoinForm } from './useJoinForm';
-import { useSelectedList, useWaitlists } from './useWaitlists';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
@@ -18,6 +15,10 @@ import { useFloorStore } from '../../stores/floorStore';
 import { GuestRow } from '../guests/GuestRow';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
 import { QuickGuestForm } from '../guests/QuickGuestForm';
+
+import { JoinFields } from './JoinFields';
+import { useJoinForm } from './useJoinForm';
+import { useSelectedList, useWaitlists } from './useWaitlists';
 
 const MAX_IDLE_GUESTS = 5;
 

@@ -3,11 +3,12 @@ import type { GameStakes } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { JoinForm } from './useJoinForm';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { GameStakesFields } from '../tables/GameStakesFields';
+
+import type { JoinForm } from './useJoinForm';
 
 const ARRIVAL_SEGMENTS = [
   { value: 'inRoom', label: 'In the room' },

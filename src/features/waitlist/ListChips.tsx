@@ -3,9 +3,10 @@ import type { Waitlist } from '@floorcall/domain/waitlist/lists';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { selectList } from './useWaitlists';
 import { Chip } from '../../components/Chip';
 import { spacing } from '../../theme/layout';
+
+import { selectList } from './useWaitlists';
 
 /** Leaves the end of the previous chip in view, which shows that the row scrolls. */
 const SCROLL_MARGIN = 64;

@@ -3,10 +3,11 @@ import { matchesWordPrefixes } from '@floorcall/domain/text/normalize';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
 
-import { EntryRow } from './EntryRow';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { useFloorStore } from '../../stores/floorStore';
+
+import { EntryRow } from './EntryRow';
 
 interface MatchingEntriesProps {
   entries: readonly WaitlistEntry[];

@@ -10,14 +10,15 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 
-import { EntryRow } from './EntryRow';
-import { useListEntries } from './useWaitlists';
 import { Card } from '../../components/Card';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
 import { MOTION_DURATION_MS } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
+
+import { EntryRow } from './EntryRow';
+import { useListEntries } from './useWaitlists';
 
 /** The order after a drop. It is shown until the server's list differs from `baseEntries`. */
 interface DroppedOrder {

@@ -11,8 +11,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
-import { EntryStatus } from './EntryStatus';
-import { useListEntries } from './useWaitlists';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -28,6 +26,9 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+
+import { EntryStatus } from './EntryStatus';
+import { useListEntries } from './useWaitlists';
 
 const DEFAULT_MAX_SEATS = 9;
 const MAX_CANDIDATE_COUNT = 30;

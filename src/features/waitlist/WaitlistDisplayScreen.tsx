@@ -3,9 +3,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DisplayPages } from './DisplayPages';
-import { DisplayText } from './DisplayText';
-import { useLeaveDisplay } from './useDisplayMode';
 import { AppLogo } from '../../components/AppLogo';
 import { IconButton } from '../../components/IconButton';
 import { LiveText } from '../../components/LiveText';
@@ -14,6 +11,10 @@ import { Screen } from '../../components/Screen';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+
+import { DisplayPages } from './DisplayPages';
+import { DisplayText } from './DisplayText';
+import { useLeaveDisplay } from './useDisplayMode';
 
 /** The board's sizes are given for a tablet whose shorter side is this long. */
 const REFERENCE_SIDE = 820;

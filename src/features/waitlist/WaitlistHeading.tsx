@@ -6,7 +6,6 @@ import { formatTableCount, type Waitlist } from '@floorcall/domain/waitlist/list
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWaitEstimates } from './useWaitEstimates';
 import { Badge } from '../../components/Badge';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
@@ -14,6 +13,8 @@ import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 import { selectSuggestions } from '../seating/suggestionSelectors';
+
+import { useWaitEstimates } from './useWaitEstimates';
 
 /** Names the seat when it is the only one and goes to this list. */
 function selectEmptySeatsLabel(floor: Floor, list: Waitlist): string | null {

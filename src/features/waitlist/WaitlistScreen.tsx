@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ListChips } from './ListChips';
-import { useOpenDisplay } from './useDisplayMode';
-import { useSelectedList, useWaitlists } from './useWaitlists';
-import { WaitlistView } from './WaitlistView';
 import { EmptyState } from '../../components/EmptyState';
 import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +8,11 @@ import { FloorContent } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { SeatRequestsCard } from '../seatRequests/SeatRequestsCard';
+
+import { ListChips } from './ListChips';
+import { useOpenDisplay } from './useDisplayMode';
+import { useSelectedList, useWaitlists } from './useWaitlists';
+import { WaitlistView } from './WaitlistView';
 
 export function WaitlistScreen(): ReactNode {
   const navigation = useNavigation();

@@ -5,9 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { MatchingEntries } from './MatchingEntries';
-import { SortableEntries } from './SortableEntries';
-import { WaitlistHeading } from './WaitlistHeading';
 import { Button, type ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -18,6 +15,10 @@ import { SearchField } from '../../components/SearchField';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useVenue } from '../../stores/sessionStore';
 import { SeatRequestsCard } from '../seatRequests/SeatRequestsCard';
+
+import { MatchingEntries } from './MatchingEntries';
+import { SortableEntries } from './SortableEntries';
+import { WaitlistHeading } from './WaitlistHeading';
 
 /** A sortable list mounts all its rows, so a long one is shown a page at a time and can be searched. */
 const PAGE_SIZE = 25;

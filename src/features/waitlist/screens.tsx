@@ -1,12 +1,13 @@
 import type { GameStakes } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 
-import { AddToWaitlistSheet } from './AddToWaitlistSheet';
-import { EntryActionsSheet } from './EntryActionsSheet';
-import { StartGameSheet } from './StartGameSheet';
 import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 import { LinkPlayerSheet } from '../seatRequests/LinkPlayerSheet';
 import { SeatRequestsSheet } from '../seatRequests/SeatRequestsSheet';
+
+import { AddToWaitlistSheet } from './AddToWaitlistSheet';
+import { EntryActionsSheet } from './EntryActionsSheet';
+import { StartGameSheet } from './StartGameSheet';
 
 export type WaitlistRouteParams = {
   /** With `guestId` it asks only for the lists; without, it searches for a guest. */

@@ -5,11 +5,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { selectList } from './useWaitlists';
 import { useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand, type Command } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
+
+import { selectList } from './useWaitlists';
 
 export interface JoinOptions {
   games: GameStakes[];

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@floorcall/domain/time/types';
 import { httpsCallable, type Functions } from 'firebase/functions';
 
 import { REQUEST_TIMEOUT_MS } from '../timeout';
+
 import { convertFirebaseError, rethrowFirebaseError } from './errors';
 
 /** After these the command may or may not have been applied. */

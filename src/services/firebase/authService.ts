@@ -23,6 +23,7 @@ import {
 import type { AuthService, SignInMethod } from '../auth';
 import type { SocialCredential } from '../socialSignIn';
 import { applyTimeout } from '../timeout';
+
 import { convertFirebaseError } from './errors';
 import { revokeAppleAuthorization } from './revokeAppleAuthorization';
 

@@ -4,6 +4,7 @@ import type { Functions } from 'firebase/functions';
 
 import { ListenerRegistry } from '../ListenerRegistry';
 import type { BackendServices } from '../services';
+
 import { createApi } from './api';
 import { createAuthService } from './authService';
 import { createDatabase } from './database';

@@ -22,6 +22,7 @@ import {
 
 import type { Database, DatabaseQuery, DatabaseSnapshot } from '../database';
 import { applyTimeout } from '../timeout';
+
 import { convertFirebaseError, rethrowFirebaseError } from './errors';
 
 type DocumentMap = ReadonlyMap<string, DocumentData>;

@@ -3,6 +3,7 @@ import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/
 
 import { applyTimeout } from '../timeout';
 import type { UserDocumentService } from '../userDocuments';
+
 import { rethrowFirebaseError } from './errors';
 
 export function createUserDocumentService(firestore: Firestore): UserDocumentService {

@@ -8,6 +8,7 @@ import type { LiveResult } from '../../services/ListenerRegistry';
 import type { Services } from '../../services/services';
 import { setAccess, useSessionStore } from '../sessionStore';
 import { signOutUser } from '../signOut';
+
 import {
   getMembershipsQuery,
   getOrganizationQuery,

@@ -6,6 +6,7 @@ import { getBackoffDelay } from '../../services/backoff';
 import type { BackendServices } from '../../services/services';
 import { getServerTime, synchronizeClock } from '../clockStore';
 import { useConnectionStore } from '../connectionStore';
+
 import { getMembershipsQuery } from './accessQueries';
 
 /** How long a connection attempt may last before the app calls itself offline. */

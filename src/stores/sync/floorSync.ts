@@ -6,6 +6,7 @@ import { getServerTime } from '../clockStore';
 import { useConnectionStore } from '../connectionStore';
 import { IDLE_FLOOR_STATE, useFloorStore } from '../floorStore';
 import { useSessionStore } from '../sessionStore';
+
 import { getFloorQueries } from './floorQueries';
 import { loadFloorSnapshot, saveFloorSnapshot } from './floorSnapshot';
 

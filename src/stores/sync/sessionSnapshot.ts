@@ -3,6 +3,7 @@ import * as yup from 'yup';
 
 import { useClockStore } from '../clockStore';
 import { useSessionStore, type SessionState } from '../sessionStore';
+
 import { getFloorKeyPrefix } from './floorSnapshot';
 import { deleteSnapshots, getSnapshotKey, readStoredJson, writeStoredJson } from './userStorage';
 

@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../../services/services';
 import { useClockStore } from '../clockStore';
 import { selectFloorVenueId, setAccess, useSessionStore } from '../sessionStore';
+
 import { startAccessSync } from './accessSync';
 import { startConnectionSync } from './connectionSync';
 import { startFloorSync } from './floorSync';

@@ -1,7 +1,8 @@
-import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
 import { addDealerOnDuty, assignDealer, openStaffedTable } from '../../support/dealers';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createTestRoom } from '../../support/testBackend';
+
+import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
 
 describe('assignDealer', () => {
   it('links the table, the shift and an open assignment', async () => {

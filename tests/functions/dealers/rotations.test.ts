@@ -1,6 +1,5 @@
 import type { RotationStep } from '@floorcall/domain/dealers/types';
 
-import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
 import {
   addDealerOnDuty,
   BREAK_STEP,
@@ -10,6 +9,8 @@ import {
 } from '../../support/dealers';
 import { readDocuments } from '../../support/documents';
 import { createTestRoom, type TestRoom } from '../../support/testBackend';
+
+import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
 
 async function createRotationRoom() {
   const room = await createTestRoom();

@@ -1,7 +1,8 @@
-import { readOpenAssignments, readShift } from './dealerDocuments';
 import { addDealerOnDuty, openStaffedTable } from '../../support/dealers';
 import { readDocuments } from '../../support/documents';
 import { createTestRoom } from '../../support/testBackend';
+
+import { readOpenAssignments, readShift } from './dealerDocuments';
 
 describe('startShift', () => {
   it('opens a shift and counts the dealer as on duty', async () => {

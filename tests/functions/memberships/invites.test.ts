@@ -1,10 +1,11 @@
 import { INVITE_LIFETIME_MS, normalizeInviteCode } from '@floorcall/domain/memberships/invites';
 import { SECOND_MS } from '@floorcall/domain/time/types';
 
-import { createTeamRoom } from './teamRoom';
 import { addMember } from '../../../dev/backend/account';
 import { readDocuments } from '../../support/documents';
 import { createAccount, createRoom } from '../../support/room';
+
+import { createTeamRoom } from './teamRoom';
 
 const email = 'noor@example.com';
 

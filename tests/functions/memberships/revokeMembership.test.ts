@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@floorcall/domain/time/types';
 
-import { createTeamRoom } from './teamRoom';
 import { addMember } from '../../../dev/backend/account';
 import { readDocuments } from '../../support/documents';
 import { createRoom } from '../../support/room';
+
+import { createTeamRoom } from './teamRoom';
 
 describe('revokeMembership', () => {
   it('sets the status and revokedAt', async () => {

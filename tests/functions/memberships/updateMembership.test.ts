@@ -1,6 +1,7 @@
-import { createTeamRoom } from './teamRoom';
 import { readDocuments } from '../../support/documents';
 import { createRoom } from '../../support/room';
+
+import { createTeamRoom } from './teamRoom';
 
 describe('updateMembership', () => {
   it('changes the role and the venues', async () => {

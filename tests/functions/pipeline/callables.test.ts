@@ -1,9 +1,9 @@
 import { RemoteClient } from '../../../dev/backend/RemoteClient';
+import { PROJECT_ID } from '../../../dev/emulatorConfig';
 import { readDocuments } from '../../support/documents';
 import { FaultProxy } from '../../support/FaultProxy';
 import { createRoom } from '../../support/room';
 import { createTestBackend } from '../../support/testBackend';
-import { PROJECT_ID } from '../../../dev/emulatorConfig';
 
 let proxy: FaultProxy;
 let client: RemoteClient;

@@ -6,9 +6,10 @@ import { formatGame, getGameKey } from '@floorcall/domain/tables/games';
 import { formatCount, formatNumber } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 
+import { HeatMap } from '../charts/HeatMap';
+
 import { FigureTable } from './FigureTable';
 import { InsightCard } from './InsightCard';
-import { HeatMap } from '../charts/HeatMap';
 
 export function BusiestHoursCard({ insights }: { insights: Insights }): ReactNode {
   return (

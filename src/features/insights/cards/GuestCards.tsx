@@ -5,13 +5,14 @@ import { formatNumber } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureTable } from './FigureTable';
-import { Figure } from './FigureTile';
-import { InsightCard } from './InsightCard';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { radii, spacing } from '../../../theme/layout';
 import { useColors } from '../../../theme/useTheme';
+
+import { FigureTable } from './FigureTable';
+import { Figure } from './FigureTile';
+import { InsightCard } from './InsightCard';
 
 export function GuestMixCard({ summary }: { summary: InsightsSummary }): ReactNode {
   const colors = useColors();

@@ -20,11 +20,12 @@ import { GAME_LABELS } from '@floorcall/domain/tables/games';
 import { formatCount, formatNumber } from '@floorcall/domain/text/format';
 import type { ReactNode } from 'react';
 
-import { FigureTile } from './FigureTile';
-import { InsightCard } from './InsightCard';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { BarChart } from '../charts/BarChart';
 import { BarRows } from '../charts/BarRows';
+
+import { FigureTile } from './FigureTile';
+import { InsightCard } from './InsightCard';
 
 const ATTENDANCE_TITLES = {
   hour: 'Attendance by hour',

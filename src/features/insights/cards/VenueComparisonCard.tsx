@@ -4,10 +4,11 @@ import type { Totals, VenueTotals } from '@floorcall/domain/insights/types';
 import { formatCount, formatNumber } from '@floorcall/domain/text/format';
 import { useState, type ReactNode } from 'react';
 
-import { FigureTable } from './FigureTable';
-import { InsightCard } from './InsightCard';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { BarRows } from '../charts/BarRows';
+
+import { FigureTable } from './FigureTable';
+import { InsightCard } from './InsightCard';
 
 interface Metric {
   label: string;

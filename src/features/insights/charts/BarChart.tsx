@@ -4,11 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 
-import { ChartLabel, LABEL_CHARACTER_WIDTH } from './ChartLabel';
-import { getSlotIndex, useChartTouch } from './useChartTouch';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/layout';
 import { useColors } from '../../../theme/useTheme';
+
+import { ChartLabel, LABEL_CHARACTER_WIDTH } from './ChartLabel';
+import { getSlotIndex, useChartTouch } from './useChartTouch';
 
 const HEIGHT = 156;
 const PLOT_TOP = 18;

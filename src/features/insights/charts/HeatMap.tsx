@@ -4,12 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
-import { ChartLabel } from './ChartLabel';
-import { getSlotIndex, useChartTouch } from './useChartTouch';
 import { Text } from '../../../components/Text';
 import { mixColors, type Colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { useColors } from '../../../theme/useTheme';
+
+import { ChartLabel } from './ChartLabel';
+import { getSlotIndex, useChartTouch } from './useChartTouch';
 
 const GRID_LEFT = 32;
 const ROW_HEIGHT = 22;

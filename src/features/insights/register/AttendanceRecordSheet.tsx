@@ -1,5 +1,6 @@
 import { needsReview } from '@floorcall/domain/insights/amendments';
-import { formatDuration, formatZonedTime } from '@floorcall/domain/time/format';
+import { formatZonedTime } from '@floorcall/domain/time/calendar';
+import { formatDuration } from '@floorcall/domain/time/format';
 import type { EpochMs } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,8 +3,6 @@ import { formatCount } from '@floorcall/domain/text/format';
 import { getBusinessDate } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
-import { DayPicker } from './DayPicker';
-import { RegisterList } from './RegisterList';
 import { BackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
 import { FetchedContent } from '../../../components/LoadStates';
@@ -14,6 +12,9 @@ import { useNow } from '../../../hooks/useNow';
 import type { RouteProps } from '../../../navigation/routes';
 import { useVenue } from '../../../stores/sessionStore';
 import { useCsvExport } from '../useCsvExport';
+
+import { DayPicker } from './DayPicker';
+import { RegisterList } from './RegisterList';
 
 export function AttendanceRegisterScreen({
   navigation,

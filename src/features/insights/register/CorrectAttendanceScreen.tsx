@@ -8,7 +8,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { ReasonField } from './ReasonField';
 import { Button } from '../../../components/Button';
 import { DateTimeFields, type DateTimeField } from '../../../components/DateTimeFields';
 import { FormScreen } from '../../../components/FormScreen';
@@ -20,6 +19,8 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../../navigation/routes';
 import { useVenue } from '../../../stores/sessionStore';
+
+import { ReasonField } from './ReasonField';
 
 export function CorrectAttendanceScreen({ route }: RouteProps<'CorrectAttendance'>): ReactNode {
   const { record } = route.params;

@@ -5,12 +5,13 @@ import { matchesWordPrefixes } from '@floorcall/domain/text/normalize';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { RegisterRow } from './RegisterRow';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
 import { useVenue } from '../../../stores/sessionStore';
+
+import { RegisterRow } from './RegisterRow';
 
 interface RecordFilter {
   label: string;

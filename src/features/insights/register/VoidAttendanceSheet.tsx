@@ -3,8 +3,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ReasonField } from './ReasonField';
-import { formatVisitTimes } from './RegisterRow';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet, useClose } from '../../../components/Sheet';
@@ -13,6 +11,9 @@ import { showToast } from '../../../components/toast';
 import { useCommand } from '../../../hooks/useCommand';
 import type { RouteProps } from '../../../navigation/routes';
 import { useVenue } from '../../../stores/sessionStore';
+
+import { ReasonField } from './ReasonField';
+import { formatVisitTimes } from './RegisterRow';
 
 export function VoidAttendanceSheet({ route }: RouteProps<'VoidAttendance'>): ReactNode {
   const { record } = route.params;

@@ -1,3 +1,0 @@
-import type { ErrorMessages } from '../errors/types';
-
-export const notificationErrorMessages = {} satisfies ErrorMessages;

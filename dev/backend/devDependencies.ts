@@ -5,8 +5,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../../functions/src/dependencies';
+import { createRelayPushSender } from '../../functions/src/notifications/relayPushSender';
 import { getLocalAddress, PROJECT_ID } from '../emulatorConfig';
-import { createRecordingPushSender } from '../fakes/recordingPushSender';
 
 const DEV_NOTE_KEY = Buffer.alloc(32, 'floorcall-dev');
 
@@ -21,7 +21,11 @@ export function createDevDependencies(projectId = PROJECT_ID): Dependencies {
   return {
     firestore: getFirestore(app),
     auth: getAuth(app),
-    pushSender: createRecordingPushSender(),
+    pushSender: createRelayPushSender({
+      getUrl: () => `http://${host}:${ports.pushRelay}`,
+      getSecret: () => 'floorcall-dev',
+      logInfo: console.info,
+    }),
     logger: { error: console.error, recordUsage: () => undefined },
     getCurrentTime: Date.now,
     getNoteKeys: () => [DEV_NOTE_KEY],

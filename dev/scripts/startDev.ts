@@ -38,7 +38,8 @@ runScript(async () => {
     await runProcess(
       'expo',
       ['start', 'dev', isLan ? '--lan' : '--localhost', '--port', String(appPort)],
-      EXPO_ENVIRONMENT,
+      // Expo prints the QR code for a phone only in its interactive mode.
+      isLan ? { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '0' } : EXPO_ENVIRONMENT,
     );
   } finally {
     await stopEmulators();

@@ -8,11 +8,9 @@ import {
   getZonedTime,
 } from '../time/calendar';
 import { formatClockTime } from '../time/format';
-import { DAY_MS, type CalendarDate, type EpochMs } from '../time/types';
+import { type CalendarDate, DAY_MS, DAYS_PER_WEEK, type EpochMs } from '../time/types';
 
 import type { Schedule, ScheduleInput } from './types';
-
-const DAYS_PER_WEEK = 7;
 
 /** What the clocks of a time zone show at an instant. */
 export interface LocalDateTime {

@@ -10,6 +10,8 @@ function createSummary(totals, previousTotals, isPreviousRangeComplete = true) {
     isPreviousRangeComplete,
     totals: { ...summary.totals, ...totals },
     previousTotals: { ...summary.totals, ...previousTotals },
+    finishedTotals: { ...summary.totals, ...totals },
+    previousFinishedTotals: { ...summary.totals, ...previousTotals },
   };
 }
 

@@ -46,10 +46,11 @@ export function getResponseChange(summary: InsightsSummary): Change | null {
   return amount === null ? null : { amount, unit: 'seconds', isImprovement: amount < 0 };
 }
 
+/** Compares finished days only, since a part of today against a whole day would read as a decline. */
 export function getTotalChange(summary: InsightsSummary, field: keyof Totals): Change | null {
-  const previousTotal = summary.previousTotals[field];
+  const previousTotal = summary.previousFinishedTotals[field];
   if (!summary.isPreviousRangeComplete || previousTotal === 0) return null;
-  const amount = Math.round((summary.totals[field] / previousTotal - 1) * 100);
+  const amount = Math.round((summary.finishedTotals[field] / previousTotal - 1) * 100);
   return { amount, unit: 'percent', isImprovement: amount > 0 };
 }
 

@@ -2,9 +2,9 @@ import type { Game } from '../tables/types';
 import { formatCount } from '../text/format';
 import { CUTOFF_HOUR } from '../time/calendar';
 import { formatCalendarDate } from '../time/format';
+import { DAYS_PER_WEEK } from '../time/types';
 
 import { formatDateRange, formatDecimal, formatHour } from './format';
-import { DAYS_PER_WEEK } from './summaries';
 import { HOURS_PER_DAY, mapHours, mergeRows, sumBy } from './sums';
 import type { DayAttendance, GameStats, InsightsSummary } from './types';
 

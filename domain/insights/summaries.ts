@@ -2,9 +2,10 @@ import { parseISO } from 'date-fns';
 
 import { getGameKey } from '../tables/games';
 import { compareNaturally } from '../text/format';
+import { DAYS_PER_WEEK } from '../time/types';
 
 import { countRangeDays, getPreviousRange, getRangeDates, isDateInRange } from './periods';
-import { addRows, getRatio, mapHours, mergeRows, sumByHour } from './sums';
+import { addRows, getRatio, mapHours, mergeRows, sumBy, sumByHour } from './sums';
 import { computeTotals, countVisits } from './totals';
 import type {
   DailyStats,
@@ -17,8 +18,6 @@ import type {
   RequestStats,
   TableStats,
 } from './types';
-
-export const DAYS_PER_WEEK = 7;
 
 export function selectDays(days: readonly DailyStats[], range: DateRange): DailyStats[] {
   return days.filter((day) => isDateInRange(day.businessDate, range));
@@ -38,10 +37,15 @@ function mergeAttendance(rows: readonly DayAttendance[], range: DateRange): DayA
   return mergeRows([...emptyRows, ...rows], (row) => row.businessDate);
 }
 
-/** `history` covers `range` and the range before it. */
+function isDayFinished({ startAt, endAt, elapsedMsByHour }: DailyStats): boolean {
+  return sumBy(elapsedMsByHour, (elapsedMs) => elapsedMs) === endAt - startAt;
+}
+
+/** `history` is in date order, and covers `range` and the range before it. */
 export function summarizeRange(history: readonly DailyStats[], range: DateRange): InsightsSummary {
   const days = selectDays(history, range);
   const previousDays = selectDays(history, getPreviousRange(range));
+  const finishedDays = days.filter(isDayFinished);
   const attendanceRows = days.map(({ businessDate, checkInCount, visitCountsByGuestId }) => ({
     businessDate,
     checkInCount,
@@ -51,6 +55,8 @@ export function summarizeRange(history: readonly DailyStats[], range: DateRange)
     range,
     totals: computeTotals(days),
     previousTotals: computeTotals(previousDays),
+    finishedTotals: computeTotals(finishedDays),
+    previousFinishedTotals: computeTotals(previousDays.slice(0, finishedDays.length)),
     isPreviousRangeComplete: previousDays.length === countRangeDays(range),
     days: mergeAttendance(attendanceRows, range),
     checkInCountsByHour: sumByHour(days.map((day) => day.checkInCountsByHour)),
@@ -72,6 +78,8 @@ export function mergeSummaries(first: InsightsSummary, second: InsightsSummary):
     range,
     totals: addRows(first.totals, second.totals),
     previousTotals: addRows(first.previousTotals, second.previousTotals),
+    finishedTotals: addRows(first.finishedTotals, second.finishedTotals),
+    previousFinishedTotals: addRows(first.previousFinishedTotals, second.previousFinishedTotals),
     isPreviousRangeComplete: first.isPreviousRangeComplete && second.isPreviousRangeComplete,
     days: mergeAttendance([...first.days, ...second.days], range),
     checkInCountsByHour: sumByHour([first.checkInCountsByHour, second.checkInCountsByHour]),

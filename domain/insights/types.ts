@@ -112,6 +112,10 @@ export interface InsightsSummary {
   totals: Totals;
   /** For the same number of days, ending the day before the range starts. */
   previousTotals: Totals;
+  /** Without today, whose sums are still growing. */
+  finishedTotals: Totals;
+  /** For as many days as `finishedTotals`, from the start of the previous range. */
+  previousFinishedTotals: Totals;
   /** False if a venue was created during the previous range, which makes counts incomparable. */
   isPreviousRangeComplete: boolean;
   /** One item for every date of `range`. */

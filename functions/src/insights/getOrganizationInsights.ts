@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
 import { resolvePeriod } from '@floorcall/domain/insights/periods';
 import { mergeSummaries, summarizeRange } from '@floorcall/domain/insights/summaries';
 import type { InsightsSummary, Period } from '@floorcall/domain/insights/types';
@@ -45,8 +46,7 @@ export const getOrganizationInsights: OrganizationQuery<'getOrganizationInsights
       };
 
     const results: VenueSummaryResult[] = [];
-    for (let index = 0; index < venues.length; index += CONCURRENT_VENUE_COUNT) {
-      const batch = venues.slice(index, index + CONCURRENT_VENUE_COUNT);
+    for (const batch of splitIntoChunks(venues, CONCURRENT_VENUE_COUNT)) {
       results.push(
         ...(await Promise.all(batch.map((venue) => summarizeVenue(context, venue, period)))),
       );

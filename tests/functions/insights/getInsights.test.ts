@@ -1,3 +1,4 @@
+import { getTotalChange } from '@floorcall/domain/insights/changes';
 import { DAY_MS, HOUR_MS } from '@floorcall/domain/time/types';
 
 import { writeHistory } from '../../../dev/seed/writeHistory';
@@ -22,6 +23,25 @@ describe('getInsights', () => {
     await room.recordVisit(await room.createGuest(), '05', '13:00');
 
     expect((await room.getInsights('05')).totals.checkInCount).toBe(1);
+  });
+
+  it('compares the totals of a range that includes today by its finished days', async () => {
+    const room = await createJuneRoom();
+    const guestId = await room.createGuest();
+    for (const day of ['05', '06', '07']) await room.recordVisit(guestId, day, '20:00', '21:00');
+    room.setClock('08', '09:00');
+
+    const insights = await room.getInsights('07', '08');
+
+    expect(getTotalChange(insights, 'checkInCount')).toMatchObject({ amount: 0 });
+  });
+
+  it('compares no total of today alone with a whole day', async () => {
+    const room = await createJuneRoom();
+    await room.openTable();
+    room.setClock('06', '09:00');
+
+    expect(getTotalChange(await room.getInsights('06'), 'openMs')).toBeNull();
   });
 
   it('gives zeros for days before the venue existed and after today', async () => {

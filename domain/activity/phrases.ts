@@ -1,5 +1,6 @@
 import { FLOOR_REQUEST_LABELS } from '../floorRequests/types';
-import { ROLE_LABELS, type Role } from '../memberships/types';
+import { formatRoleWithArticle } from '../memberships/invites';
+import type { Role } from '../memberships/types';
 import { formatGame } from '../tables/games';
 
 import { findGuestName, findStaffName, type Directory } from './names';
@@ -33,8 +34,7 @@ function formatSeat(tableLabel: string | undefined, seatNo: number | undefined):
 }
 
 export function formatRole(role: Role | undefined): string {
-  if (!role) return 'a staff member';
-  return `${role === 'owner' ? 'an' : 'a'} ${ROLE_LABELS[role].toLowerCase()}`;
+  return role ? formatRoleWithArticle(role) : 'a staff member';
 }
 
 function formatGuest(directory: Directory, guestId: string | undefined): string {

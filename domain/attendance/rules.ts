@@ -1,5 +1,9 @@
 import type { Guest } from '../guests/types';
 
+export function hasNewCheckIn(guest: Guest, previousGuest: Guest): boolean {
+  return guest.openAttendance?.id !== previousGuest.openAttendance?.id;
+}
+
 /** Checked in, or still seated or waiting after the cutoff. A call-in who has not arrived is not. */
 export function isInRoom(guest: Guest): boolean {
   return (

@@ -37,7 +37,7 @@ export interface OpenShift {
   shiftId: string;
   /** A copy of the DealerShift, so that a command reads it by user id in one round trip. */
   shift: DealerShift;
-  /** Includes every unresolved FloorRequest of the shift, so that finding a repeat needs no query. */
+  /** Includes the dealer's unresolved FloorRequests in the venue, so that finding a repeat needs no query. */
   requestIds: string[];
 }
 

@@ -1,6 +1,7 @@
 import { getGivenName } from '../dealers/rules';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
+import { checkSeatInRange } from '../seating/rules';
 import type { Table } from '../tables/types';
 import { MINUTE_MS, type EpochMs } from '../time/types';
 
@@ -53,11 +54,7 @@ export function checkRequestSeat(
   if (type !== 'playerChange') {
     return new DomainError('requestSeatNotAllowed', `type ${type} takes no seatNo`);
   }
-  if (seatNo <= table.maxSeats) return null;
-  return new DomainError('seatOutOfRange', `seatNo ${seatNo} exceeds maxSeats ${table.maxSeats}`, {
-    label: table.label,
-    maxSeats: table.maxSeats,
-  });
+  return checkSeatInRange(table, seatNo);
 }
 
 export function checkRequestUnresolved(request: FloorRequest): DomainError | null {

@@ -2,6 +2,7 @@ import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
 import { formatGame, isSameGame } from '../tables/games';
 import type { GameStakes } from '../tables/types';
+import { findGuestEntry } from '../waitlist/rules';
 
 import type { SeatRequest } from './types';
 
@@ -33,7 +34,7 @@ export function checkRequestCreation(
   if (pendingRequests.some((request) => isSameGame(request, game))) {
     return new DomainError('seatRequestDuplicate', `a request for ${list} is pending`, { list });
   }
-  if (linkedGuest?.activeEntries.some((entry) => isSameGame(entry, game))) {
+  if (linkedGuest && findGuestEntry(linkedGuest, game)) {
     return new DomainError('playerAlreadyListed', `an entry for ${list} is active`, { list });
   }
   if (recentRequestCount >= MAX_REQUESTS_PER_HOUR) {

@@ -8,7 +8,7 @@ export interface SeatRequest extends GameStakes {
   /** The name that the player gave; null once the request is no longer pending. */
   playerName: string | null;
   status: 'pending' | 'accepted' | 'declined' | 'cancelled';
-  /** The waitlist entry that acceptance created. */
+  /** The waitlist entry that acceptance created; null again once its guest is erased. */
   entryId: string | null;
   createdAt: EpochMs;
 }

@@ -32,6 +32,14 @@ export function getRequiredSeat(guest: Guest): GuestSeat {
   return guest.seat;
 }
 
+export function checkSeatInRange({ label, maxSeats }: Table, seatNo: number): DomainError | null {
+  if (seatNo <= maxSeats) return null;
+  return new DomainError('seatOutOfRange', `seatNo ${seatNo} exceeds maxSeats ${maxSeats}`, {
+    label,
+    maxSeats,
+  });
+}
+
 /**
  * Checks that `table` offers `seatNo` to a guest who comes from `fromTableId` (null for a new
  * player). Whether the seat is empty is decided by the write that claims it.
@@ -41,15 +49,10 @@ export function checkSeatOffered(
   seatNo: number,
   fromTableId: string | null,
 ): DomainError | null {
-  const { label, maxSeats } = table;
-
-  if (seatNo > maxSeats) {
-    return new DomainError('seatOutOfRange', `seatNo ${seatNo} exceeds maxSeats ${maxSeats}`, {
-      label,
-      maxSeats,
-    });
-  }
-  return fromTableId === table.id ? checkTableRunning(table) : checkTableOpen(table);
+  return (
+    checkSeatInRange(table, seatNo) ??
+    (fromTableId === table.id ? checkTableRunning(table) : checkTableOpen(table))
+  );
 }
 
 /** A seated guest is seated again only from a waitlist for the table's game, which is a move. */

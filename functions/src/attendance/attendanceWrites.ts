@@ -1,4 +1,5 @@
 import { SYSTEM_ACTOR_ID } from '@floorcall/domain/activity/types';
+import { hasNewCheckIn } from '@floorcall/domain/attendance/rules';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkGuestAdmission } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
@@ -8,6 +9,8 @@ import { logActivity } from '../activity/activityWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import { releaseSeat } from '../seating/seatWrites';
 import { clearArrivalDeadlines, removeEntries } from '../waitlist/entryWrites';
+
+import { getCheckInActivity, getCheckOutActivity } from './attendanceActivity';
 
 // Each function returns the updated guest, which the caller saves.
 
@@ -58,6 +61,13 @@ export function admitGuest(context: VenueWriteContext, arrivingGuest: Guest): Gu
   };
 }
 
+/** `admitGuest` for a command whose own Activity does not mention the check-in. */
+export function admitAndLogGuest(context: VenueWriteContext, guest: Guest): Guest {
+  const admittedGuest = admitGuest(context, guest);
+  if (hasNewCheckIn(admittedGuest, guest)) logActivity(context, getCheckInActivity(guest));
+  return admittedGuest;
+}
+
 /** Closes the guest's check-in and clears their seat and waitlist entries. */
 export function dismissGuest(context: VenueWriteContext, leavingGuest: Guest): Guest {
   let guest = applyCutoff(context, leavingGuest);
@@ -69,4 +79,10 @@ export function dismissGuest(context: VenueWriteContext, leavingGuest: Guest): G
   guest = releaseSeat(context, guest);
   guest = removeEntries(context, guest, guest.activeEntries, 'checkedOut');
   return { ...guest, openAttendance: null, previousSeat: null };
+}
+
+/** `dismissGuest` for a command whose own Activity does not mention the check-out. */
+export function dismissAndLogGuest(context: VenueWriteContext, guest: Guest): Guest {
+  if (guest.isOnFloor) logActivity(context, getCheckOutActivity(guest));
+  return dismissGuest(context, guest);
 }

@@ -1,7 +1,10 @@
+import { hasNewCheckIn } from '@floorcall/domain/attendance/rules';
+
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 
+import { getCheckInActivity } from './attendanceActivity';
 import { admitGuest } from './attendanceWrites';
 
 export const checkInGuest: VenueCommand<'checkInGuest'> = {
@@ -10,9 +13,9 @@ export const checkInGuest: VenueCommand<'checkInGuest'> = {
   async execute(context, { guestId }) {
     const guest = await loadGuest(context, guestId);
     const admittedGuest = admitGuest(context, guest);
-    if (admittedGuest.openAttendance?.id === guest.openAttendance?.id) return { activity: null };
+    if (!hasNewCheckIn(admittedGuest, guest)) return { activity: null };
 
     saveGuest(context, admittedGuest);
-    return { activity: { action: 'guestCheckedIn', targetId: guestId, guestIds: [guestId] } };
+    return { activity: getCheckInActivity(guest) };
   },
 };

@@ -1,22 +1,9 @@
-import type { Guest } from '@floorcall/domain/guests/types';
-
-import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 
+import { getCheckOutActivity } from './attendanceActivity';
 import { dismissGuest } from './attendanceWrites';
-
-/** Takes the guest as they were before the check-out. */
-export function getCheckOutActivity({ id, seat }: Guest): Activity {
-  return {
-    action: 'guestCheckedOut',
-    targetId: id,
-    guestIds: [id],
-    tableIds: seat ? [seat.tableId] : [],
-    details: seat ? { tableLabel: seat.tableLabel, seatNo: seat.seatNo } : {},
-  };
-}
 
 export const checkOutGuest: VenueCommand<'checkOutGuest'> = {
   permission: 'operateFloor',

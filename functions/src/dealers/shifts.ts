@@ -1,6 +1,8 @@
 import { NO_NEXT_STEP } from '@floorcall/domain/dealers/rules';
 import type { DealerShift } from '@floorcall/domain/dealers/types';
 
+import { getUnresolvedRequestsQuery } from '../floorRequests/floorRequestReads';
+import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 import { ensureUser } from '../users/userWrites';
 import { incrementCounter } from '../venues/summaryWrites';
@@ -8,6 +10,18 @@ import { incrementCounter } from '../venues/summaryWrites';
 import { createShiftActivity } from './dealerActivity';
 import { findOwnShift, loadDealerShift } from './shiftReads';
 import { closeShift } from './shiftWrites';
+
+/** Those that the caller's earlier shifts left. It needs no lock, since nobody raises one off duty. */
+async function loadUnresolvedRequestIds({
+  actorUserId,
+  lockFreeReader,
+  refs,
+}: VenueWriteContext): Promise<string[]> {
+  const requests = await lockFreeReader.query(
+    getUnresolvedRequestsQuery(refs).where('raisedBy', '==', actorUserId),
+  );
+  return requests.map((request) => request.id);
+}
 
 export const startShift: VenueCommand<'startShift'> = {
   permission: 'deal',
@@ -20,6 +34,7 @@ export const startShift: VenueCommand<'startShift'> = {
     if (await findOwnShift(context)) return { activity: null };
     const { id: userId, displayName } = await ensureUser(context);
 
+    const requestIds = await loadUnresolvedRequestIds(context);
     const shiftRef = refs.dealerShifts.doc();
     const shift: DealerShift = {
       id: shiftRef.id,
@@ -42,7 +57,7 @@ export const startShift: VenueCommand<'startShift'> = {
       venueId,
       shiftId: shift.id,
       shift,
-      requestIds: [],
+      requestIds,
     });
     incrementCounter(context, 'dealerCount', 1);
     return { activity: createShiftActivity('shiftStarted', shift) };

@@ -1,9 +1,7 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkRestrictionEndDate } from '@floorcall/domain/guests/restrictions';
 
-import { logActivity } from '../activity/activityWrites';
-import { dismissGuest } from '../attendance/attendanceWrites';
-import { getCheckOutActivity } from '../attendance/checkOutGuest';
+import { dismissAndLogGuest } from '../attendance/attendanceWrites';
 import type { VenueCommand } from '../pipeline/definitions';
 
 import { loadGuest } from './guestReads';
@@ -19,8 +17,7 @@ export const restrictGuest: VenueCommand<'restrictGuest'> = {
     throwIfRefused(checkRestrictionEndDate(guest, endDate, membership.role, venue.timeZone, now));
 
     const restriction = { type, endDate, createdAt: now };
-    saveGuest(context, { ...dismissGuest(context, guest), restriction });
-    if (guest.isOnFloor) logActivity(context, getCheckOutActivity(guest));
+    saveGuest(context, { ...dismissAndLogGuest(context, guest), restriction });
     return {
       activity: {
         action: 'guestRestricted',

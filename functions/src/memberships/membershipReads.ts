@@ -14,7 +14,7 @@ import type { Context, MemberScope } from '../pipeline/context';
 type OrganizationGrant = Pick<Membership, 'organizationId' | 'role' | 'venueIds'>;
 
 /** The venues of the organization that `access` covers. Ids of other organizations are dropped. */
-export async function loadCoveredVenues(
+async function loadCoveredVenues(
   { reader, rootRefs }: Context,
   access: OrganizationGrant,
 ): Promise<Venue[]> {

@@ -1,7 +1,7 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import { checkOrganizationName } from '@floorcall/domain/privacy/rules';
 
-import { loadCoveredVenues } from '../memberships/membershipReads';
+import { loadCoveredVenueIds } from '../memberships/membershipReads';
 import type { OrganizationCommand } from '../pipeline/definitions';
 
 import { scheduleDeletion } from './pendingDeletions';
@@ -19,7 +19,7 @@ export const closeOrganization: OrganizationCommand<'closeOrganization'> = {
     if (!organization) throw new Error(`organizationId ${organizationId} does not exist`);
     throwIfRefused(checkOrganizationName(confirmationName, organization.name));
 
-    const venueIds = (await loadCoveredVenues(context, context.membership)).map(({ id }) => id);
+    const venueIds = await loadCoveredVenueIds(context, context.membership);
     const memberships = await reader.query(
       rootRefs.memberships.where('organizationId', '==', organizationId),
     );

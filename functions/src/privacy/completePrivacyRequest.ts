@@ -1,6 +1,6 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 
-import { loadCoveredVenues } from '../memberships/membershipReads';
+import { loadCoveredVenueIds } from '../memberships/membershipReads';
 import type { OrganizationCommand } from '../pipeline/definitions';
 
 export const completePrivacyRequest: OrganizationCommand<'completePrivacyRequest'> = {
@@ -23,13 +23,13 @@ export const completePrivacyRequest: OrganizationCommand<'completePrivacyRequest
     }
 
     writes.update(requestRef, { status: 'completed', completedAt: now, response });
-    const venues = await loadCoveredVenues(context, membership);
+
     return {
       // Managers read the log, so the entry does not say who asked.
       activity: {
         action: 'privacyRequestCompleted',
         targetId: requestId,
-        venueIds: venues.map((venue) => venue.id),
+        venueIds: await loadCoveredVenueIds(context, membership),
       },
     };
   },

@@ -1,8 +1,10 @@
 import { checkRecentSignIn } from '@floorcall/domain/auth/rules';
 import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
+import { isInvited } from '@floorcall/domain/memberships/invites';
 import { createDeletedUser } from '@floorcall/domain/users/rules';
 
-import { loadCoveredVenues } from '../memberships/membershipReads';
+import { cancelInviteCode } from '../memberships/inviteWrites';
+import { loadCoveredVenueIds } from '../memberships/membershipReads';
 import { endMembership } from '../memberships/membershipWrites';
 import type { AccountCommand, AccountCommandContext } from '../pipeline/definitions';
 
@@ -11,20 +13,16 @@ import { scheduleDeletion } from './pendingDeletions';
 import { loadSoleOwnedOrganizations } from './soleOwnership';
 
 /** Done in the transaction, since nothing that outlives it may hold the email to search by. */
-async function deleteInvites({
-  caller,
-  reader,
-  rootRefs,
-  writes,
-}: AccountCommandContext): Promise<void> {
+async function deleteInvites(context: AccountCommandContext): Promise<void> {
+  const { caller, reader, rootRefs, writes } = context;
   const invitations = await reader.query(
     rootRefs.memberships
       .where('invitedEmail', '==', caller.email.toLowerCase())
       .where('userId', '==', null),
   );
-  for (const { id, invite } of invitations) {
-    writes.delete(rootRefs.memberships.doc(id));
-    if (invite) writes.update(rootRefs.inviteCodes.doc(invite.codeHash), { status: 'cancelled' });
+  for (const invitation of invitations.filter(isInvited)) {
+    cancelInviteCode(context, invitation);
+    writes.delete(rootRefs.memberships.doc(invitation.id));
   }
 }
 
@@ -50,8 +48,7 @@ export const deleteAccount: AccountCommand<'deleteAccount'> = {
       writes.update(rootRefs.memberships.doc(membership.id), { invitedEmail: '' });
       if (membership.status !== 'active') continue;
       await endMembership(context, membership);
-      const venues = await loadCoveredVenues(context, membership);
-      venueIds.push(...venues.map((venue) => venue.id));
+      venueIds.push(...(await loadCoveredVenueIds(context, membership)));
     }
     await deleteInvites(context);
     writes.set(rootRefs.users.doc(userId), createDeletedUser(userId, now));

@@ -1,9 +1,10 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
-import { getMemberNumberId } from '@floorcall/domain/guests/rules';
+import type { Guest } from '@floorcall/domain/guests/types';
 import { checkGuestErasure } from '@floorcall/domain/privacy/rules';
 
-import { dismissGuest } from '../attendance/attendanceWrites';
+import { dismissAndLogGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
+import { getReservationRef } from '../guests/memberNumbers';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 
@@ -28,6 +29,20 @@ async function clearAmendmentReasons(
   }
 }
 
+/** A request's `entryId` leads from the player's account to the guest's id, and so to their history. */
+async function unlinkSeatRequests(
+  { reader, refs, writes }: VenueWriteContext,
+  { playerAppUserId }: Guest,
+): Promise<void> {
+  if (!playerAppUserId) return;
+  const requests = await reader.query(
+    refs.seatRequests
+      .where('playerAppUserId', '==', playerAppUserId)
+      .where('status', '==', 'accepted'),
+  );
+  for (const { id } of requests) writes.update(refs.seatRequests.doc(id), { entryId: null });
+}
+
 /** History keeps the guest's id, which then identifies nobody, so totals do not change. */
 export const eraseGuest: VenueCommand<'eraseGuest'> = {
   permission: 'manageVenue',
@@ -37,11 +52,12 @@ export const eraseGuest: VenueCommand<'eraseGuest'> = {
     const guest = await loadGuest(context, guestId);
     throwIfRefused(checkGuestErasure(guest, venue, now));
 
-    dismissGuest(context, guest);
+    dismissAndLogGuest(context, guest);
     await clearAmendmentReasons(context, guestId);
+    await unlinkSeatRequests(context, guest);
     writes.delete(refs.guests.doc(guestId));
     writes.delete(refs.guestNotes.doc(guestId));
-    writes.delete(refs.memberNumbers.doc(getMemberNumberId(guest.memberNo)));
+    writes.delete(getReservationRef(context, guest.memberNo));
     return { activity: { action: 'guestErased', targetId: guestId, guestIds: [guestId] } };
   },
 };

@@ -14,7 +14,7 @@ import { appendEntries } from '../waitlist/appendEntries';
 
 import {
   closeSeatRequest,
-  createRequestActivity,
+  createSeatRequestActivity,
   loadSeatRequest,
   notifyPlayer,
 } from './requestWrites';
@@ -55,7 +55,12 @@ export const acceptSeatRequest: VenueCommand<'acceptSeatRequest'> = {
     });
     return {
       result: { entryId: entry.entryId },
-      activity: { ...createRequestActivity('seatRequestAccepted', request), guestIds: [guest.id] },
+      activity: {
+        ...createSeatRequestActivity('seatRequestAccepted', request),
+        // The request's id would tie the guest's id to the player's account even after an erasure.
+        targetId: entry.entryId,
+        guestIds: [guest.id],
+      },
     };
   },
 };

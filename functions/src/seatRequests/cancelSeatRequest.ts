@@ -6,7 +6,7 @@ import { scopeToPlayerVenue } from '../players/playerReads';
 
 import {
   closeSeatRequest,
-  createRequestActivity,
+  createSeatRequestActivity,
   createRequestNotFoundError,
   loadSeatRequest,
 } from './requestWrites';
@@ -22,6 +22,6 @@ export const cancelSeatRequest: AccountCommand<'cancelSeatRequest'> = {
     throwIfRefused(checkRequestPending(request));
 
     closeSeatRequest(context, request, 'cancelled');
-    return { activity: createRequestActivity('seatRequestCancelled', request) };
+    return { activity: createSeatRequestActivity('seatRequestCancelled', request) };
   },
 };

@@ -9,7 +9,7 @@ import type { VenueWriteContext } from '../pipeline/context';
 import type { AccountCommand } from '../pipeline/definitions';
 import { findLinkedGuest, scopeToPlayerVenue } from '../players/playerReads';
 
-import { createRequestActivity } from './requestWrites';
+import { createSeatRequestActivity } from './requestWrites';
 
 async function loadPlayerStanding(
   context: VenueWriteContext,
@@ -54,7 +54,7 @@ export const createSeatRequest: AccountCommand<'createSeatRequest'> = {
     writes.set(requestRef, request);
     return {
       result: { requestId: request.id },
-      activity: createRequestActivity('seatRequestCreated', request),
+      activity: createSeatRequestActivity('seatRequestCreated', request),
     };
   },
 };

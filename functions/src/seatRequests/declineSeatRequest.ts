@@ -6,7 +6,7 @@ import type { VenueCommand } from '../pipeline/definitions';
 
 import {
   closeSeatRequest,
-  createRequestActivity,
+  createSeatRequestActivity,
   loadSeatRequest,
   notifyPlayer,
 } from './requestWrites';
@@ -23,6 +23,6 @@ export const declineSeatRequest: VenueCommand<'declineSeatRequest'> = {
       title: 'Seat request declined',
       body: `${context.venue.name} couldn’t add you to the ${formatGame(request)} list.`,
     });
-    return { activity: createRequestActivity('seatRequestDeclined', request) };
+    return { activity: createSeatRequestActivity('seatRequestDeclined', request) };
   },
 };

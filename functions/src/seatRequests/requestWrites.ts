@@ -43,7 +43,7 @@ export function notifyPlayer(
   );
 }
 
-export function createRequestActivity(action: ActivityAction, request: SeatRequest): Activity {
+export function createSeatRequestActivity(action: ActivityAction, request: SeatRequest): Activity {
   const { id, venueId, game, stakesLabel } = request;
   return { action, targetId: id, venueIds: [venueId], details: { game, stakesLabel } };
 }

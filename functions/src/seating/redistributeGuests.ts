@@ -6,10 +6,10 @@ import {
   type SeatAssignment,
 } from '@floorcall/domain/seating/draw';
 import { checkSeatOffered } from '@floorcall/domain/seating/rules';
-import { isSameGame } from '@floorcall/domain/tables/games';
 import { checkSameGame, checkTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { getHeadPositions } from '@floorcall/domain/waitlist/positions';
+import { findGuestEntry } from '@floorcall/domain/waitlist/rules';
 
 import { loadGuest, loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
@@ -40,7 +40,7 @@ function listGuest(
   table: Table,
   position: number,
 ): Guest {
-  const entry = guest.activeEntries.find((candidate) => isSameGame(candidate, table));
+  const entry = findGuestEntry(guest, table);
   if (!entry) {
     const { game, stakesLabel } = table;
     return addEntry(context, guest, {

@@ -5,7 +5,7 @@ import {
   getRequiredSeat,
 } from '@floorcall/domain/seating/rules';
 
-import { admitGuest } from '../attendance/attendanceWrites';
+import { admitAndLogGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -27,7 +27,8 @@ export const restoreSeat: VenueCommand<'restoreSeat'> = {
     const table = await loadTable(context, tableId);
     throwIfRefused(checkSeatOffered(table, seatNo, tableId));
 
-    const seatedGuest = allocateSeat(context, admitGuest(context, guest), table, seatNo, seatedAt);
+    const admittedGuest = admitAndLogGuest(context, guest);
+    const seatedGuest = allocateSeat(context, admittedGuest, table, seatNo, seatedAt);
     saveGuest(context, seatedGuest);
     return { activity: createSeatActivity('seatRestored', guestId, getRequiredSeat(seatedGuest)) };
   },

@@ -1,11 +1,11 @@
+import { hasNewCheckIn } from '@floorcall/domain/attendance/rules';
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
 import {
   checkGuestUnseated,
   checkSeatOffered,
   getRequiredSeat,
 } from '@floorcall/domain/seating/rules';
-import { isSameGame } from '@floorcall/domain/tables/games';
-import { getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
+import { findGuestEntry, getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
 import { admitGuest } from '../attendance/attendanceWrites';
 import { loadGuest } from '../guests/guestReads';
@@ -27,7 +27,7 @@ export const seatGuest: VenueCommand<'seatGuest'> = {
   async execute(context, { guestId, tableId, seatNo, retainedEntryIds = [] }) {
     const guest = await loadGuest(context, guestId);
     const table = await loadTable(context, tableId);
-    const isListedForGame = guest.activeEntries.some((entry) => isSameGame(entry, table));
+    const isListedForGame = findGuestEntry(guest, table) !== undefined;
     if (!isListedForGame || guest.seat?.tableId === tableId)
       throwIfRefused(checkGuestUnseated(guest));
     throwIfRefused(checkSeatOffered(table, seatNo, null));
@@ -40,7 +40,7 @@ export const seatGuest: VenueCommand<'seatGuest'> = {
     saveGuest(context, seatedGuest);
 
     const seat = getRequiredSeat(seatedGuest);
-    const hasCheckedIn = seatedGuest.openAttendance?.id !== guest.openAttendance?.id;
+    const hasCheckedIn = hasNewCheckIn(seatedGuest, guest);
     const skipDetails = await loadSkipDetails(context, guest, table);
     return {
       activity: guest.seat

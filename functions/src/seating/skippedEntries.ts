@@ -1,7 +1,7 @@
 import type { ActivityDetails } from '@floorcall/domain/activity/types';
 import type { Guest } from '@floorcall/domain/guests/types';
-import { isSameGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
+import { findGuestEntry } from '@floorcall/domain/waitlist/rules';
 
 import type { VenueWriteContext } from '../pipeline/context';
 import { getListQuery } from '../waitlist/entryReads';
@@ -15,7 +15,7 @@ export async function loadSkipDetails(
   guest: Guest,
   table: Table,
 ): Promise<Pick<ActivityDetails, 'skippedCount'>> {
-  const guestEntry = guest.activeEntries.find((entry) => isSameGame(entry, table));
+  const guestEntry = findGuestEntry(guest, table);
   if (!guestEntry || guest.seat?.tableId === table.id) return {};
   const entry = await lockFreeReader.get(refs.waitlist.doc(guestEntry.entryId));
   if (!entry) return {};

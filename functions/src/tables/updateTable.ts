@@ -9,6 +9,7 @@ import {
 import type { Table } from '@floorcall/domain/tables/types';
 
 import { refreshNextSteps } from '../dealers/rotationWrites';
+import { relabelTableRequests } from '../floorRequests/floorRequestWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -49,7 +50,10 @@ export const updateTable: VenueCommand<'updateTable'> = {
     for (const guest of guests)
       saveGuest(context, restartSeatSession(context, guest, updatedTable));
     if (hasGameChanged) await endTableLinks(context, tableId);
-    if (label !== table.label) await refreshNextSteps(context, updatedTable);
+    if (label !== table.label) {
+      await refreshNextSteps(context, updatedTable);
+      await relabelTableRequests(context, updatedTable);
+    }
     return {
       activity: createTableActivity('tableUpdated', updatedTable, {
         fromTableLabel: table.label,

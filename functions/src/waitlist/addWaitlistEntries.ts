@@ -1,3 +1,4 @@
+import { hasNewCheckIn } from '@floorcall/domain/attendance/rules';
 import { getDistinctGames } from '@floorcall/domain/tables/games';
 
 import { admitGuest } from '../attendance/attendanceWrites';
@@ -18,7 +19,7 @@ export const addWaitlistEntries: VenueCommand<'addWaitlistEntries'> = {
     saveGuest(context, listedGuest);
 
     const newEntries = listedGuest.activeEntries.slice(guest.activeEntries.length);
-    const hasCheckedIn = joiningGuest.openAttendance?.id !== guest.openAttendance?.id;
+    const hasCheckedIn = hasNewCheckIn(joiningGuest, guest);
     return {
       result: { entryIds: newEntries.map((entry) => entry.entryId) },
       activity: {

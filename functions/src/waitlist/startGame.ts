@@ -2,7 +2,7 @@ import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainErro
 import { isSameGame } from '@floorcall/domain/tables/games';
 import { checkPlayerCount, getEntriesEndedBySeating } from '@floorcall/domain/waitlist/rules';
 
-import { admitGuest } from '../attendance/attendanceWrites';
+import { admitAndLogGuest } from '../attendance/attendanceWrites';
 import { loadGuests } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -31,7 +31,7 @@ export const startGame: VenueCommand<'startGame'> = {
     const table = await startTable(context, input);
     guests.forEach((guest, index) => {
       const endedEntries = getEntriesEndedBySeating(guest, table, retainedEntryIds);
-      const unseatedGuest = releaseSeat(context, admitGuest(context, guest));
+      const unseatedGuest = releaseSeat(context, admitAndLogGuest(context, guest));
       const seatedGuest = allocateSeat(context, unseatedGuest, table, index + 1);
       saveGuest(context, markEntriesSeated(context, seatedGuest, endedEntries, table));
     });

@@ -74,6 +74,16 @@ describe('createFloorRequest', () => {
     expect(await readRequest(request)).toMatchObject({ note: 'Ruling needed' });
   });
 
+  it('returns the unresolved request of the dealer’s previous shift', async () => {
+    const { room, venueId, dealer, tableId, raiseRequest } = await createRequestRoom();
+    const request = await raiseRequest();
+    await dealer.executeCommand('endShift', { venueId });
+    await dealer.executeCommand('startShift', { venueId });
+    await assignDealer(room, dealer, tableId);
+
+    expect(await raiseRequest()).toEqual(request);
+  });
+
   it('replaces the note of the request that it repeats', async () => {
     const { raiseRequest, readRequest } = await createRequestRoom();
     const request = await raiseRequest();

@@ -1,7 +1,9 @@
 import { DAY_MS } from '@floorcall/domain/time/types';
 
+import { findDocumentsContaining } from '../../support/databaseScan';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createTestRoom, type TestRoom } from '../../support/testBackend';
+import { listNewPlayer } from '../../support/waitlistBackend';
 
 function eraseGuest({ owner, venueId }: TestRoom, guestId: string) {
   return owner.executeCommand('eraseGuest', { venueId, guestId });
@@ -73,6 +75,28 @@ describe('eraseGuest', () => {
 
     expect(await room.readSeat(tableId, 4)).toBeUndefined();
     expect(await room.readSummary()).toMatchObject({ seatedCount: 0 });
+  });
+
+  it('logs the check-out of a seated guest', async () => {
+    const room = await createTestRoom();
+
+    await eraseGuest(room, await room.seatNewGuest(await room.openTable(), 4));
+
+    expect(await room.readActivity('guestCheckedOut')).toMatchObject([
+      { details: { tableLabel: 'T1', seatNo: 4 } },
+    ]);
+  });
+
+  it('leaves no document that ties the guest’s history to their player account', async () => {
+    const room = await createTestRoom();
+    const { player, guestId, entryId } = await listNewPlayer(room);
+    const [request] = await readDocuments(room.refs.seatRequests);
+
+    await eraseGuest(room, guestId);
+
+    const guestPaths = await findDocumentsContaining(room.backend, [guestId, entryId]);
+    const playerPaths = await findDocumentsContaining(room.backend, [player.userId, request.id]);
+    expect(guestPaths.filter((path) => playerPaths.includes(path))).toEqual([]);
   });
 
   it('keeps the attendance records that totals come from', async () => {

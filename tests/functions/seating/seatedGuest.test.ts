@@ -32,6 +32,16 @@ describe('unseatGuest and restoreSeat', () => {
     expect((await room.readGuest(guestId))?.seat).toMatchObject({ tableId, seatNo: 4, seatedAt });
   });
 
+  it('logs the new check-in of a guest who is restored after the cutoff', async () => {
+    const { guestId, ...room } = await createRoomWithPlayer();
+    room.backend.setTime('2027-01-11T06:10:00-05:00');
+    await room.execute('unseatGuest', { guestId });
+
+    await room.execute('restoreSeat', { guestId });
+
+    expect(await room.readActivity('guestCheckedIn')).toMatchObject([{ guestIds: [guestId] }]);
+  });
+
   it('rejects restoring a seat that another guest has taken', async () => {
     const { guestId, tableId, ...room } = await createRoomWithPlayer();
     await room.execute('unseatGuest', { guestId });

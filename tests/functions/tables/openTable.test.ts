@@ -1,3 +1,5 @@
+import { MAX_TABLES_PER_VENUE } from '@floorcall/domain/tables/rules';
+
 import { createTestRoom } from '../../support/testBackend';
 
 describe('openTable', () => {
@@ -29,6 +31,22 @@ describe('openTable', () => {
       tableCount: 1,
       openTableCount: 1,
       seatCapacity: 8,
+    });
+  });
+
+  it('rejects the 301st table of a venue, and names the limit', async () => {
+    const room = await createTestRoom();
+    const table = await room.readTable(await room.openTable());
+    const batch = room.backend.dependencies.firestore.batch();
+    for (let index = 1; index < MAX_TABLES_PER_VENUE; index += 1) {
+      const id = `copy${index}`;
+      batch.set(room.refs.tables.doc(id), { ...table, id, label: id, labelKey: id });
+    }
+    await batch.commit();
+
+    await expect(room.openTable()).rejects.toMatchObject({
+      code: 'tableLimitReached',
+      parameters: { limit: 300 },
     });
   });
 

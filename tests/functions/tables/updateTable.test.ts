@@ -1,3 +1,4 @@
+import { addDealerOnDuty } from '../../support/dealers';
 import { readDocuments } from '../../support/documents';
 import { createTableRoom } from '../../support/tableRoom';
 
@@ -47,6 +48,16 @@ describe('updateTable', () => {
     await room.execute('updateTable', { tableId, label: 'Main' });
 
     expect((await room.readGuest(guestId))?.seat?.tableLabel).toBe('Main');
+  });
+
+  it('gives an unresolved floor request the new label', async () => {
+    const { tableId, ...room } = await createTableRoom();
+    const dealer = await addDealerOnDuty(room, { tableId });
+    await dealer.executeCommand('createFloorRequest', { venueId: room.venueId, type: 'callFloor' });
+
+    await room.execute('updateTable', { tableId, label: 'Main' });
+
+    expect(await readDocuments(room.refs.floorRequests)).toMatchObject([{ tableLabel: 'Main' }]);
   });
 
   it('starts new seat sessions when the game changes', async () => {

@@ -132,6 +132,20 @@ describe('a call-in', () => {
     expect((await readEntry(room, ana)).arrivalDeadlineAt).toBe(Date.parse(TIME) + HOUR_MS);
   });
 
+  it('is due within the venue’s own arrival timeout', async () => {
+    const room = await createTestRoom({ time: '2027-03-02T01:00:00Z' });
+    await room.owner.executeCommand('updateVenueSettings', {
+      venueId: room.venueId,
+      settings: { arrivalTimeoutMinutes: 20 },
+    });
+
+    const entry = await listNewGuest(room, 'Ana', { isCallIn: true });
+
+    expect((await readEntry(room, entry)).arrivalDeadlineAt).toBe(
+      Date.parse('2027-03-02T01:20:00Z'),
+    );
+  });
+
   it('does not check the guest in', async () => {
     const room = await createTestRoom();
 

@@ -45,6 +45,16 @@ describe('startGame', () => {
     expect(await readListNames(room)).toEqual(['Ben']);
   });
 
+  it('logs the check-in of a call-in whom it seats', async () => {
+    const room = await createTestRoom();
+    const ana = await listNewGuest(room, 'Ana');
+    const ben = await listNewGuest(room, 'Ben', { isCallIn: true });
+
+    await startGame(room, [ana, ben]);
+
+    expect(await room.readActivity('guestCheckedIn')).toMatchObject([{ guestIds: [ben.guestId] }]);
+  });
+
   it('moves a guest who plays at another table', async () => {
     const room = await createTestRoom();
     const omahaTableId = await room.openTable(OMAHA);

@@ -1,4 +1,3 @@
-import { getUserRefs } from '../../../functions/src/database/refs';
 import {
   MAX_BATCHES_PER_RUN,
   NOTICE_BATCH_SIZE,
@@ -7,18 +6,8 @@ import {
 import { createContext } from '../../../functions/src/pipeline/context';
 import { readDocument } from '../../support/documents';
 import { createEvent, createLinkedPlayer } from '../../support/engage';
+import { addFollowers } from '../../support/followers';
 import { createTestRoom, type TestRoom } from '../../support/testBackend';
-
-/** Writes the documents that the player app writes. Each device's token is its user's id. */
-async function addFollowers(room: TestRoom, userIds: string[], venueId = room.venueId) {
-  const batch = room.backend.dependencies.firestore.batch();
-  for (const userId of userIds) {
-    const { devices, followedVenues } = getUserRefs(room.backend.rootRefs, userId);
-    batch.set(followedVenues.doc(venueId), { id: venueId, venueId, userId, createdAt: 0 });
-    batch.set(devices.doc('phone'), { id: 'phone', pushToken: userId, updatedAt: 0 });
-  }
-  await batch.commit();
-}
 
 async function publishAndCancelEvent(room: TestRoom) {
   const eventId = await createEvent(room, { shouldPublish: true });

@@ -182,7 +182,7 @@ export async function findInvariantViolations(backend: LocalBackend, venueId: st
 
 export interface CommandRecord {
   commandName: string;
-  /** The user's id and the `commandId`, which is also the audit entry's id. */
+  /** The user's id and the `commandId`, with which the audit entry's id starts. */
   executionId: string;
   /** `unknown` is a success that may have been a repetition, which changes nothing. */
   effect: 'applied' | 'none' | 'unknown';
@@ -194,9 +194,8 @@ export async function findAuditViolations(
   venueId: string,
   records: CommandRecord[],
 ) {
-  const loggedIds = new Set(
-    (await backend.getVenueRefs(venueId).activityLog.select().get()).docs.map((entry) => entry.id),
-  );
+  const { docs } = await backend.getVenueRefs(venueId).activityLog.select().get();
+  const loggedIds = new Set(docs.map((entry) => entry.id.replace(/_\d+$/, '')));
   return records
     .filter(
       ({ effect, executionId }) =>

@@ -28,8 +28,9 @@ export function logActivity(
 
   for (const venueId of new Set(venueIds)) {
     const { activityLog } = getVenueRefs(rootRefs, venueId);
+    // With `now`, a commandId that is sent again after it has expired cannot overwrite an entry.
     const entryRef = commandId
-      ? activityLog.doc(getExecutionId(actorUserId, commandId))
+      ? activityLog.doc(`${getExecutionId(actorUserId, commandId)}_${now}`)
       : activityLog.doc();
     writes.set(entryRef, {
       id: entryRef.id,

@@ -12,11 +12,14 @@ import {
 } from '@floorcall/domain/validation/fields';
 import * as yup from 'yup';
 
+/** An activity entry's id contains the commandId, and must itself pass `idSchema` in a cursor. */
+const MAX_COMMAND_ID_LENGTH = 64;
+
 const operationNameSchema = createTextSchema(64).required();
 
 const commandRequestSchema = createObjectSchema({
   commandName: operationNameSchema,
-  commandId: idSchema,
+  commandId: idSchema.max(MAX_COMMAND_ID_LENGTH),
   input: yup.mixed().required(),
 });
 

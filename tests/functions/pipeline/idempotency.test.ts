@@ -80,6 +80,16 @@ describe('a repeated commandId', () => {
     expect(await readDocuments(room.refs.guests)).toHaveLength(2);
   });
 
+  it('keeps the first audit entry once its record has expired', async () => {
+    const room = await createTestRoom();
+    await sendCommand(room, 'createGuest', ANA);
+    room.backend.advanceTime(DAY_MS);
+
+    await sendCommand(room, 'createGuest', ANA);
+
+    expect(await room.readActivity('guestCreated')).toHaveLength(2);
+  });
+
   it('is refused after the caller has lost access', async () => {
     const room = await createTestRoom();
     const supervisor = await room.addStaff('supervisor');
@@ -91,6 +101,23 @@ describe('a repeated commandId', () => {
 
     await expect(sendCommand(room, 'createGuest', ANA, supervisor)).rejects.toMatchObject({
       code: 'noAccess',
+    });
+  });
+});
+
+describe('a commandId', () => {
+  it('is refused with more than 64 characters', async () => {
+    const { backend, owner, venueId } = await createTestRoom();
+    const request = {
+      commandName: 'createGuest',
+      commandId: 'z'.repeat(65),
+      input: { venueId, ...ANA },
+    };
+
+    await expect(
+      executeCommand(backend.dependencies, owner.identity, request),
+    ).rejects.toMatchObject({
+      code: 'invalidInput',
     });
   });
 });

@@ -95,6 +95,7 @@ const SENTENCES: Record<ActivityAction, (phrases: Phrases) => string> = {
   guestRestrictionLifted: ({ actor, guest }) => `${actor} lifted the restriction on ${guest}`,
   guestsImported: ({ actor, itemCount }) => `${actor} imported ${formatCount(itemCount, 'guest')}`,
   guestExported: ({ actor, guest }) => `${actor} exported the data held on ${guest}`,
+  playerUnlinked: ({ actor, guest }) => `${actor} unlinked the player app from ${guest}`,
   guestErased: ({ actor }) => `${actor} erased a guest’s record`,
 
   shiftStarted: ({ actor }) => `${actor} clocked on`,

@@ -60,6 +60,7 @@ export const ACTIVITY_ACTIONS_BY_KIND = {
     'guestsImported',
     'guestExported',
     'guestErased',
+    'playerUnlinked',
   ],
   dealers: [
     'shiftStarted',

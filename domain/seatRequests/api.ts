@@ -17,6 +17,7 @@ export const seatRequestCommandSchemas = {
   /** `guestId` links the player to that guest. A player who is already linked needs none. */
   acceptSeatRequest: requestInputSchema.shape({ guestId: idSchema.optional() }),
   declineSeatRequest: requestInputSchema,
+  unlinkPlayer: venueInputSchema.shape({ guestId: idSchema }),
 };
 
 export interface SeatRequestCommandResults {

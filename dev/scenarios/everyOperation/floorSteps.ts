@@ -93,13 +93,12 @@ export async function runPlayerSteps({
   await player.executeQuery('getPlayerVenue', { venueId });
   await player.executeCommand('cancelSeatRequest', await createRequest());
   await owner.executeCommand('declineSeatRequest', await createRequest());
-  await owner.executeCommand('acceptSeatRequest', {
-    ...(await createRequest()),
-    guestId: await createGuest(),
-  });
+  const guestId = await createGuest();
+  await owner.executeCommand('acceptSeatRequest', { ...(await createRequest()), guestId });
   await player.executeQuery('getPlayerWaitlist', { venueId });
   await player.executeQuery('getPlayerEvents', { venueId });
   await player.executeQuery('getPlayerCampaigns', { venueId });
+  await owner.executeCommand('unlinkPlayer', { venueId, guestId });
 }
 
 export async function runDealerSteps(scenario: Scenario): Promise<void> {

@@ -1,5 +1,4 @@
 import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
-import type { Guest } from '@floorcall/domain/guests/types';
 import { checkGuestErasure } from '@floorcall/domain/privacy/rules';
 
 import { dismissAndLogGuest } from '../attendance/attendanceWrites';
@@ -7,6 +6,7 @@ import { loadGuest } from '../guests/guestReads';
 import { getReservationRef } from '../guests/memberNumbers';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
+import { unlinkSeatRequests } from '../seatRequests/unlinkPlayer';
 
 /** A manager's reason for an amendment is free text, which may name the guest. */
 async function clearAmendmentReasons(
@@ -27,20 +27,6 @@ async function clearAmendmentReasons(
     if (amendment)
       writes.update(refs.attendance.doc(id), { amendment: { ...amendment, reason: '' } });
   }
-}
-
-/** A request's `entryId` leads from the player's account to the guest's id, and so to their history. */
-async function unlinkSeatRequests(
-  { reader, refs, writes }: VenueWriteContext,
-  { playerAppUserId }: Guest,
-): Promise<void> {
-  if (!playerAppUserId) return;
-  const requests = await reader.query(
-    refs.seatRequests
-      .where('playerAppUserId', '==', playerAppUserId)
-      .where('status', '==', 'accepted'),
-  );
-  for (const { id } of requests) writes.update(refs.seatRequests.doc(id), { entryId: null });
 }
 
 /** History keeps the guest's id, which then identifies nobody, so totals do not change. */

@@ -17,6 +17,7 @@ import { useServerQuery } from '../../hooks/useFetch';
 import { useNow } from '../../hooks/useNow';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useVenue } from '../../stores/sessionStore';
+import { UnlinkPlayerButton } from '../seatRequests/UnlinkPlayerButton';
 
 export function GuestDetails({ guest }: { guest: Guest }): ReactNode {
   const { timeZone } = useVenue();
@@ -42,6 +43,7 @@ export function GuestDetails({ guest }: { guest: Guest }): ReactNode {
             title="Uses the player app"
             subtitle="Their seat requests link to this record"
             leading={<IconTile icon="phone-portrait-outline" tone="info" />}
+            action={<UnlinkPlayerButton guest={guest} />}
           />
         )}
       </ListGroup>

@@ -149,3 +149,35 @@ describe('declineSeatRequest', () => {
     ]);
   });
 });
+
+describe('unlinkPlayer', () => {
+  async function createUnlinkedPlayer() {
+    const { room, player, guestId, requestId } = await createRoomWithRequest();
+    await acceptRequest(room, requestId, guestId);
+    await room.owner.executeCommand('unlinkPlayer', { venueId: room.venueId, guestId });
+    return { room, player, guestId };
+  }
+
+  it('hides the guest’s entries from the player', async () => {
+    const { room, player } = await createUnlinkedPlayer();
+
+    const { entries } = await player.executeQuery('getPlayerWaitlist', { venueId: room.venueId });
+
+    expect(entries).toEqual([]);
+  });
+
+  it('keeps the guest on the list', async () => {
+    const { room, guestId } = await createUnlinkedPlayer();
+
+    expect((await room.readGuest(guestId)).activeEntries).toHaveLength(1);
+  });
+
+  it('lets the next request be linked to another guest', async () => {
+    const { room, player } = await createUnlinkedPlayer();
+    const otherGuestId = await room.createGuest();
+
+    await acceptRequest(room, await requestSeat(room, player), otherGuestId);
+
+    expect(await room.readGuest(otherGuestId)).toMatchObject({ playerAppUserId: player.userId });
+  });
+});

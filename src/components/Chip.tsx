@@ -62,7 +62,7 @@ export function ChipRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   selected: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
-  label: { fontSize: 14 },
+  label: { flexShrink: 1, fontSize: 14 },
   wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scrollView: {
     flexGrow: 0,

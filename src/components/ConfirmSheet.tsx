@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useConfirmationStore } from '../stores/confirmationStore';
 
@@ -11,6 +12,8 @@ export function ConfirmSheet(): ReactNode {
   const closeSheet = useClose();
   const [request] = useState(() => useConfirmationStore.getState().request);
   useEffect(() => () => request?.resolve(false), [request]);
+  // An editor's keyboard would cover the question.
+  useEffect(() => Keyboard.dismiss(), []);
   if (!request) return null;
 
   const {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
@@ -18,6 +18,12 @@ interface NoticeProps {
 
 /** An inline refusal, warning or explanation. */
 export function Notice({ message, title, tone = 'danger', icon }: NoticeProps): ReactNode {
+  useEffect(() => {
+    // VoiceOver has no live regions.
+    if (message !== null && tone === 'danger' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   if (message === null) return null;
   const defaultIcon =
     tone === 'danger' || tone === 'warning' ? 'alert-circle' : 'information-circle';

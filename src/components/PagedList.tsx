@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/layout';
 
-import { Button } from './Button';
 import { ListGroupItem } from './ListGroup';
 import { FetchedContent } from './LoadStates';
 import { ScreenScrollView, scrollStyles } from './Screen';
+import { ShowMoreButton } from './ShowMoreButton';
 
 interface GroupedListProps<Item> {
   items: readonly Item[];
@@ -85,16 +85,7 @@ export function PagedList<Item>({
       items={result.data ?? []}
       emptyState={<FetchedContent result={result}>{() => emptyState}</FetchedContent>}
       onEndReached={loadNextPage}
-      footer={
-        result.hasNextPage && (
-          <Button
-            label={result.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show more'}
-            variant="secondary"
-            isLoading={result.isFetchingNextPage}
-            onPress={loadNextPage}
-          />
-        )
-      }
+      footer={result.hasNextPage && <ShowMoreButton result={result} />}
     />
   );
 }

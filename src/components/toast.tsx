@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { radii, sizes, spacing } from '../theme/layout';
+import { MOTION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
 import { createThemedStyles } from '../theme/useTheme';
 
 import { Button } from './Button';
@@ -69,8 +70,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   const toast = (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
   if (Platform.OS !== 'ios') return toast;
   // iOS presents a sheet above every view of the app, except for this overlay.

@@ -2,10 +2,10 @@ import type { Publication } from '@floorcall/domain/engage/types';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { FetchedContent } from '../../components/LoadStates';
 import { SectionLabel } from '../../components/SectionLabel';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 
 export const EARLIEST_END_FIRST = {
   orderBy: [
@@ -58,14 +58,7 @@ export function PublicationLists<Item extends Publication>({
           <Fragment key={item.id}>{renderRow(item)}</Fragment>
         ))}
       </ListGroup>
-      {result.hasNextPage && (
-        <Button
-          label={result.isFetchNextPageError ? 'Couldn’t load more. Retry' : 'Show more'}
-          variant="secondary"
-          isLoading={result.isFetchingNextPage}
-          onPress={() => result.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton result={result} />
     </Fragment>
   ));
 }

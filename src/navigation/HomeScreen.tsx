@@ -6,6 +6,8 @@ import { NoVenueAccessScreen } from '../features/venues/NoVenueAccessScreen';
 import { VenueSummariesScreen } from '../features/venues/VenueSummariesScreen';
 import { useAccess, useHasPermission, useSessionStore } from '../stores/sessionStore';
 
+import type { RouteProps } from './routes';
+import { useFollowDestination } from './venueDestination';
 import { WorkspaceTabs } from './WorkspaceTabs';
 
 function HomeContent(): ReactNode {
@@ -18,7 +20,8 @@ function HomeContent(): ReactNode {
 }
 
 /** The bottom of the stack. It is not mounted while the lobby board shows. */
-export function HomeScreen(): ReactNode {
+export function HomeScreen(props: RouteProps<'Home'>): ReactNode {
+  useFollowDestination(props);
   return (
     <>
       <HomeContent />

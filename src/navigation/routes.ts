@@ -23,11 +23,16 @@ export type WorkspaceTabParams = {
   Waitlist: undefined;
   Guests: undefined;
   Requests: undefined;
-  Manage: undefined;
+  Manage: { view: 'insights' | 'team' | 'engage' } | undefined;
 };
 
+export interface VenueDestination {
+  venueId: string;
+  tab?: NavigatorScreenParams<WorkspaceTabParams>;
+}
+
 type ShellRouteParams = {
-  Home: NavigatorScreenParams<WorkspaceTabParams> | undefined;
+  Home: NavigatorScreenParams<WorkspaceTabParams> | { destination: VenueDestination } | undefined;
   WaitlistDisplay: undefined;
   Loading: undefined;
   Confirm: undefined;

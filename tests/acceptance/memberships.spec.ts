@@ -68,6 +68,7 @@ test('a cancelled invite leaves the team list', async ({ backend, openDevice }) 
 
   await getButton(page, /^noor@example.com, Dealer/).tap();
   await getButton(page, 'Cancel invite').tap();
+  await getButton(page.getByRole('dialog', { name: 'Cancel this invite?' }), 'Cancel invite').tap();
 
   await expect(page.getByText('It’s just you so far')).toBeVisible();
 });

@@ -40,6 +40,10 @@ test('team, member and invite', async ({ evening, openDevice }) => {
   await getButton(page, /^noor.*, Dealer/).tap();
   await expect(getButton(page, 'Cancel invite')).toBeVisible();
   await captureScreen(page, 'memberships/invite');
+  await getButton(page, 'Cancel invite').tap();
+  await expect(getButton(page, 'Keep it')).toBeVisible();
+  await captureScreen(page, 'memberships/invite-cancel');
+  await getButton(page, 'Keep it').tap();
   await getButton(page, 'Close').tap();
 
   await page.getByLabel('Search the team').fill('Elif');
@@ -104,6 +108,11 @@ test('long names and unhappy states', async ({ backend, openDevice }) => {
   await getButton(page, /^Maximiliana/).tap();
   await expect(getButton(page, /^Remove from my venues/)).toBeVisible();
   await captureScreen(page, 'memberships/member-other-venues', { isMainScreen: true });
+  await getButton(page, 'Back').tap();
+
+  await getButton(page, 'Invite someone').tap();
+  await expect(getButton(page, 'Create invite')).toBeVisible();
+  await captureScreen(page, 'memberships/invite-form-long-names', { isMainScreen: true });
   await getButton(page, 'Back').tap();
 
   await page.context().setOffline(true);

@@ -29,7 +29,7 @@ export function OrganizationInsightsScreen({
   );
 
   return (
-    <Screen header={<BackHeader title="All venues" subtitle={organization?.name} />}>
+    <Screen header={<BackHeader title="Compare venues" subtitle={organization?.name} />}>
       <PeriodChips selection={selection} />
       <ScreenScrollView>
         <CustomRangeFields selection={selection} />

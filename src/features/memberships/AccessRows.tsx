@@ -36,7 +36,7 @@ export function AccessRows({
       <ListRow
         title={venuesTitle}
         subtitle={isOwner ? 'Including ones added later' : venueNames.join(', ')}
-        leading={<IconTile icon="storefront-outline" tone="accent" />}
+        leading={<IconTile icon="business-outline" tone="accent" />}
         accessibilityLabel={`Change venues, ${venueNames.join(', ')}`}
         onPress={onPress}
       />

@@ -10,6 +10,7 @@ import { Sheet, useClose } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
+import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
 import { useMembership, useVenue } from '../../stores/sessionStore';
 
@@ -29,6 +30,7 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
   const { organizationId, timeZone } = useVenue();
   const actor = useMembership();
   const closeSheet = useClose();
+  const requestConfirmation = useConfirm();
   const invite = useTeam().data?.invites.find((entry) => entry.membershipId === membershipId);
   const reissue = useReissueInvite({ errorDisplay: 'inline' });
   const cancelInvite = useCommand('cancelInvite', { errorDisplay: 'inline' });
@@ -39,9 +41,16 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
     if (inviteCode) navigation.replace('InviteCode', { inviteCode, email, role });
   }
 
-  async function submitCancellation(): Promise<void> {
+  async function confirmCancellation({ email }: TeamInvite): Promise<void> {
     reissue.clearError();
-    if (!(await cancelInvite.execute({ organizationId, membershipId }))) return;
+    const isConfirmed = await requestConfirmation({
+      title: 'Cancel this invite?',
+      message: `The code for ${email} stops working. You can invite them again later.`,
+      confirmLabel: 'Cancel invite',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await cancelInvite.execute({ organizationId, membershipId }))) return;
     closeSheet();
     showToast({ message: 'Invite cancelled' });
   }
@@ -70,7 +79,7 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
             <Button
               label="Cancel invite"
               variant="danger"
-              onPress={submitCancellation}
+              onPress={() => confirmCancellation(invite)}
               {...cancelInvite.buttonProps}
             />
           </>
@@ -80,7 +89,7 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
       <AccessRows entry={invite} />
       <Text variant="caption" color="textSecondary">
         {canManage
-          ? 'Resending or cancelling stops the code that was already sent.'
+          ? 'Resending stops the code that was already sent.'
           : 'Ask an owner to resend or cancel this invite.'}
       </Text>
     </Sheet>

@@ -49,13 +49,14 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
     );
   }
 
-  function renderFooter(entryCount: number): ReactElement | null {
+  function renderFooter(team: Team, entryCount: number): ReactElement | null {
     if (searchText.trim() !== '') return entryCount === 0 ? renderNoMatches() : null;
     if (entryCount > 1) return null;
+    const hasStaffElsewhere = team.members.length + team.invites.length > entryCount;
     return (
       <EmptyState
         picture="people-outline"
-        title="It’s just you so far"
+        title={hasStaffElsewhere ? 'It’s just you at this venue' : 'It’s just you so far'}
         message="Invite your floor staff and dealers. Each gets a code to join from their own phone."
         action={{ ...inviteAction, label: 'Invite your team' }}
       />
@@ -72,7 +73,7 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
       <TeamList
         sections={sections}
         onRefresh={teamResult.refetch}
-        footer={renderFooter(invites.length + floorStaff.length + dealers.length)}
+        footer={renderFooter(team, invites.length + floorStaff.length + dealers.length)}
         header={
           <View style={styles.filters}>
             <Notice

@@ -41,7 +41,7 @@ function VenueAlertSwitches({ venues }: { venues: Venue[] }): ReactNode {
             key={venue.id}
             title={venue.name}
             subtitle={isEnabled ? 'Alerts on' : 'Muted'}
-            leading={<IconTile icon={isEnabled ? 'storefront-outline' : 'moon-outline'} />}
+            leading={<IconTile icon={isEnabled ? 'business-outline' : 'moon-outline'} />}
             action={
               <Switch
                 label={`Alerts from ${venue.name}`}

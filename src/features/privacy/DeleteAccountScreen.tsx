@@ -12,6 +12,8 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
+import { getTeamDestination, useOpenDestination } from '../../navigation/venueDestination';
+import { useAccess } from '../../stores/sessionStore';
 
 import { DeleteAccountForm } from './DeleteAccountForm';
 
@@ -21,13 +23,24 @@ function SoleOwnedOrganizationCard({
   organization: OrganizationOption;
 }): ReactNode {
   const navigation = useNavigation();
+  const openDestination = useOpenDestination();
+  const venue = useAccess().venues.find(
+    ({ organizationId }) => organizationId === organization.organizationId,
+  );
   return (
     <Card>
       <Text variant="title">{organization.name}</Text>
       <Text color="textSecondary">
-        To keep it running, open one of its venues and make someone an owner under Manage, then
-        Team. Or close it, which deletes all of its data.
+        To keep it running, make someone on its team an owner. Closing it deletes all of its data.
       </Text>
+      {venue && (
+        <Button
+          label="Choose a new owner"
+          accessibilityLabel={`Choose a new owner of ${organization.name}`}
+          variant="secondary"
+          onPress={() => openDestination(getTeamDestination(venue.id))}
+        />
+      )}
       <Button
         label="Close organization"
         accessibilityLabel={`Close ${organization.name}`}

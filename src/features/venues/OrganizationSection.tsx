@@ -10,6 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useIsWritable } from '../../hooks/useIsWritable';
+import { getTeamDestination, useOpenDestination } from '../../navigation/venueDestination';
 import { selectVenue, useAccess } from '../../stores/sessionStore';
 
 import { OrganizationTotalsCard } from './OrganizationTotalsCard';
@@ -62,9 +63,11 @@ function DeactivatedVenues({ venues }: { venues: Venue[] }): ReactNode {
 /** The venues of one organization, and what the user's role there can do across them. */
 export function OrganizationSection({ membership }: { membership: Membership }): ReactNode {
   const navigation = useNavigation();
+  const openDestination = useOpenDestination();
   const { organizationId, role } = membership;
   const venues = useAccess().venues.filter((venue) => venue.organizationId === organizationId);
-  if (venues.length === 0) return <NoVenuesState membership={membership} />;
+  const [firstVenue] = venues;
+  if (!firstVenue) return <NoVenuesState membership={membership} />;
 
   const activeVenues = venues.filter((venue) => venue.active);
   const inactiveVenues = venues.filter((venue) => !venue.active);
@@ -80,11 +83,19 @@ export function OrganizationSection({ membership }: { membership: Membership }):
       {inactiveVenues.length > 0 && <DeactivatedVenues venues={inactiveVenues} />}
       {canViewInsights && (
         <ListGroup>
+          {venues.length > 1 && (
+            <ListRow
+              title="Compare venues"
+              subtitle="Insights across your venues"
+              leading={<IconTile icon="stats-chart-outline" tone="info" />}
+              onPress={() => navigation.navigate('OrganizationInsights', { organizationId })}
+            />
+          )}
           <ListRow
-            title="Compare venues"
-            subtitle="Insights across your venues"
-            leading={<IconTile icon="stats-chart-outline" tone="info" />}
-            onPress={() => navigation.navigate('OrganizationInsights', { organizationId })}
+            title="Team"
+            subtitle="Invite staff and change their access"
+            leading={<IconTile icon="people-outline" tone="success" />}
+            onPress={() => openDestination(getTeamDestination((activeVenues[0] ?? firstVenue).id))}
           />
           {hasPermission(role, 'ownOrganization') && (
             <ListRow

@@ -87,6 +87,7 @@ export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>):
         name="name"
         label="Venue name"
         placeholder="e.g. North Room"
+        autoFocus={!venueId}
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"

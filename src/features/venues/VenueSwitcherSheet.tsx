@@ -2,17 +2,17 @@ import { hasVenueSummaries } from '@floorcall/domain/memberships/access';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Sheet, useClose } from '../../components/Sheet';
+import { Sheet } from '../../components/Sheet';
+import type { RouteProps } from '../../navigation/routes';
 import { selectVenue, useAccess } from '../../stores/sessionStore';
 
 import { VenueList } from './VenueList';
 
-export function VenueSwitcherSheet(): ReactNode {
-  const closeSheet = useClose();
+export function VenueSwitcherSheet({ navigation }: RouteProps<'VenueSwitcher'>): ReactNode {
   const canOpenSummaries = useAccess().memberships.some(hasVenueSummaries);
 
   function openSummaries(): void {
-    closeSheet();
+    navigation.popToTop();
     selectVenue(null);
   }
 
@@ -30,7 +30,7 @@ export function VenueSwitcherSheet(): ReactNode {
         )
       }
     >
-      <VenueList onSelect={closeSheet} />
+      <VenueList onSelect={() => navigation.popToTop()} />
     </Sheet>
   );
 }

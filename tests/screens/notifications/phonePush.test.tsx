@@ -133,6 +133,25 @@ describe('push on a phone', () => {
     expect(screen.getByLabelText('Riverside, switch venue')).toBeOnTheScreen();
   });
 
+  it('asks before a notification from another venue closes a changed editor', async () => {
+    setUpPhone('granted');
+    const room = await createRoom(remoteAccounts);
+    const notification = createRequestNotification(await room.createVenue({ name: 'Riverside' }));
+    await launchPhone(room.owner);
+    await pressControl(/^North Room/);
+    await pressControl('Settings');
+    await pressControl(/House settings/);
+    await pressControl('Increase Minimum age');
+    await screen.findByText('19');
+
+    const [handleResponse] = system.addNotificationResponseReceivedListener.mock.lastCall;
+    handleResponse({ notification });
+    await pressControl('Discard');
+
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Riverside, switch venue')).toBeOnTheScreen();
+  });
+
   it('stops listening for notifications on the lobby board', async () => {
     setUpPhone('granted');
     await launchPhone(await (await createRoom(remoteAccounts)).addStaff('supervisor'));

@@ -56,6 +56,14 @@ describe('Venue Summaries', () => {
     expect(screen.getByLabelText('Summit Lodge')).not.toHaveTextContent(/Tables/);
   });
 
+  it('offers no comparison for a single venue', async () => {
+    await launchApp((await createRoom(remoteAccounts)).owner);
+
+    await screen.findByText('Edit venues');
+
+    expect(screen.queryByText('Compare venues')).toBeNull();
+  });
+
   it('marks a venue that the owner has deactivated', async () => {
     const room = await createRoom(remoteAccounts);
     await launchApp(room.owner);
@@ -76,6 +84,23 @@ describe('the venue switcher', () => {
     await launchApp(await room.addStaff('supervisor', { venueIds }));
 
     await pressControl('North Room, switch venue');
+    await pressControl(/Riverside/, 'radio');
+
+    expect(
+      await screen.findByRole('button', { name: 'Riverside, switch venue' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('also closes Settings when it was opened from there', async () => {
+    const room = await createRoom(remoteAccounts);
+    await Promise.all(
+      ['Annex', 'Loft', 'Pier', 'Riverside'].map((name) => room.createVenue({ name })),
+    );
+    await launchApp(room.owner);
+    await pressControl(/^North Room/);
+    await pressControl('Settings');
+
+    await pressControl(/Switch between 5 venues/);
     await pressControl(/Riverside/, 'radio');
 
     expect(

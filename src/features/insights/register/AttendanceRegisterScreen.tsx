@@ -32,7 +32,7 @@ export function AttendanceRegisterScreen({
     <Screen
       header={
         <BackHeader
-          title="Register"
+          title="Attendance"
           subtitle={
             checkInCount === undefined ? name : `${name} · ${formatCount(checkInCount, 'check-in')}`
           }

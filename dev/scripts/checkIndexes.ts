@@ -19,7 +19,21 @@ interface Index {
 }
 
 /** Queries with only equality filters. Firestore answers them by merging single-field indexes. */
-const EQUALITY_ONLY_QUERIES: string[] = [];
+const EQUALITY_ONLY_QUERIES = [
+  'activityLog: action, guestIds',
+  'attendance: checkOutAt, isVoided',
+  'dealerShifts: clockOffAt, userId',
+  'floorRequests: raisedBy, status',
+  'floorRequests: status, tableId',
+  'guests: birthDate, nameKey, phoneKey',
+  'guests: nameKey, restriction.type',
+  'memberships: invitedEmail, organizationId, status',
+  'memberships: invitedEmail, userId',
+  'memberships: organizationId, role, status',
+  'memberships: organizationId, status',
+  'privacyRequests: organizationId, status',
+  'seatRequests: playerAppUserId, status',
+];
 
 function describeIndex({ collectionGroup, queryScope, fields }: Index): string {
   const fieldTexts = fields.map(

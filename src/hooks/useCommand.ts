@@ -36,7 +36,8 @@ export function useCommand<Name extends CommandName>(
       const result = await api.executeCommand(commandName, input);
       scheduleSnapshotCheck();
       playHaptic('success');
-      void queryClient.invalidateQueries();
+      // A fetch in progress may predate the command, and invalidation alone lets a first fetch finish.
+      void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
       return result;
     } catch (error) {
       // Firestore can take a minute to notice a silent network drop by itself.

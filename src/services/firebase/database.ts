@@ -104,6 +104,21 @@ async function fetchDocuments(
 
 export function createDatabase(firestore: Firestore): Database {
   let pendingRestart: Promise<void> | null = null;
+  const pendingFetchesByKey = new Map<string, Promise<unknown>>();
+
+  /** Firestore answers a read with the result of an equal one in progress, which may predate a command. */
+  async function fetchAfterEqualFetch(description: DatabaseQuery): Promise<DocumentData[]> {
+    const key = JSON.stringify(description);
+    const request = Promise.allSettled([pendingFetchesByKey.get(key)]).then(() =>
+      fetchDocuments(firestore, description),
+    );
+    pendingFetchesByKey.set(key, request);
+    try {
+      return await request;
+    } finally {
+      if (pendingFetchesByKey.get(key) === request) pendingFetchesByKey.delete(key);
+    }
+  }
   return {
     listen<Name extends CollectionName>(
       description: DatabaseQuery<Name>,
@@ -118,7 +133,7 @@ export function createDatabase(firestore: Firestore): Database {
       );
     },
     async fetch<Name extends CollectionName>(description: DatabaseQuery<Name>) {
-      const request = fetchDocuments(firestore, description as DatabaseQuery).catch(
+      const request = fetchAfterEqualFetch(description as DatabaseQuery).catch(
         rethrowFirebaseError,
       );
       return (await applyTimeout(request, 'unreachable')) as Documents[Name][];

@@ -1,4 +1,6 @@
 import type { Game } from '@floorcall/domain/tables/types';
+import { getBusinessDate, getBusinessDayRange } from '@floorcall/domain/time/calendar';
+import { MINUTE_MS, type EpochMs } from '@floorcall/domain/time/types';
 
 import { setMinutesAgo, type Evening, type SeededVenue } from './evening';
 
@@ -10,6 +12,8 @@ interface TablePlan {
   /** Null for a closed table. */
   emptySeatNumbers: number[] | null;
   breakSeatNo?: number;
+  /** Seats whose players sat down before this morning's cutoff, and so await its review. */
+  overnightSeatNumbers?: number[];
 }
 
 const NORTH_ROOM_TABLES: TablePlan[] = [
@@ -38,7 +42,14 @@ const NORTH_ROOM_TABLES: TablePlan[] = [
     breakSeatNo: 2,
   },
   { label: 'T5', game: 'holdem', stakesLabel: '2/5', maxSeats: 9, emptySeatNumbers: [3, 8] },
-  { label: 'T6', game: 'stud', stakesLabel: '4/8', maxSeats: 8, emptySeatNumbers: [3, 7] },
+  {
+    label: 'T6',
+    game: 'stud',
+    stakesLabel: '4/8',
+    maxSeats: 8,
+    emptySeatNumbers: [3, 7],
+    overnightSeatNumbers: [1, 2],
+  },
   { label: 'T7', game: 'holdem', stakesLabel: '1/2', maxSeats: 9, emptySeatNumbers: [] },
   { label: 'T8', game: 'mixed', stakesLabel: '10/20', maxSeats: 6, emptySeatNumbers: null },
   { label: 'T9', game: 'holdem', stakesLabel: '5/10', maxSeats: 9, emptySeatNumbers: null },
@@ -50,17 +61,32 @@ const RIVERSIDE_TABLES: TablePlan[] = [
   { label: 'T3', game: 'holdem', stakesLabel: '1/3', maxSeats: 9, emptySeatNumbers: null },
 ];
 
+function getLastCutoff({ now }: Evening, { timeZone }: SeededVenue): EpochMs {
+  return getBusinessDayRange(getBusinessDate(now, timeZone), timeZone).startAt;
+}
+
+/** Seeding the history moved `nextCutoffAt` past this morning's cutoff, so it is moved back first. */
+async function runLastCutoff(evening: Evening, venue: SeededVenue): Promise<void> {
+  const { backend } = evening;
+  const cutoffAt = getLastCutoff(evening, venue);
+  await backend.rootRefs.venues.doc(venue.venueId).update({ nextCutoffAt: cutoffAt });
+  backend.setTime(cutoffAt);
+  await backend.runJobs();
+}
+
 async function seedTable(
   evening: Evening,
   venue: SeededVenue,
   plan: TablePlan,
   openedMinutesAgo: number,
 ): Promise<void> {
-  const { emptySeatNumbers, breakSeatNo, ...fields } = plan;
+  const { emptySeatNumbers, breakSeatNo, overnightSeatNumbers, ...fields } = plan;
+  const beforeCutoffAt = getLastCutoff(evening, venue) - MINUTE_MS;
   const { venueId } = venue;
   const staff =
     venue === evening.northRoom ? evening.accounts.supervisor : evening.accounts.manager;
-  setMinutesAgo(evening, openedMinutesAgo);
+  if (overnightSeatNumbers) evening.backend.setTime(beforeCutoffAt);
+  else setMinutesAgo(evening, openedMinutesAgo);
   const { tableId } = await staff.executeCommand('openTable', { venueId, ...fields });
   venue.tableIdsByLabel[plan.label] = tableId;
   if (!emptySeatNumbers) {
@@ -70,7 +96,8 @@ async function seedTable(
   for (let seatNo = 1; seatNo <= plan.maxSeats; seatNo += 1) {
     if (emptySeatNumbers.includes(seatNo)) continue;
     const guestId = String(venue.unusedGuestIds.pop());
-    setMinutesAgo(evening, openedMinutesAgo - seatNo * 3);
+    if (overnightSeatNumbers?.includes(seatNo)) evening.backend.setTime(beforeCutoffAt);
+    else setMinutesAgo(evening, openedMinutesAgo - seatNo * 3);
     await staff.executeCommand('seatGuest', { venueId, guestId, tableId, seatNo });
     if (seatNo === breakSeatNo) {
       setMinutesAgo(evening, 12);
@@ -82,6 +109,7 @@ async function seedTable(
 export async function seedTables(evening: Evening): Promise<void> {
   for (const [index, plan] of NORTH_ROOM_TABLES.entries())
     await seedTable(evening, evening.northRoom, plan, 290 - index * 25);
+  await runLastCutoff(evening, evening.northRoom);
   for (const [index, plan] of RIVERSIDE_TABLES.entries())
     await seedTable(evening, evening.riverside, plan, 200 - index * 40);
 }

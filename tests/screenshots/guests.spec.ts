@@ -18,6 +18,7 @@ test('guest list and search', async ({ evening, openDevice }) => {
     .tap();
   await openTab(page, 'Guests');
   await expect(getButton(page, /^Amara /).first()).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Flagged · 2' })).toBeVisible();
   await captureScreen(page, 'guests/all');
 
   await searchGuests(page, 'marl');

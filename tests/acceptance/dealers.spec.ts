@@ -84,3 +84,20 @@ test('dragging a step changes the order of a rotation', async ({ backend, openDe
     .poll(() => readDocument(rotationRef))
     .toMatchObject({ tableIds: [secondTableId, firstTableId] });
 });
+
+test('sent requests leave the seat map in view on a small phone', async ({
+  backend,
+  openDevice,
+}) => {
+  const { dealer } = await openStaffedTable(await createRoom(backend));
+  const page = await openDevice(dealer);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await getButton(page, 'Call floor').tap();
+  await getButton(page, 'Requests · 1').tap();
+  await getButton(page, 'Chip runner').tap();
+  await getButton(page, 'Close').tap();
+
+  await expect(getButton(page, 'Requests · 2')).toBeVisible();
+  await expect(page.getByLabel('Seat 3, open')).toBeInViewport({ ratio: 1 });
+});

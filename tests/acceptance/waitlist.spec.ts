@@ -4,34 +4,10 @@ import { RemoteClient } from '../../dev/backend/RemoteClient';
 import { expect, getButton, openTab, test } from '../support/browser';
 import { openStaffedTable } from '../support/dealers';
 import { readDocuments } from '../support/documents';
+import { dragHandle } from '../support/drag';
 import { createRoom, createUniqueEmail } from '../support/room';
 import { fillList, readListNames } from '../support/waitlistBackend';
 import { listNewGuests, requestSeat } from '../support/waitlistCommands';
-
-async function getHandleCenter(page: Page, entryId: string) {
-  const handle = page.getByTestId(`drag-handle-${entryId}`);
-  // A trial tap waits until the handle has stopped moving.
-  await handle.tap({ trial: true });
-  const { x, y, width, height } = await handle.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Drags an entry's handle with one finger to where another entry's handle is. */
-async function dragEntry(page: Page, entryId: string, targetEntryId: string) {
-  const start = await getHandleCenter(page, entryId);
-  const end = await getHandleCenter(page, targetEntryId);
-  const session = await page.context().newCDPSession(page);
-  const stepCount = 30;
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: [{ x: start.x, y: start.y + ((end.y - start.y) * stepIndex) / stepCount }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 async function openWaitlist(openDevice, room): Promise<Page> {
   const page = await openDevice(await room.addStaff('supervisor'));
@@ -76,7 +52,10 @@ test('dragging a handle by touch reorders the list', async ({ backend, openDevic
   const page = await openWaitlist(openDevice, room);
   await expect(getButton(page, 'Call Cleo Ruiz')).toBeEnabled();
 
-  await dragEntry(page, cleo.entryId, ana.entryId);
+  await dragHandle(
+    page.getByTestId(`drag-handle-${cleo.entryId}`),
+    page.getByTestId(`drag-handle-${ana.entryId}`),
+  );
 
   await expect.poll(() => readListNames({ backend, ...room })).toEqual(['Cleo', 'Ana', 'Ben']);
   await expect(getButton(page, /^1 Cleo Ruiz/)).toBeVisible();

@@ -123,6 +123,9 @@ test('dealer home in its other states', async ({ backend, openDevice }) => {
   await dealer.executeCommand('createFloorRequest', { venueId, type: 'callFloor' });
   await expect(getButton(page, 'Withdraw Call floor')).toBeVisible();
   await captureScreen(page, 'dealers/home-requests', { isMainScreen: true });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await captureSheet(page, 'Requests · 2', 'dealers/home-requests-sheet');
+  await page.setViewportSize({ width: 390, height: 844 });
 
   await page.context().setOffline(true);
   await expect(page.getByText(/^Offline/)).toBeVisible();

@@ -34,6 +34,10 @@ test('player actions', async ({ evening, openDevice }) => {
   await getButton(page, /^Seat 5,/).tap();
   await getButton(page, /^Move or swap/).tap();
   await expect(page.getByText(/^Tap an open seat/)).toBeVisible();
+  // Tapping a row of a sheet that is still sliding in makes Playwright scroll the whole page.
+  await page
+    .getByRole('heading', { name: /^Move / })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'seating/pick-seat', { isMainScreen: true });
 
   await getButton(page, /^Seat 7,/).tap();

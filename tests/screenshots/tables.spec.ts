@@ -16,6 +16,11 @@ test('floor and table', async ({ evening, openDevice }) => {
   await expect(page.getByText('Table T4')).toBeVisible();
   await captureScreen(page, 'tables/table-detail', { isMainScreen: true });
 
+  await getButton(page, 'Close table').tap();
+  await expect(getButton(page, /^Unseat everyone/)).toBeVisible();
+  await captureScreen(page, 'tables/close-with-players', { isMainScreen: true });
+  await getButton(page, 'Close').tap();
+
   await getButton(page, 'Table actions').tap();
   await expect(getButton(page, /^Edit table/)).toBeVisible();
   await captureScreen(page, 'tables/table-actions');

@@ -1,6 +1,8 @@
 import { getDealerName, getGivenName } from '@floorcall/domain/dealers/rules';
 import type { DealerShift } from '@floorcall/domain/dealers/types';
 import { findDealerShift } from '@floorcall/domain/floor/selectors';
+import type { Floor } from '@floorcall/domain/floor/types';
+import type { FloorRequest } from '@floorcall/domain/floorRequests/types';
 import { formatGame } from '@floorcall/domain/tables/games';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
@@ -13,18 +15,31 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
+import { useGrantBreak } from '../floorRequests/useGrantBreak';
 
 import { DealerPicker } from './DealerPicker';
 import { useDealerAssignment } from './useDealerAssignment';
+
+/** The unresolved request for a break by the table's current dealer. */
+function findBreakRequest(floor: Floor, table: Table): FloorRequest | undefined {
+  return [...floor.floorRequests.values()].find(
+    ({ type, tableId, raisedBy }) =>
+      type === 'break' && tableId === table.id && raisedBy === table.dealerUserId,
+  );
+}
 
 function RunningTableSheet({ table }: { table: Table }): ReactNode {
   const closeSheet = useClose();
   const currentShift = useFloorStore((floor) => findDealerShift(floor, table.dealerUserId));
   const assignment = useDealerAssignment({ errorDisplay: 'inline' });
   const unassignDealer = useCommand('unassignDealer', { errorDisplay: 'inline' });
+  const breakRequest = useFloorStore((floor) => findBreakRequest(floor, table));
+  const grantBreak = useGrantBreak();
 
   async function pickDealer(shift: DealerShift): Promise<void> {
-    if (await assignment.assignDealer(shift, table)) closeSheet();
+    if (!(await assignment.assignDealer(shift, table))) return;
+    closeSheet();
+    if (breakRequest && currentShift) await grantBreak(breakRequest, getDealerName(currentShift));
   }
 
   async function removeDealer({ venueId, userId }: DealerShift): Promise<void> {
@@ -49,6 +64,13 @@ function RunningTableSheet({ table }: { table: Table }): ReactNode {
         )
       }
     >
+      {breakRequest && currentShift && (
+        <Notice
+          tone="info"
+          icon="cafe"
+          message={`${getGivenName(getDealerName(currentShift))} asked for a break. It starts when you pick a dealer.`}
+        />
+      )}
       <DealerPicker
         isCandidate={(shift) => shift.tableId !== table.id}
         pendingUserId={assignment.pendingInput?.dealerUserId}

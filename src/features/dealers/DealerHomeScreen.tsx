@@ -1,17 +1,22 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { VenueHeader } from '../../components/Headers';
 import { LoadingState, NoAccessState } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { OwnRequestList } from '../floorRequests/OwnRequestList';
 import { RequestButtons } from '../floorRequests/RequestButtons';
+import { useOwnRequestAlerts } from '../floorRequests/useOwnRequestAlerts';
 
 import { AssignmentTimer } from './AssignmentTimer';
 import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
 import { BreakState, OffDutyState, WaitingState } from './DutyStates';
 import { DutySwitch } from './DutySwitch';
 import { useDealerDuty, type DealerDuty } from './useDealerDuty';
+
+/** In a shorter window the request buttons and the sent requests would hide the seat map. */
+const MIN_HEIGHT_FOR_REQUESTS = 700;
 
 /** Keeps the screen on while it is mounted. */
 function KeepAwake(): ReactNode {
@@ -40,6 +45,9 @@ function DutyContent({ duty }: { duty: DealerDuty }): ReactNode {
 export function DealerHomeScreen(): ReactNode {
   const duty = useDealerDuty();
   const { shift, table } = duty;
+  const { height } = useWindowDimensions();
+  const isCompact = table !== undefined && height < MIN_HEIGHT_FOR_REQUESTS;
+  useOwnRequestAlerts();
   return (
     <Screen
       header={
@@ -48,12 +56,12 @@ export function DealerHomeScreen(): ReactNode {
           actions={<DutySwitch duty={duty} />}
         />
       }
-      footer={table && <RequestButtons tableId={table.id} />}
+      footer={table && <RequestButtons tableId={table.id} isCompact={isCompact} />}
     >
       {shift && <KeepAwake />}
       <ScreenScrollView>
         {shift && table && <AssignmentTimer shift={shift} />}
-        {shift && <OwnRequestList tableId={shift.tableId} />}
+        {shift && !isCompact && <OwnRequestList tableId={shift.tableId} />}
         <DutyContent duty={duty} />
       </ScreenScrollView>
     </Screen>

@@ -29,7 +29,7 @@ export function useDealerAssignment(options?: ActionOptions): DealerAssignment {
     const currentTable = shift.tableId ? floor.tables.get(shift.tableId) : undefined;
     const replacedShift = findDealerShift(floor, table.dealerUserId);
     const replacementText = replacedShift
-      ? ` ${getDealerName(replacedShift)} will wait for another table.`
+      ? ` ${getDealerName(replacedShift)} comes off ${table.label}.`
       : '';
     const isReassignmentConfirmed =
       currentTable !== undefined &&

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -72,22 +73,48 @@ function RequestTile({ type, tableId }: { type: FloorRequestType; tableId: strin
   );
 }
 
-export function RequestButtons({ tableId }: { tableId: string }): ReactNode {
+export function RequestTiles({ tableId }: { tableId: string }): ReactNode {
+  return (
+    <View style={useStyles().tiles}>
+      {TILE_TYPES.map((type) => (
+        <RequestTile key={type} type={type} tableId={tableId} />
+      ))}
+    </View>
+  );
+}
+
+interface RequestButtonsProps {
+  tableId: string;
+  /** One row, whose first button opens the other types and the sent requests in a sheet. */
+  isCompact: boolean;
+}
+
+export function RequestButtons({ tableId, isCompact }: RequestButtonsProps): ReactNode {
   const styles = useStyles();
-  const callFloorControl = useRequestControl('callFloor', tableId);
+  const navigation = useNavigation();
+  const requestCount = useOwnRequests().size;
+  const callFloorProps = {
+    label: FLOOR_REQUEST_LABELS.callFloor,
+    icon: REQUEST_ICONS.callFloor.icon,
+    ...useRequestControl('callFloor', tableId),
+  };
+
+  if (isCompact) {
+    return (
+      <ButtonRow>
+        <Button
+          label={requestCount > 0 ? `Requests · ${requestCount}` : 'Requests'}
+          variant="secondary"
+          onPress={() => navigation.navigate('OwnRequests')}
+        />
+        <Button {...callFloorProps} />
+      </ButtonRow>
+    );
+  }
   return (
     <>
-      <View style={styles.tiles}>
-        {TILE_TYPES.map((type) => (
-          <RequestTile key={type} type={type} tableId={tableId} />
-        ))}
-      </View>
-      <Button
-        label={FLOOR_REQUEST_LABELS.callFloor}
-        icon={REQUEST_ICONS.callFloor.icon}
-        style={styles.callButton}
-        {...callFloorControl}
-      />
+      <RequestTiles tableId={tableId} />
+      <Button {...callFloorProps} style={styles.callButton} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 
-import { describeCheckOut } from './guestStatus';
+import { describeCheckOut, getCheckOutConfirmation } from './guestStatus';
 
 /** Checks the guest in or out. A check-out that frees a seat or waitlist entries asks first. */
 export function AttendanceButton({
@@ -28,15 +28,9 @@ export function AttendanceButton({
   }
 
   async function submitCheckOut(): Promise<void> {
-    const message = describeCheckOut(guest);
     const isConfirmed =
-      message === null ||
-      (await requestConfirmation({
-        title: `Check out ${name}?`,
-        message,
-        confirmLabel: 'Check out',
-        isDestructive: true,
-      }));
+      describeCheckOut(guest) === null ||
+      (await requestConfirmation(getCheckOutConfirmation(guest)));
     if (isConfirmed && (await checkOutGuest.execute(input))) {
       showToast({ message: `${name} checked out` });
     }

@@ -46,6 +46,7 @@ function SeatAndEntries({ guest: { seat, activeEntries } }: { guest: Guest }): R
             title={formatGame(entry)}
             subtitle={entry.arrivalDeadlineAt === null ? 'On the waitlist' : 'Listed, not here yet'}
             leading={<IconTile icon="list" tone="info" />}
+            onPress={() => navigation.navigate('WaitlistEntry', { entryId: entry.entryId })}
           />
         ))}
       </ListGroup>

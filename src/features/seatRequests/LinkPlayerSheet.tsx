@@ -2,17 +2,18 @@ import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { getPlayerName } from '@floorcall/domain/seatRequests/rules';
 import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
-import { Sheet, useClose } from '../../components/Sheet';
+import { Sheet } from '../../components/Sheet';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
-import { QuickGuestForm } from '../guests/QuickGuestForm';
+import { RegisterGuestSheet } from '../guests/RegisterGuestSheet';
 
 import { useAcceptRequest } from './useAcceptRequest';
 
@@ -22,7 +23,6 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
   const [query, setQuery] = useState(request.playerName ?? '');
   const [isRegistering, setIsRegistering] = useState(false);
   const playerName = getPlayerName(request);
-  const notice = <Notice message={acceptRequest.errorMessage} />;
 
   async function confirmAndLink(guest: Guest): Promise<void> {
     const guestName = getFullName(guest);
@@ -36,22 +36,18 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
 
   if (isRegistering) {
     return (
-      <Sheet
-        title="Register a new guest"
+      <RegisterGuestSheet
         subtitle={`For ${playerName}’s request`}
-        isTall
-        footer={notice}
-      >
-        <QuickGuestForm
-          initialQuery={query}
-          submitLabel="Register and accept"
-          isSubmitting={acceptRequest.pendingGuestId !== undefined}
-          onCreated={acceptRequest.execute}
-        />
-        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
-      </Sheet>
+        initialQuery={query}
+        submitLabel="Register and accept"
+        isSubmitting={acceptRequest.pendingGuestId !== undefined}
+        errorMessage={acceptRequest.errorMessage}
+        onCreated={acceptRequest.execute}
+        onBack={() => setIsRegistering(false)}
+      />
     );
   }
+
   return (
     <Sheet
       title={`Who is ${playerName}?`}
@@ -60,7 +56,7 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
       header={<SearchField label="Name or member number" value={query} onChange={setQuery} />}
       footer={
         <>
-          {notice}
+          <Notice message={acceptRequest.errorMessage} />
           <Button
             label="Register a new guest"
             icon="person-add-outline"
@@ -83,10 +79,8 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
 
 /** Closes by itself once the request is answered or cancelled. */
 export function LinkPlayerSheet({ route }: RouteProps<'LinkPlayer'>): ReactNode {
-  const closeSheet = useClose();
-  const request = useFloorStore((floor) => floor.seatRequests.get(route.params.requestId));
-  useEffect(() => {
-    if (!request) closeSheet();
-  }, [request, closeSheet]);
-  return request ? <LinkPlayerForm request={request} /> : null;
+  const request = useSheetSubject(
+    useFloorStore((floor) => floor.seatRequests.get(route.params.requestId)),
+  );
+  return request && <LinkPlayerForm request={request} />;
 }

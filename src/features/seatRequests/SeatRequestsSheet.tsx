@@ -1,8 +1,9 @@
 import { sortSeatRequests } from '@floorcall/domain/seatRequests/rules';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { Sheet, useClose } from '../../components/Sheet';
+import { Sheet } from '../../components/Sheet';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { useFloorStore } from '../../stores/floorStore';
 
 import { SeatRequestCard } from './SeatRequestCard';
@@ -12,13 +13,11 @@ const MAX_VISIBLE_REQUESTS = 20;
 
 /** Closes by itself once every request is answered. */
 export function SeatRequestsSheet(): ReactNode {
-  const closeSheet = useClose();
-  const requests = sortSeatRequests(useFloorStore((floor) => floor.seatRequests).values());
+  const requestsById = useSheetSubject(
+    useFloorStore(({ seatRequests }) => (seatRequests.size > 0 ? seatRequests : undefined)),
+  );
+  const requests = sortSeatRequests(requestsById?.values() ?? []);
   const hiddenCount = requests.length - MAX_VISIBLE_REQUESTS;
-  const isEmpty = requests.length === 0;
-  useEffect(() => {
-    if (isEmpty) closeSheet();
-  }, [isEmpty, closeSheet]);
 
   return (
     <Sheet title="Seat requests" subtitle="From the player app, oldest first">

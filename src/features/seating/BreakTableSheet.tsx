@@ -12,7 +12,7 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
-import { useRunningTableSubject } from '../tables/useSheetSubject';
+import { useRunningTableSubject } from '../tables/useTable';
 
 import { DrawResult } from './DrawResult';
 

@@ -1,4 +1,3 @@
-import { errorMessages } from '@floorcall/domain/errors/errorMessages';
 import { getEmptySeatNumbers } from '@floorcall/domain/floor/selectors';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
@@ -6,18 +5,19 @@ import { getDestinationTables } from '@floorcall/domain/seating/destinations';
 import { formatSeat } from '@floorcall/domain/seating/rules';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader } from '../../components/Headers';
-import { LoadingState } from '../../components/LoadStates';
 import { Screen } from '../../components/Screen';
 import { TableDiagram } from '../../components/table/TableDiagram';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
-import { useVenue } from '../../stores/sessionStore';
+import { useLiveGuest } from '../guests/useLiveGuest';
 
 import { DestinationMap } from './DestinationMap';
 
@@ -40,6 +40,31 @@ function TableChip({
   );
 }
 
+function NoSeatsState({ guest }: { guest: Guest }): ReactNode {
+  const navigation = useNavigation();
+  const isListed = guest.activeEntries.length > 0;
+  const action = isListed
+    ? { label: 'Open a table', onPress: () => navigation.navigate('TableForm') }
+    : {
+        label: 'Add to waitlist',
+        onPress: () =>
+          navigation.dispatch(StackActions.replace('AddToWaitlist', { guestId: guest.id })),
+      };
+
+  return (
+    <EmptyState
+      picture={<TableDiagram maxSeats={9} width={210} isClosed />}
+      title="No open seats"
+      message={
+        isListed
+          ? `${guest.firstName} stays on the list. A seat appears here as soon as one opens.`
+          : `${guest.firstName} can wait on a list until one opens.`
+      }
+      action={{ ...action, icon: 'add', isDisabled: !useIsWritable() }}
+    />
+  );
+}
+
 function SeatPicker({
   guest,
   initialTableId,
@@ -47,29 +72,22 @@ function SeatPicker({
   guest: Guest;
   initialTableId: string | undefined;
 }): ReactNode {
-  // The order is fixed on entry, so that a chip does not move from under the thumb.
-  const [tableIds] = useState(() =>
-    getDestinationTables(useFloorStore.getState(), guest)
-      .map((table) => table.id)
-      .sort(
-        (first, second) => Number(second === initialTableId) - Number(first === initialTableId),
-      ),
+  const currentTableIds = useFloorStore(
+    useShallow((floor) => getDestinationTables(floor, guest).map((table) => table.id)),
+  );
+  // Tables that gain a seat later go last, so that a chip does not move from under the thumb.
+  const [initialTableIds] = useState(() =>
+    [...currentTableIds].sort(
+      (first, second) => Number(second === initialTableId) - Number(first === initialTableId),
+    ),
   );
   const [selectedTableId, setSelectedTableId] = useState(initialTableId);
   const tablesById = useFloorStore((floor) => floor.tables);
-  const tables = tableIds
+  const tables = [...new Set([...initialTableIds, ...currentTableIds])]
     .flatMap((tableId) => tablesById.get(tableId) ?? [])
     .filter(isTableRunning);
   const selectedTable = tables.find((table) => table.id === selectedTableId) ?? tables[0];
-  if (!selectedTable) {
-    return (
-      <EmptyState
-        picture={<TableDiagram maxSeats={9} width={210} isClosed />}
-        title="No open seats"
-        message={`Add ${guest.firstName} to a waitlist, or open another table.`}
-      />
-    );
-  }
+  if (!selectedTable) return <NoSeatsState guest={guest} />;
 
   return (
     <>
@@ -90,11 +108,11 @@ function SeatPicker({
 
 export function PickSeatScreen({ route }: RouteProps<'PickSeat'>): ReactNode {
   const { guestId, tableId } = route.params;
-  const parentPath = `venues/${useVenue().id}`;
   const floorGuest = useFloorStore((floor) => floor.guests.get(guestId));
   // The floor store lacks a guest who is not in the room yet.
-  const result = useLiveQuery({ collection: 'guests', parentPath, documentId: guestId });
-  const guest = floorGuest ?? result.documents.get(guestId);
+  const { guest: liveGuest, fallback } = useLiveGuest(guestId);
+  const guest = floorGuest ?? liveGuest;
+
   return (
     <Screen
       header={
@@ -104,16 +122,7 @@ export function PickSeatScreen({ route }: RouteProps<'PickSeat'>): ReactNode {
         />
       }
     >
-      {guest && <SeatPicker guest={guest} initialTableId={tableId} />}
-      {!guest && result.status === 'loading' && <LoadingState />}
-      {!guest && result.status !== 'loading' && (
-        <EmptyState
-          picture="person-outline"
-          tone="textSecondary"
-          title="Guest not found"
-          message={errorMessages.guestNotFound}
-        />
-      )}
+      {guest ? <SeatPicker guest={guest} initialTableId={tableId} /> : fallback}
     </Screen>
   );
 }

@@ -12,8 +12,8 @@ import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
-import { QuickGuestForm } from '../guests/QuickGuestForm';
-import { useRunningTableSubject } from '../tables/useSheetSubject';
+import { RegisterGuestSheet } from '../guests/RegisterGuestSheet';
+import { useRunningTableSubject } from '../tables/useTable';
 
 import { SeatCandidates } from './SeatCandidates';
 import { useSeatGuest, type Seating } from './useSeatGuest';
@@ -49,20 +49,15 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
 
   if (isRegistering) {
     return (
-      <Sheet
-        title={title}
-        subtitle={`${formatGame(table)} · new guest`}
-        header={<Notice message={seatGuest.errorMessage} />}
-        isTall
-      >
-        <QuickGuestForm
-          initialQuery={query}
-          submitLabel="Register and seat"
-          isSubmitting={seatGuest.buttonProps.isLoading}
-          onCreated={(id, fullName) => selectFoundGuest({ id, firstName: getGivenName(fullName) })}
-        />
-        <Button label="Back to search" variant="plain" onPress={() => setIsRegistering(false)} />
-      </Sheet>
+      <RegisterGuestSheet
+        subtitle={`${title} · ${formatGame(table)}`}
+        initialQuery={query}
+        submitLabel="Register and seat"
+        isSubmitting={seatGuest.buttonProps.isLoading}
+        errorMessage={seatGuest.errorMessage}
+        onCreated={(id, fullName) => selectFoundGuest({ id, firstName: getGivenName(fullName) })}
+        onBack={() => setIsRegistering(false)}
+      />
     );
   }
 

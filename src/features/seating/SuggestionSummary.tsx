@@ -1,3 +1,4 @@
+import { getGivenName } from '@floorcall/domain/dealers/rules';
 import type { SeatingSuggestion } from '@floorcall/domain/seating/suggestions';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,7 @@ export function SuggestionSummary({
 
   async function callGuest(): Promise<void> {
     if (entry && (await callEntry.execute({ venueId: entry.venueId, entryId: entry.id })))
-      showToast({ message: `${guestName} called` });
+      showToast({ message: `${getGivenName(guestName)} called for ${gameText}` });
   }
 
   return (

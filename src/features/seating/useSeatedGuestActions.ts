@@ -1,4 +1,3 @@
-import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { formatSeat, getRequiredSeat } from '@floorcall/domain/seating/rules';
 
@@ -7,6 +6,7 @@ import { showToast } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
+import { getCheckOutConfirmation } from '../guests/guestStatus';
 
 type ActionName = 'startBreak' | 'endBreak' | 'unseat' | 'checkOut';
 
@@ -59,12 +59,7 @@ export function useSeatedGuestActions(guest: Guest): SeatedGuestActions {
       });
     },
     async checkOut() {
-      const isConfirmed = await confirm({
-        title: `Check out ${getFullName(guest)}?`,
-        message: `This ends their visit, frees ${seatText} and takes them off every waitlist.`,
-        confirmLabel: `Check out ${firstName}`,
-        isDestructive: true,
-      });
+      const isConfirmed = await confirm(getCheckOutConfirmation(guest));
       if (isConfirmed && (await checkOutGuest.execute(input)))
         reportSuccess({ message: `${firstName} checked out` });
     },

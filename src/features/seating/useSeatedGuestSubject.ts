@@ -1,7 +1,7 @@
 import type { Guest } from '@floorcall/domain/guests/types';
 
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { useFloorStore } from '../../stores/floorStore';
-import { useSheetSubject } from '../tables/useSheetSubject';
 
 /** For a sheet about a seated guest. It closes when they leave their seat. */
 export function useSeatedGuestSubject(guestId: string): Guest | undefined {

@@ -60,7 +60,7 @@ export function GameStakesFields({
       </Field>
       <TextField
         label="Stakes"
-        placeholder="1/2"
+        placeholder="e.g. 1/2"
         value={value.stakesLabel}
         onChangeText={(stakesLabel) => onChange({ ...value, stakesLabel })}
         errorMessage={errorMessage}

@@ -24,7 +24,7 @@ import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 
 import { TableOptionRow } from './TableOptionRow';
-import { useRunningTableSubject } from './useSheetSubject';
+import { useRunningTableSubject } from './useTable';
 
 function MustMoveQueue({ mainTableId }: { mainTableId: string }): ReactNode {
   const { timeZone } = useVenue();

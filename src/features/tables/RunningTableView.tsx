@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import { getTableSeats } from '@floorcall/domain/floor/selectors';
 import { checkTableClosing } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
@@ -37,16 +36,16 @@ function OpenTimeText({ openedAt }: { openedAt: EpochMs }): ReactNode {
 }
 
 function CloseTableButton({ table }: { table: Table }): ReactNode {
+  const navigation = useNavigation();
   const closeScreen = useClose();
   const confirm = useConfirm();
   const closeTable = useCommand('closeTable');
   const isNarrow = useIsNarrow();
 
   async function confirmClosing(): Promise<void> {
-    const refusal = checkTableClosing(table, getTableSeats(useFloorStore.getState(), table).length);
-    if (refusal) {
-      playHaptic('error');
-      showToast({ message: getErrorMessage(refusal), tone: 'danger' });
+    if (checkTableClosing(table, getTableSeats(useFloorStore.getState(), table).length)) {
+      playHaptic('warning');
+      navigation.navigate('CloseTable', { tableId: table.id });
       return;
     }
     const isConfirmed = await confirm({

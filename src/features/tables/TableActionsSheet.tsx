@@ -11,8 +11,7 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 
-import { useRunningTableSubject } from './useSheetSubject';
-import { useMainTable } from './useTable';
+import { useMainTable, useRunningTableSubject } from './useTable';
 
 type Navigation = RouteProps<'TableActions'>['navigation'];
 

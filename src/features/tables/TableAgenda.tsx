@@ -1,5 +1,5 @@
 import { findTableRequest } from '@floorcall/domain/floor/selectors';
-import { formatRequestDetails } from '@floorcall/domain/floorRequests/rules';
+import { formatAcknowledgement, formatRequestDetails } from '@floorcall/domain/floorRequests/rules';
 import type { FloorRequest } from '@floorcall/domain/floorRequests/types';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import { getMustMoveQueue } from '@floorcall/domain/seating/mustMove';
@@ -14,6 +14,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFloorStore } from '../../stores/floorStore';
+import { REQUEST_ICONS } from '../floorRequests/requestIcons';
 import { SuggestionRow } from '../seating/SuggestionRow';
 import { selectSuggestions } from '../seating/suggestionSelectors';
 
@@ -23,12 +24,11 @@ import { useMainTable, useTable } from './useTable';
 function FloorRequestRow({ request }: { request: FloorRequest }): ReactNode {
   const navigation = useNavigation();
   const { label, tone } = describeRequestStatus(request);
-  const progressText = request.acknowledgedByName
-    ? `${request.acknowledgedByName} is on the way`
-    : 'Waiting for an answer';
+  const progressText =
+    request.status === 'open' ? 'Waiting for an answer' : formatAcknowledgement(request);
   return (
     <ListRow
-      leading={<IconTile icon="notifications" tone={tone} />}
+      leading={<IconTile icon={REQUEST_ICONS[request.type].icon} tone={tone} />}
       title={label}
       subtitle={[formatRequestDetails(request), progressText].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Home', { screen: 'Requests' }, { pop: true })}

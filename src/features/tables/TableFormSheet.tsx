@@ -1,23 +1,15 @@
 import { getSortedTables } from '@floorcall/domain/floor/selectors';
 import { tableFieldsSchema } from '@floorcall/domain/tables/api';
-import {
-  isTableRunning,
-  MAX_SEATS,
-  MIN_SEATS,
-  suggestTableLabel,
-} from '@floorcall/domain/tables/rules';
+import { isTableRunning, suggestTableLabel } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type { InferType } from 'yup';
 
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
-import { StepperRow } from '../../components/StepperRow';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
@@ -25,8 +17,7 @@ import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 
 import { GameStakesFields } from './GameStakesFields';
-
-type TableFields = InferType<typeof tableFieldsSchema>;
+import { MaxSeatsRow, TableLabelField, type TableFields } from './TableFormFields';
 
 function getDefaultFields(table: Table | undefined): TableFields {
   if (table)
@@ -85,16 +76,7 @@ export function TableFormSheet({ route }: RouteProps<'TableForm'>): ReactNode {
         </>
       }
     >
-      {(!table || isEditing) && (
-        <FormTextField
-          control={form.control}
-          name="label"
-          label="Table label"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-      )}
+      {(!table || isEditing) && <TableLabelField control={form.control} />}
       <Controller
         control={form.control}
         name="game"
@@ -116,19 +98,7 @@ export function TableFormSheet({ route }: RouteProps<'TableForm'>): ReactNode {
         )}
       />
       <ListGroup>
-        <Controller
-          control={form.control}
-          name="maxSeats"
-          render={({ field }) => (
-            <StepperRow
-              title="Seats"
-              min={MIN_SEATS}
-              max={MAX_SEATS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <MaxSeatsRow control={form.control} />
       </ListGroup>
     </Sheet>
   );

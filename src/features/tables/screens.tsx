@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
+import { CloseTableSheet } from './CloseTableSheet';
 import { MainTableSheet } from './MainTableSheet';
 import { TableActionsSheet } from './TableActionsSheet';
 import { TableDetailScreen } from './TableDetailScreen';
@@ -12,6 +13,8 @@ export type TableRouteParams = {
   /** Opens a new table, or with `tableId` edits or reopens that one. */
   TableForm: { tableId?: string } | undefined;
   TableActions: { tableId: string };
+  /** For a table that still has players. */
+  CloseTable: { tableId: string };
   /** Picks the table that this one is must-move to. */
   MainTable: { tableId: string };
 };
@@ -24,6 +27,7 @@ export function renderTableScreens({ canOperateFloor }: VenueAccess): ReactNode 
         <Stack.Group screenOptions={SHEET_OPTIONS}>
           <Stack.Screen name="TableForm" component={TableFormSheet} />
           <Stack.Screen name="TableActions" component={TableActionsSheet} />
+          <Stack.Screen name="CloseTable" component={CloseTableSheet} />
           <Stack.Screen name="MainTable" component={MainTableSheet} />
         </Stack.Group>
       </>

@@ -1,7 +1,9 @@
 import { getDealerName, getGivenName } from '@floorcall/domain/dealers/rules';
 import { findDealerShift } from '@floorcall/domain/floor/selectors';
+import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { useFloorStore } from '../../stores/floorStore';
 
 /** Undefined without `tableId`, and once the table has been removed. */
@@ -17,4 +19,10 @@ export function useMainTable(table: Table): Table | undefined {
 export function useDealerName(table: Table): string | null {
   const shift = useFloorStore((floor) => findDealerShift(floor, table.dealerUserId));
   return shift ? getGivenName(getDealerName(shift)) : null;
+}
+
+/** For a sheet about a running table. It closes when the table does. */
+export function useRunningTableSubject(tableId: string): Table | undefined {
+  const table = useTable(tableId);
+  return useSheetSubject(table && isTableRunning(table) ? table : undefined);
 }

@@ -4,7 +4,8 @@ import { formatSeat } from '@floorcall/domain/seating/rules';
 import { formatGame } from '@floorcall/domain/tables/games';
 import { hasArrived } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -15,6 +16,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
+import { useSheetSubject } from '../../hooks/useSheetSubject';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useSeatGuest } from '../seating/useSeatGuest';
@@ -62,7 +64,7 @@ function EntryActions({ entry, guest, navigation }: EntryActionsProps): ReactNod
   async function checkInGuest(): Promise<void> {
     if (!(await checkIn.execute({ venueId: entry.venueId, guestId }))) return;
     closeSheet();
-    showToast({ message: `${guest.firstName} is checked in` });
+    showToast({ message: `${getFullName(guest)} checked in` });
   }
 
   return (
@@ -144,12 +146,13 @@ function EntryActions({ entry, guest, navigation }: EntryActionsProps): ReactNod
 
 /** Closes by itself when the entry leaves the list, on this device or another. */
 export function EntryActionsSheet({ navigation, route }: RouteProps<'WaitlistEntry'>): ReactNode {
-  const closeSheet = useClose();
-  const entry = useFloorStore((floor) => floor.entries.get(route.params.entryId));
-  const guest = useFloorStore((floor) => entry && floor.guests.get(entry.guestId));
-  useEffect(() => {
-    if (!entry) closeSheet();
-  }, [entry, closeSheet]);
-  if (!entry || !guest) return <Sheet title="Waitlist" />;
-  return <EntryActions entry={entry} guest={guest} navigation={navigation} />;
+  const listedGuest = useFloorStore(
+    useShallow((floor) => {
+      const entry = floor.entries.get(route.params.entryId);
+      const guest = entry && floor.guests.get(entry.guestId);
+      return entry && guest && { entry, guest };
+    }),
+  );
+  const subject = useSheetSubject(listedGuest);
+  return subject && <EntryActions {...subject} navigation={navigation} />;
 }

@@ -14,7 +14,7 @@ import { Sheet } from '../../components/Sheet';
 import { useFloorStore } from '../../stores/floorStore';
 import { GuestRow } from '../guests/GuestRow';
 import { GuestSearchResults } from '../guests/GuestSearchResults';
-import { QuickGuestForm } from '../guests/QuickGuestForm';
+import { RegisterGuestSheet } from '../guests/RegisterGuestSheet';
 
 import { JoinFields } from './JoinFields';
 import { useJoinForm } from './useJoinForm';
@@ -62,23 +62,20 @@ export function FindGuestSheet(): ReactNode {
 
   if (isRegistering) {
     return (
-      <Sheet
-        key="register"
-        title="Register a new guest"
-        isTall
-        footer={<Notice message={command.errorMessage} />}
+      <RegisterGuestSheet
+        subtitle="For the waitlist"
+        initialQuery={query}
+        submitLabel="Register and add"
+        isSubmitting={command.isPending}
+        errorMessage={command.errorMessage}
+        onCreated={form.addGuest}
+        onBack={() => changeMode(false)}
       >
         <JoinFields form={form} games={games} />
-        <QuickGuestForm
-          initialQuery={query}
-          submitLabel="Register and add"
-          isSubmitting={command.isPending}
-          onCreated={form.addGuest}
-        />
-        <Button label="Back to search" variant="plain" onPress={() => changeMode(false)} />
-      </Sheet>
+      </RegisterGuestSheet>
     );
   }
+
   return (
     <Sheet
       title="Add to waitlist"

@@ -2,30 +2,28 @@ import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import { tableFieldsSchema } from '@floorcall/domain/tables/api';
 import { formatGame } from '@floorcall/domain/tables/games';
-import { MAX_SEATS, MIN_SEATS, suggestTableLabel } from '@floorcall/domain/tables/rules';
+import { suggestTableLabel } from '@floorcall/domain/tables/rules';
 import { formatCount } from '@floorcall/domain/text/format';
 import { getOtherEntryIds, suggestPlayerEntries } from '@floorcall/domain/waitlist/lists';
 import { checkPlayerCount } from '@floorcall/domain/waitlist/rules';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import type { InferType } from 'yup';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet, useClose } from '../../components/Sheet';
-import { StepperRow } from '../../components/StepperRow';
 import { Switch } from '../../components/Switch';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
+import { MaxSeatsRow, TableLabelField, type TableFields } from '../tables/TableFormFields';
 
 import { EntryStatus } from './EntryStatus';
 import { useListEntries } from './useWaitlists';
@@ -44,7 +42,7 @@ export function StartGameSheet({ route: { params: game } }: RouteProps<'StartGam
     suggestPlayerEntries(candidates, DEFAULT_MAX_SEATS).map((entry) => entry.id),
   );
   const [keepsOtherEntries, setKeepsOtherEntries] = useState(true);
-  const form = useForm<InferType<typeof tableFieldsSchema>>({
+  const form = useForm<TableFields>({
     resolver: yupResolver(tableFieldsSchema),
     defaultValues: {
       ...game,
@@ -52,12 +50,12 @@ export function StartGameSheet({ route: { params: game } }: RouteProps<'StartGam
       maxSeats: DEFAULT_MAX_SEATS,
     },
   });
-  const { field: maxSeats } = useController({ control: form.control, name: 'maxSeats' });
+  const maxSeats = useWatch({ control: form.control, name: 'maxSeats' });
 
   const chosenEntries = candidates.filter((entry) => chosenIds.includes(entry.id));
   const otherEntryIds = getOtherEntryIds(chosenEntries, guests);
   const playerCount = formatCount(chosenEntries.length, 'player');
-  const refusal = checkPlayerCount(chosenEntries.length, maxSeats.value);
+  const refusal = checkPlayerCount(chosenEntries.length, maxSeats);
 
   function toggleEntry(entryId: string): void {
     const otherIds = chosenIds.filter((id) => id !== entryId);
@@ -88,22 +86,9 @@ export function StartGameSheet({ route: { params: game } }: RouteProps<'StartGam
         </>
       }
     >
-      <FormTextField
-        control={form.control}
-        name="label"
-        label="Table label"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <TableLabelField control={form.control} />
       <ListGroup>
-        <StepperRow
-          title="Seats"
-          min={MIN_SEATS}
-          max={MAX_SEATS}
-          value={maxSeats.value}
-          onChange={maxSeats.onChange}
-        />
+        <MaxSeatsRow control={form.control} />
         {otherEntryIds.length > 0 && (
           <ListRow
             title="Keep their other lists"
@@ -118,7 +103,7 @@ export function StartGameSheet({ route: { params: game } }: RouteProps<'StartGam
           />
         )}
       </ListGroup>
-      <SectionLabel label={`Players · ${chosenEntries.length} of ${maxSeats.value}`} />
+      <SectionLabel label={`Players · ${chosenEntries.length} of ${maxSeats}`} />
       <ListGroup>
         {candidates.map((entry) => {
           const guest = guests.get(entry.guestId);

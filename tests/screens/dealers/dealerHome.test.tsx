@@ -82,6 +82,19 @@ describe('Dealer Home', () => {
     expect(await screen.findByText('Alex is on the way')).toBeOnTheScreen();
   });
 
+  it('says that a request was resolved', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { venueId } = room;
+    const { dealer } = await openStaffedTable(room);
+    const request = await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+    await launchApp(dealer);
+    await screen.findByText('Withdraw');
+
+    await room.owner.executeCommand('resolveFloorRequest', { venueId, ...request });
+
+    expect(await screen.findByText('Chip runner · T1 resolved')).toBeOnTheScreen();
+  });
+
   it('withdraws a request', async () => {
     const { dealer } = await openStaffedTable(await createRoom(remoteAccounts));
     await launchApp(dealer);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getLocalAddress } from '../../../dev/emulatorConfig';
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
-import { openStaffedTable } from '../../support/dealers';
+import { addDealerOnDuty, openStaffedTable } from '../../support/dealers';
 import {
   launchApp,
   openTab,
@@ -48,6 +48,20 @@ describe('floor requests', () => {
     await pressControl('Free seat 7 · Ana');
 
     expect(await screen.findByText('T1 seat 7 is open')).toBeOnTheScreen();
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+  });
+
+  it('starts the break of a dealer who asked for one and is relieved', async () => {
+    const { room, venueId, supervisor, dealer } = await createRequestRoom();
+    await addDealerOnDuty(room, { displayName: 'Ivan Petrov' });
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'break' });
+    await launchApp(supervisor);
+    await openTab('Requests');
+
+    await pressControl('Send another dealer');
+    await pressControl(/Ivan Petrov/);
+
+    expect(await screen.findByText('Dana Wolfe is relieved and on break')).toBeOnTheScreen();
     expect(await screen.findByText('No open requests')).toBeOnTheScreen();
   });
 

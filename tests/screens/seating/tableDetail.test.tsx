@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@floorcall/domain/time/types';
 import { act, screen } from '@testing-library/react-native';
 
 import { useClockStore } from '../../../src/stores/clockStore';
-import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { fillField, launchApp, openTab, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, type Room } from '../../support/room';
 import { addWaitingGuest, HOLDEM, OMAHA } from '../../support/waitingGuests';
 
@@ -107,6 +107,31 @@ describe('Table Detail', () => {
 
     expect(await findButton('Seat 1, open')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Unseat' })).toBeNull();
+  });
+
+  it('closes a confirmation together with the sheet under it', async () => {
+    const { guestId, ...room } = await createRoomWithPlayer();
+    await openTableDetail(room);
+    await pressControl('Seat 1, Ana Ruiz');
+    await pressControl('Check out');
+    await screen.findByText('This frees T1 seat 1.');
+
+    await room.owner.executeCommand('unseatGuest', { venueId: room.venueId, guestId });
+
+    expect(await findButton('Seat 1, open')).toBeOnTheScreen();
+    expect(screen.queryByText('This frees T1 seat 1.')).toBeNull();
+  });
+
+  it('keeps the players checked in when it unseats everyone and closes', async () => {
+    await openTableDetail(await createRoomWithPlayer());
+
+    await pressControl('Close table');
+    await pressControl(/^Unseat everyone/);
+    await pressControl('Close T1');
+
+    await findButton('Table T1, Hold’em 1/2, Closed');
+    await openTab('Guests');
+    expect(await findButton(/^Ana Ruiz, member .*, Checked in$/)).toBeOnTheScreen();
   });
 
   it('offers a new draw when a drawn seat was just taken', async () => {

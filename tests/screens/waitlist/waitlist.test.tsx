@@ -61,6 +61,19 @@ describe('the Waitlist tab', () => {
     expect(await screen.findByText('Ana seated at T1 seat 1')).toBeOnTheScreen();
   });
 
+  it('offers a table that opens while a seat is being picked', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuest(room);
+    await openWaitlist(room);
+    await pressControl('Ana Ruiz');
+    await pressControl('Pick seat');
+    await screen.findByText('No open seats');
+
+    await room.openTable();
+
+    expect(await findButton('Seat 1, open')).toBeOnTheScreen();
+  });
+
   it('moves a guest down without dragging', async () => {
     const room = await createRoom(remoteAccounts);
     await listNewGuests(room, ['Ana', 'Ben', 'Cleo']);
@@ -70,6 +83,18 @@ describe('the Waitlist tab', () => {
     await pressControl('Move down');
 
     expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+  });
+
+  it('opens an entry’s actions from the guest’s profile', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuest(room);
+    await launchApp(await room.addStaff('supervisor'));
+    await openTab('Guests');
+    await pressControl(/^Ana Ruiz, member/);
+
+    await pressControl(/On the waitlist/);
+
+    expect(await findButton('Remove from list')).toBeOnTheScreen();
   });
 
   it('undoes a removal', async () => {

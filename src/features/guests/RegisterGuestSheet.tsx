@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
 
@@ -11,26 +12,37 @@ import { DuplicateWarning } from './DuplicateWarning';
 import { GuestProfileFields } from './GuestProfileFields';
 import { getRefusalMessages, useGuestForm } from './useGuestForm';
 
-interface QuickGuestFormProps {
+interface RegisterGuestSheetProps {
+  /** Says what the guest is registered for. */
+  subtitle: string;
   /** The search text, which prefills the name or the member number. */
   initialQuery: string;
   submitLabel: string;
   /** The follow-up command is running. */
-  isSubmitting?: boolean;
+  isSubmitting: boolean;
+  /** The refusal of the follow-up command. */
+  errorMessage: string | null;
   /**
    * Runs the follow-up, such as seating. A retry calls it again with the same guest. It also gets
    * a guest whom the user picks from the duplicate warning.
    */
   onCreated: (guestId: string, fullName: string) => unknown;
+  onBack: () => void;
+  /** The fields of the follow-up. */
+  children?: ReactNode;
 }
 
-/** Registers a guest inside a Sheet, so that one tap registers and then seats or lists them. */
-export function QuickGuestForm({
+/** Takes the place of a sheet's guest search, so that one tap registers and then seats or lists them. */
+export function RegisterGuestSheet({
+  subtitle,
   initialQuery,
   submitLabel,
-  isSubmitting = false,
+  isSubmitting,
+  errorMessage,
   onCreated,
-}: QuickGuestFormProps): ReactNode {
+  onBack,
+  children,
+}: RegisterGuestSheetProps): ReactNode {
   const venueId = useVenue().id;
   const form = useGuestForm(parseGuestQuery(initialQuery));
   const createGuest = useCommand('createGuest', { errorDisplay: 'inline' });
@@ -45,7 +57,24 @@ export function QuickGuestForm({
   });
 
   return (
-    <>
+    <Sheet
+      title="Register a new guest"
+      subtitle={subtitle}
+      isTall
+      footer={
+        <>
+          <Notice message={formMessage ?? errorMessage} />
+          <Button
+            label={submitLabel}
+            isDisabled={createGuest.isDisabled}
+            isLoading={createGuest.isPending || isSubmitting}
+            onPress={
+              createdGuest ? () => onCreated(createdGuest.id, createdGuest.name) : submitForm
+            }
+          />
+        </>
+      }
+    >
       {createdGuest ? (
         <Notice
           tone="success"
@@ -64,13 +93,8 @@ export function QuickGuestForm({
           }
         />
       )}
-      <Notice message={formMessage} />
-      <Button
-        label={submitLabel}
-        isDisabled={createGuest.isDisabled}
-        isLoading={createGuest.isPending || isSubmitting}
-        onPress={createdGuest ? () => onCreated(createdGuest.id, createdGuest.name) : submitForm}
-      />
-    </>
+      {children}
+      <Button label="Back to search" variant="plain" onPress={onBack} />
+    </Sheet>
   );
 }

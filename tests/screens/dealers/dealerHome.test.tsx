@@ -102,6 +102,6 @@ describe('Dealer Home', () => {
 
     await pressControl('Withdraw Chip runner');
 
-    await waitFor(() => expect(screen.queryByText('Withdraw')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Withdraw')).not.toBeOnTheScreen());
   });
 });

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { createThemedStyles } from '../theme/useTheme';
 
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 120;
@@ -112,13 +113,7 @@ export function Sheet({
           </GestureDetector>
           <OfflineBanner />
           {header}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -157,7 +152,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
   titles: { flex: 1 },
-  scrollView: { marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, gap: spacing.md },
   footer: { gap: spacing.sm },
 }));

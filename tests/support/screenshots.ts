@@ -20,6 +20,10 @@ async function saveSettledScreenshot(page: Page, path: string) {
 export async function captureScreen(page: Page, name: string, { isMainScreen = false } = {}) {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The app learns of the change in the next frame, and renders it in the one after.
+    await page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await saveSettledScreenshot(page, `screenshots/${name}.${colorScheme}.png`);
   }
   if (!isMainScreen) return;

@@ -73,6 +73,19 @@ test('a cancelled invite leaves the team list', async ({ backend, openDevice }) 
   await expect(page.getByText('It’s just you so far')).toBeVisible();
 });
 
+test('a venue without staff does not claim that the whole team is empty', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.addStaff('dealer', { venueIds: [await room.createVenue()] });
+  const page = await openDevice(room.owner);
+
+  await openTeam(page, 'North Room');
+
+  await expect(page.getByText('It’s just you at this venue')).toBeVisible();
+});
+
 test('a dealer is assigned a table from their page', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
   await room.openTable();

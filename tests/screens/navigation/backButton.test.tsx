@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createAccount, createRoom } from '../../support/room';
@@ -29,6 +29,15 @@ describe('going back', () => {
     fireEvent(subtitle, 'accessibilityEscape');
 
     await waitFor(() => expect(subtitle).not.toBeOnTheScreen());
+  });
+
+  it('hides the keyboard for the discard question', async () => {
+    await openChangedEditor();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
   });
 
   it('leaves an editor once its changes are discarded', async () => {

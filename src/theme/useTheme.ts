@@ -1,12 +1,17 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from '../stores/appearanceStore';
 
 import { COLORS_BY_SCHEME, type Colors } from './colors';
 
+/** One subscription for the app, so that a component which mounts during a change cannot miss it. */
+const useSystemSchemeStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemSchemeStore.setState({ colorScheme }));
+
 export function useColorSchemeName(): 'dark' | 'light' {
   const appearance = useAppearanceStore((state) => state.appearance);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemSchemeStore((state) => state.colorScheme);
   if (appearance !== 'system') return appearance;
   return systemScheme === 'light' ? 'light' : 'dark';
 }

@@ -44,8 +44,12 @@ export function PublicationLists<Item extends Publication>({
   const results = sections.map((section) => section.result);
   const unloadedResult = results.find((result) => result.data === undefined);
   if (unloadedResult) {
-    const refetch = (): unknown => results.map((result) => result.refetch());
-    return <FetchedContent result={{ ...unloadedResult, refetch }}>{() => null}</FetchedContent>;
+    const refetchLists = (): unknown => results.map((result) => result.refetch());
+    return (
+      <FetchedContent result={{ ...unloadedResult, refetch: refetchLists }}>
+        {() => null}
+      </FetchedContent>
+    );
   }
 
   const filledSections = sections.filter(({ result }) => result.data?.length);

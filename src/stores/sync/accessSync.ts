@@ -1,3 +1,4 @@
+import { getFloorVenueIds } from '@floorcall/domain/memberships/access';
 import { isSessionRevoked } from '@floorcall/domain/memberships/permissions';
 import type { Membership } from '@floorcall/domain/memberships/types';
 import { compareNaturally } from '@floorcall/domain/text/format';
@@ -69,12 +70,17 @@ export function startAccessSync(services: Services, identity: Identity): () => v
     if (results.some(({ status }) => status === 'loading' || status === 'denied')) return;
     if (useSessionStore.getState().signOutReason) return;
 
-    setAccess({
+    const access = {
       profile: profileResult.documents.get(identity.userId) ?? createUser(identity),
       memberships,
       organizations: sortByName(organizationResults),
       venues: sortByName(venueResults),
-    });
+    };
+    // The lobby board stands in public, so losing its venue must not reveal the staff screens.
+    const { isDisplayMode, currentVenueId } = useSessionStore.getState();
+    if (isDisplayMode && !getFloorVenueIds(access).some((venueId) => venueId === currentVenueId))
+      endSession();
+    else setAccess(access);
   }
 
   function handleMemberships(): void {

@@ -176,6 +176,28 @@ describe('the lobby board', () => {
     expect(await screen.findByText(/stale since/)).toBeOnTheScreen();
   });
 
+  it('signs out instead of showing another venue when its own is withdrawn', async () => {
+    const room = await createRoom(remoteAccounts);
+    const otherVenueId = await room.createVenue();
+    const supervisor = await room.addStaff('supervisor', {
+      venueIds: [room.venueId, otherVenueId],
+    });
+    await launchApp(supervisor);
+    await openTab('Waitlist');
+    await pressControl('Show the lobby board');
+    await pressControl('Show the board');
+    await findButton('Leave the lobby board');
+
+    await room.owner.executeCommand('updateMembership', {
+      organizationId: room.organizationId,
+      membershipId: supervisor.membershipId,
+      role: 'supervisor',
+      venueIds: [otherVenueId],
+    });
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
+
   it('signs out when it is left', async () => {
     await openBoard();
 

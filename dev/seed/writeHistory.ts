@@ -11,8 +11,8 @@ import type { LocalBackend } from '../backend/LocalBackend';
 import { createRandom } from './random';
 import { createEmptyRecords, createSyntheticDay, type SyntheticVenue } from './syntheticDay';
 
-/** A commit holds at most 10 MB, and a busy day’s statistics are about 50 KB. */
-const WRITES_PER_BATCH = 100;
+/** The emulator takes commits of up to 4 MB, and a busy day’s statistics are about 50 KB. */
+const WRITES_PER_BATCH = 50;
 /** The share of the guests who can come on the first and on the last day. New guests keep appearing. */
 const FIRST_GUEST_SHARE = 0.66;
 const LAST_GUEST_SHARE = 0.96;

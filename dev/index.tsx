@@ -43,4 +43,7 @@ const services: Services = {
   SignInFooter: TestLoginPicker,
 };
 
+// A hidden toast waits below the screen's edge, where a browser would scroll to it.
+if (isBrowser) document.getElementById('root')?.style.setProperty('overflow', 'clip');
+
 registerRootComponent(() => <App services={services} />);

@@ -6,7 +6,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -43,7 +42,7 @@ export function App({ services }: { services: Services }): ReactNode {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
@@ -60,8 +59,3 @@ export function App({ services }: { services: Services }): ReactNode {
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({
-  // A hidden toast waits below the screen's edge.
-  root: { flex: 1, overflow: 'hidden' },
-});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { hideToast } from '../components/toast';
 import { useConfirmationStore, type Confirmation } from '../stores/confirmationStore';
 
 /** Returns a function that asks a question in a sheet and resolves to true if the user agrees. */
@@ -9,6 +10,8 @@ export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
     new Promise((resolve) => {
       useConfirmationStore.getState().request?.resolve(false);
       useConfirmationStore.setState({ request: { confirmation, resolve } });
+      // A toast would cover the confirm button.
+      hideToast();
       navigation.navigate('Confirm');
     });
 }

@@ -1,7 +1,9 @@
 import { EMPTY_FLOOR, type Floor } from '@floorcall/domain/floor/types';
 
+import type { DatabaseQuery } from '../../src/services/database';
 import type { ListenerRegistry } from '../../src/services/ListenerRegistry';
-import { getFloorQueries } from '../../src/stores/sync/floorQueries';
+
+export type FloorQueries = Partial<Record<keyof Floor, DatabaseQuery>>;
 
 export interface FloorObserver {
   getFloor(): Floor;
@@ -11,30 +13,29 @@ export interface FloorObserver {
   stop(): void;
 }
 
-/** Listens as the app does: to the whole venue subscription, or only to `partNames`. */
-export function observeFloor(
-  listeners: ListenerRegistry,
-  venueId: string,
-  partNames = Object.keys(EMPTY_FLOOR) as (keyof Floor)[],
-): FloorObserver {
-  const queries = getFloorQueries(venueId);
+/** Listens as the app does. A part of the floor without a query stays empty. */
+export function observeFloor(listeners: ListenerRegistry, queries: FloorQueries): FloorObserver {
   const waiters = new Set<() => void>();
-  const stopFunctions = partNames.map((name) =>
-    listeners.subscribe(queries[name], () => waiters.forEach((checkFloor) => checkFloor())),
+  const stopFunctions = Object.values(queries).map((query) =>
+    listeners.subscribe(query, () => waiters.forEach((checkFloor) => checkFloor())),
   );
 
   function getFloor(): Floor {
     return {
       ...EMPTY_FLOOR,
       ...Object.fromEntries(
-        partNames.map((name) => [name, listeners.getResult(queries[name]).documents]),
+        Object.entries(queries).map(([name, query]) => [
+          name,
+          listeners.getResult(query).documents,
+        ]),
       ),
     };
   }
 
   return {
     getFloor,
-    isLive: () => partNames.every((name) => listeners.getResult(queries[name]).status === 'live'),
+    isLive: () =>
+      Object.values(queries).every((query) => listeners.getResult(query).status === 'live'),
     stop: () => stopFunctions.forEach((stopListener) => stopListener()),
     waitUntil: (isReached, timeoutMs) =>
       new Promise((resolve) => {

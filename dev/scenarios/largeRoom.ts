@@ -111,6 +111,26 @@ export async function createLargeRoom(backend: LocalBackend, size: RoomSize): Pr
   return { organizationId, venueId, owner, supervisors, dealers, tableIds, guestIds };
 }
 
+/** Lists new guests for the first table's game, and returns their entries' ids. */
+export async function fillWaitlist(
+  { owner, venueId }: LargeRoom,
+  entryCount: number,
+): Promise<string[]> {
+  const results = await runConcurrently(entryCount, async (index) => {
+    const { guestId } = await owner.executeCommand('createGuest', {
+      venueId,
+      firstName: 'Waiting',
+      lastName: `Player${index}`,
+    });
+    return owner.executeCommand('addWaitlistEntries', {
+      venueId,
+      guestId,
+      waitlistKeys: [getTableGame(0)],
+    });
+  });
+  return results.flatMap(({ entryIds }) => entryIds);
+}
+
 export function getTableGame(tableIndex: number): GameStakes {
   return ROOM_GAMES[tableIndex % ROOM_GAMES.length] as GameStakes;
 }

@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/layout';
@@ -8,14 +12,25 @@ import { useColors } from '../theme/useTheme';
 
 import { Screen, scrollStyles, type ScreenProps } from './Screen';
 
+interface FormScreenProps extends Omit<ScreenProps, 'isWide'> {
+  /** Lets a sortable list scroll the form during a drag. */
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A Screen whose focused field and `footer` stay above the keyboard. */
-export function FormScreen({ header, children, footer }: ScreenProps): ReactNode {
+export function FormScreen({
+  header,
+  children,
+  footer,
+  scrollViewRef,
+}: FormScreenProps): ReactNode {
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={scrollStyles.view}

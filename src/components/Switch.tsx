@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch as NativeSwitch } from 'react-native';
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
 
 import { mixColors } from '../theme/colors';
 import { useColors } from '../theme/useTheme';
@@ -17,7 +17,8 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
   const offColor = mixColors(colors.textSecondary, colors.surface, 0.45);
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={(nextValue) => void onChange(nextValue)}
       disabled={isDisabled}
@@ -25,6 +26,12 @@ export function Switch({ label, value, onChange, isDisabled }: SwitchProps): Rea
       ios_backgroundColor={offColor}
       thumbColor="#FFFFFF"
       hitSlop={10}
+      style={styles.switch}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is `flex-start`, which puts the switch at the top of its row.
+  switch: { alignSelf: 'auto' },
+});

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { InviteLinkHandler } from '../features/memberships/InviteLinkHandler';
 import { useColors, useColorSchemeName } from '../theme/useTheme';
 
+import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation(): ReactNode {
@@ -21,7 +22,7 @@ export function AppNavigation(): ReactNode {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <RootNavigator />
       <InviteLinkHandler />
     </NavigationContainer>

@@ -9,6 +9,7 @@ import { createBackendServices } from './src/services/firebase/backendServices';
 import { initializeFirebase } from './src/services/firebase/initializeFirebase';
 import { createPhonePersistence } from './src/services/firebase/phonePersistence';
 import { readAppConfig } from './src/services/phone/config';
+import { startNativeAppearanceSync } from './src/services/phone/nativeAppearance';
 import { PhoneDateTimePicker } from './src/services/phone/PhoneDateTimePicker';
 import { phoneFiles } from './src/services/phone/phoneFiles';
 import { phonePushGateway } from './src/services/phone/phonePushGateway';
@@ -28,4 +29,5 @@ const services: Services = {
   DateTimePicker: PhoneDateTimePicker,
 };
 
+startNativeAppearanceSync();
 registerRootComponent(() => createElement(App, { services }));

@@ -7,12 +7,15 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+import { navigationRef } from '../src/navigation/navigationRef';
 import { createBackendServices } from '../src/services/firebase/backendServices';
 import { createPhonePersistence } from '../src/services/firebase/phonePersistence';
+import { startNativeAppearanceSync } from '../src/services/phone/nativeAppearance';
 import { PhoneDateTimePicker } from '../src/services/phone/PhoneDateTimePicker';
 import { phoneFiles } from '../src/services/phone/phoneFiles';
 import type { Services } from '../src/services/services';
 
+import { applyBrowserStyles } from './browser/applyBrowserStyles';
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserFiles } from './browser/browserFiles';
 import { connectEmulators } from './connectEmulators';
@@ -31,8 +34,8 @@ const handles = connectEmulators(
 );
 
 const fakePushGateway = createFakePushGateway(address);
-// Lets browser tests and the developer console read and deliver notifications.
-Object.assign(globalThis, { fakePushGateway });
+// Lets browser tests and the developer console deliver notifications and open screens.
+Object.assign(globalThis, { fakePushGateway, navigationRef });
 
 const services: Services = {
   ...createBackendServices(handles, randomUUID),
@@ -43,7 +46,7 @@ const services: Services = {
   SignInFooter: TestLoginPicker,
 };
 
-// A hidden toast waits below the screen's edge, where a browser would scroll to it.
-if (isBrowser) document.getElementById('root')?.style.setProperty('overflow', 'clip');
+if (isBrowser) applyBrowserStyles();
+else startNativeAppearanceSync();
 
 registerRootComponent(() => <App services={services} />);

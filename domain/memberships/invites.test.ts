@@ -53,6 +53,8 @@ describe('matchesInvitedEmail', () => {
   it.each([
     ['Noor@Example.com', true],
     ['x7k2@privaterelay.appleid.com', true],
+    ['x7k2@private.icloud.com', true],
+    ['other@icloud.com', false],
     ['other@example.com', false],
     ['', false],
   ])('answers %p with %p', (accountEmail, expected) => {

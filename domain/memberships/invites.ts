@@ -45,10 +45,13 @@ export function parseInviteCode(text: string): string {
   return normalizeInviteCode(findLinkedInviteCode(text) ?? text);
 }
 
+/** Sign in with Apple issues relay addresses on both domains. */
+const APPLE_RELAY_PATTERN = /@(privaterelay\.appleid|private\.icloud)\.com$/;
+
 /** Apple's private relay hides the address that the invite was sent to. */
 export function matchesInvitedEmail(accountEmail: string, invitedEmail: string): boolean {
   const email = accountEmail.toLowerCase();
-  return email === invitedEmail || email.endsWith('@privaterelay.appleid.com');
+  return email === invitedEmail || APPLE_RELAY_PATTERN.test(email);
 }
 
 export function isInvited(membership: Membership | undefined): membership is InvitedMembership {

@@ -1,6 +1,8 @@
 import {
+  booleanSchema,
   createEnumSchema,
   createIntegerSchema,
+  createListSchema,
   createObjectSchema,
   createTextSchema,
   idSchema,
@@ -27,6 +29,10 @@ export const tableCommandSchemas = {
   openTable: venueInputSchema.concat(tableFieldsSchema),
   updateTable: tableInputSchema.concat(tableFieldsSchema.partial()),
   closeTable: tableInputSchema,
+  endGame: tableInputSchema.shape({
+    guestIds: createListSchema(idSchema, MAX_SEATS),
+    shouldCheckOut: booleanSchema,
+  }),
   removeTable: tableInputSchema,
   markTableBreaking: tableInputSchema,
   resumeTable: tableInputSchema,

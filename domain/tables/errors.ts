@@ -7,6 +7,8 @@ export const tableErrorMessages = {
   tableNotClosed: ({ label }) => `${label} is open. Close it first.`,
   tableNotEmpty: ({ label, seatedCount }) =>
     `${label} still has ${formatCount(Number(seatedCount), 'player')}. Move or unseat everyone before closing it.`,
+  tablePlayersChanged: ({ label }) =>
+    `Someone just sat down at ${label}. Check the table and try again.`,
   tableLabelInUse: ({ label }) => `${label} is already open. Choose another label.`,
   tableLabelOnClosedTable: ({ label }) =>
     `A closed table is already called ${label}. Choose another label, or remove that table.`,

@@ -65,6 +65,21 @@ export function checkTableClosing(table: Table, seatedCount: number): DomainErro
   });
 }
 
+/** Refuses to end a game that has a player whom staff did not confirm. */
+export function checkGameEnding(
+  table: Table,
+  seatedGuestIds: readonly string[],
+  confirmedGuestIds: readonly string[],
+): DomainError | null {
+  const newGuestId = seatedGuestIds.find((guestId) => !confirmedGuestIds.includes(guestId));
+  if (!newGuestId) return checkTableRunning(table);
+  return new DomainError(
+    'tablePlayersChanged',
+    `guestIds lacks guestId ${newGuestId} of tableId ${table.id}`,
+    { label: table.label },
+  );
+}
+
 export function checkMaxSeats(maxSeats: number, seats: readonly Seat[]): DomainError | null {
   const seatNo = Math.max(0, ...seats.map((seat) => seat.seatNo));
   if (seatNo <= maxSeats) return null;

@@ -38,6 +38,12 @@ export async function runSeatingSteps(scenario: Scenario): Promise<void> {
     assignments,
     waitlistedGuestIds: [],
   });
+  await owner.executeCommand('endGame', {
+    venueId,
+    tableId: otherTableId,
+    guestIds: [guestId, otherGuestId],
+    shouldCheckOut: true,
+  });
   const emptyTable = { venueId, tableId: await openTable(scenario, 'S4') };
   await owner.executeCommand('closeTable', emptyTable);
   await owner.executeCommand('removeTable', emptyTable);

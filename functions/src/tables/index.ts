@@ -1,4 +1,5 @@
 import { closeTable } from './closeTable';
+import { endGame } from './endGame';
 import { openTable } from './openTable';
 import { removeTable } from './removeTable';
 import { setMainTable } from './setMainTable';
@@ -9,6 +10,7 @@ export const tableCommands = {
   openTable,
   updateTable,
   closeTable,
+  endGame,
   removeTable,
   markTableBreaking,
   resumeTable,

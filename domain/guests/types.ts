@@ -1,4 +1,4 @@
-import type { GuestSeat } from '../seating/types';
+import type { GuestSeat, PreviousSeat } from '../seating/types';
 import type { GameStakes } from '../tables/types';
 import type { CalendarDate, EpochMs } from '../time/types';
 
@@ -46,7 +46,7 @@ export interface Guest extends GuestProfile, GuestIndexFields {
   restriction: GuestRestriction | null;
   seat: GuestSeat | null;
   /** The seat that `unseatGuest` last freed, kept for `restoreSeat`. */
-  previousSeat: GuestSeat | null;
+  previousSeat: PreviousSeat | null;
   openAttendance: { id: string; checkInAt: EpochMs } | null;
   activeEntries: GuestEntry[];
   /** The cutoff closed the guest's check-in while they were seated or listed. */

@@ -30,6 +30,12 @@ export interface GuestSeat extends SeatLocation {
   sessionId: string;
 }
 
+/** What `restoreSeat` gives back. */
+export interface PreviousSeat extends GuestSeat {
+  /** The request that the unseating ended, if there was one. */
+  transferRequest?: TransferRequest;
+}
+
 /** A period in which a guest held one seat in one game. Breaks count as seated. */
 export interface SeatSession extends SeatLocation, GameStakes {
   id: string;

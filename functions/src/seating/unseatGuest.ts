@@ -9,12 +9,16 @@ import { releaseSeat } from './seatWrites';
 
 export const unseatGuest: VenueCommand<'unseatGuest'> = {
   permission: 'operateFloor',
-  getPrefetchRefs: (refs, { guestId }) => [refs.guests.doc(guestId)],
+  getPrefetchRefs: (refs, { guestId }) => [
+    refs.guests.doc(guestId),
+    refs.transferRequests.doc(guestId),
+  ],
   async execute(context, { guestId }) {
     const guest = await loadGuest(context, guestId);
     const seat = getRequiredSeat(guest);
-
-    saveGuest(context, { ...releaseSeat(context, guest), previousSeat: seat });
+    const transferRequest = await context.reader.get(context.refs.transferRequests.doc(guestId));
+    const previousSeat = transferRequest ? { ...seat, transferRequest } : seat;
+    saveGuest(context, { ...releaseSeat(context, guest), previousSeat });
     return { activity: createSeatActivity('guestUnseated', guestId, seat) };
   },
 };

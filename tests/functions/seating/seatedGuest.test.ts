@@ -32,6 +32,29 @@ describe('unseatGuest and restoreSeat', () => {
     expect((await room.readGuest(guestId))?.seat).toMatchObject({ tableId, seatNo: 4, seatedAt });
   });
 
+  it('restores the transfer request with its turn', async () => {
+    const { guestId, otherTableId, ...room } = await createRoomWithPlayer();
+    await room.execute('createTransferRequest', { guestId, toTableId: otherTableId });
+    const request = await room.readTransferRequest(guestId);
+    room.backend.advanceTime(MINUTE_MS);
+    await room.execute('unseatGuest', { guestId });
+
+    await room.execute('restoreSeat', { guestId });
+
+    expect(await room.readTransferRequest(guestId)).toEqual(request);
+  });
+
+  it('restores no transfer request for a table that has closed since', async () => {
+    const { guestId, otherTableId, ...room } = await createRoomWithPlayer();
+    await room.execute('createTransferRequest', { guestId, toTableId: otherTableId });
+    await room.execute('unseatGuest', { guestId });
+    await room.execute('closeTable', { tableId: otherTableId });
+
+    await room.execute('restoreSeat', { guestId });
+
+    expect(await room.readTransferRequest(guestId)).toBeUndefined();
+  });
+
   it('logs the new check-in of a guest who is restored after the cutoff', async () => {
     const { guestId, ...room } = await createRoomWithPlayer();
     room.backend.setTime('2027-01-11T06:10:00-05:00');

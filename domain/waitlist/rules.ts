@@ -1,3 +1,4 @@
+import { isInRoom } from '../attendance/rules';
 import { DomainError } from '../errors/DomainError';
 import type { Guest, GuestEntry } from '../guests/types';
 import { formatGame, isSameGame } from '../tables/games';
@@ -61,7 +62,7 @@ export function getArrivalDeadline(
   settings: VenueSettings,
   now: EpochMs,
 ): EpochMs | null {
-  return isGuestInRoom(guest) ? null : now + settings.arrivalTimeoutMinutes * MINUTE_MS;
+  return isInRoom(guest) ? null : now + settings.arrivalTimeoutMinutes * MINUTE_MS;
 }
 
 export function isArrivalOverdue(
@@ -149,7 +150,7 @@ export function checkEntryRestorable(
       `guestId ${guest.id} was seated after closedAt ${closedAt}`,
     );
   }
-  if (hasArrived(entry) && !isGuestInRoom(guest)) {
+  if (hasArrived(entry) && !isInRoom(guest)) {
     return new DomainError('entryNotRestorable', `guestId ${guest.id} is checked out`);
   }
   return null;

@@ -3,6 +3,7 @@ import type {
   DocumentReference,
   Firestore,
   Query,
+  Timestamp,
   Transaction,
 } from 'firebase-admin/firestore';
 
@@ -20,6 +21,7 @@ const INDEX_ENTRIES_PER_READ = 1000;
  */
 export class DocumentReader {
   private readonly documentsByPath = new Map<string, DocumentData | undefined>();
+  private readonly updateTimesByPath = new Map<string, Timestamp | undefined>();
 
   /** Without `transaction`, reads take no locks and may be outdated by the time of a write. */
   constructor(
@@ -38,7 +40,17 @@ export class DocumentReader {
       ? this.transaction.getAll(...missingRefs)
       : this.firestore.getAll(...missingRefs));
     this.usage.readCount += snapshots.length;
-    for (const snapshot of snapshots) this.documentsByPath.set(snapshot.ref.path, snapshot.data());
+    for (const snapshot of snapshots) {
+      this.documentsByPath.set(snapshot.ref.path, snapshot.data());
+      this.updateTimesByPath.set(snapshot.ref.path, snapshot.updateTime);
+    }
+  }
+
+  /** Identifies the version of a document that this reader has fetched. */
+  getUpdateTime(ref: DocumentReference<unknown>): Timestamp {
+    const updateTime = this.updateTimesByPath.get(ref.path);
+    if (!updateTime) throw new Error(`${ref.path} is missing or was not fetched`);
+    return updateTime;
   }
 
   async get<Data>(ref: DocumentReference<Data>): Promise<Data | undefined> {

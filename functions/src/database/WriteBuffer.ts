@@ -3,6 +3,7 @@ import {
   FieldValue,
   type DocumentData,
   type DocumentReference,
+  type Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
 
@@ -21,6 +22,11 @@ export class WriteBuffer {
 
   private readonly operations: ((transaction: Transaction) => void)[] = [];
   private readonly counterChangesByPath = new Map<string, CounterChanges>();
+  private readonly requiredUpdateTimesByPath = new Map<string, Timestamp>();
+
+  get hasPrecondition(): boolean {
+    return this.requiredUpdateTimesByPath.size > 0;
+  }
 
   set<Data>(ref: DocumentReference<Data>, data: NoInfer<Data>): void {
     this.operations.push((transaction) =>
@@ -29,9 +35,19 @@ export class WriteBuffer {
   }
 
   update<Data>(ref: DocumentReference<Data>, changes: Partial<NoInfer<Data>>): void {
-    this.operations.push((transaction) =>
-      transaction.update(ref as DocumentReference, changes as DocumentData),
-    );
+    this.operations.push((transaction) => {
+      const lastUpdateTime = this.requiredUpdateTimesByPath.get(ref.path);
+      const precondition = lastUpdateTime ? { lastUpdateTime } : { exists: true };
+      transaction.update(ref as DocumentReference, changes as DocumentData, precondition);
+    });
+  }
+
+  /**
+   * Makes an update or increment of `ref` fail if the document has changed since `updateTime`.
+   * Unlike a lock, this delays no other transaction.
+   */
+  requireUnchanged(ref: DocumentReference<unknown>, updateTime: Timestamp): void {
+    this.requiredUpdateTimesByPath.set(ref.path, updateTime);
   }
 
   delete(ref: DocumentReference<unknown>): void {

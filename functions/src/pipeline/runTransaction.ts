@@ -9,6 +9,9 @@ import { runIsolated } from './runIsolated';
 
 type AfterCommitTask = (context: Context) => Promise<void>;
 
+/** Firestore retries an aborted transaction by itself, but not one whose precondition failed. */
+const MAX_PRECONDITION_ATTEMPTS = 5;
+
 function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === status;
 }
@@ -28,6 +31,7 @@ async function runAfterCommitTasks(context: Context, tasks: AfterCommitTask[]): 
 export async function runTransaction<Base extends Context, Result>(
   context: Base,
   operation: (context: Base & WriteContext) => Promise<Result> | Result,
+  attemptNumber = 1,
 ): Promise<Result> {
   const { firestore, getCurrentTime } = context.dependencies;
   let writes = new WriteBuffer();
@@ -39,7 +43,7 @@ export async function runTransaction<Base extends Context, Result>(
         ...context,
         now: getCurrentTime(),
         reader: new DocumentReader(firestore, context.usage, transaction),
-        lockFreeReader: context.reader,
+        lockFreeReader: new DocumentReader(firestore, context.usage),
         writes,
         afterCommit: (task: AfterCommitTask) => tasks.push(task),
       });
@@ -51,8 +55,13 @@ export async function runTransaction<Base extends Context, Result>(
   } catch (error) {
     if (writes.claimError && hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS))
       throw writes.claimError;
-    if (hasGrpcStatus(error, GrpcStatus.ABORTED)) {
-      throw new DomainError('contention', 'transaction aborted on every attempt');
+    const isOutdated =
+      writes.hasPrecondition && hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION);
+    if (isOutdated && attemptNumber < MAX_PRECONDITION_ATTEMPTS) {
+      return runTransaction(context, operation, attemptNumber + 1);
+    }
+    if (isOutdated || hasGrpcStatus(error, GrpcStatus.ABORTED)) {
+      throw new DomainError('contention', 'transaction conflicted on every attempt');
     }
     throw error;
   }

@@ -1,7 +1,7 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { getSummaryKey } from '@floorcall/domain/tables/games';
 import type { GameStakes } from '@floorcall/domain/tables/types';
-import { isEntryActive } from '@floorcall/domain/waitlist/rules';
+import { isEntryActive, MAX_ENTRIES_PER_LIST } from '@floorcall/domain/waitlist/rules';
 import {
   ACTIVE_ENTRY_STATUSES,
   type WaitlistCounters,
@@ -11,6 +11,9 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { VenueRefs } from '../database/refs';
 import type { VenueContext, VenueWriteContext } from '../pipeline/context';
+
+/** More additions to one list than a venue's staff can have in progress at once. */
+const MAX_SIMULTANEOUS_ADDITIONS = 30;
 
 export async function loadActiveEntry(
   { reader, refs }: VenueContext,
@@ -45,10 +48,21 @@ export async function loadWaitlistCounters({
   return { entryCounts: summary?.entryCounts ?? {}, appendCount: summary?.appendCount ?? 0 };
 }
 
+/**
+ * Counts the entries of a list that the transaction adds to. If the list is nearly full, the
+ * transaction commits only while the count is current, so that simultaneous additions cannot pass
+ * the limit.
+ */
 export async function countListEntries(
   context: VenueWriteContext,
   game: GameStakes,
 ): Promise<number> {
+  const { lockFreeReader, rootRefs, venue, writes } = context;
   const { entryCounts } = await loadWaitlistCounters(context);
-  return entryCounts[getSummaryKey(game)] ?? 0;
+  const entryCount = entryCounts[getSummaryKey(game)] ?? 0;
+  if (entryCount >= MAX_ENTRIES_PER_LIST - MAX_SIMULTANEOUS_ADDITIONS) {
+    const summaryRef = rootRefs.venueSummaries.doc(venue.id);
+    writes.requireUnchanged(summaryRef, lockFreeReader.getUpdateTime(summaryRef));
+  }
+  return entryCount;
 }

@@ -1,7 +1,7 @@
+import { isInRoom } from '@floorcall/domain/attendance/rules';
 import type { Guest, GuestEntry } from '@floorcall/domain/guests/types';
 import { isSameGame } from '@floorcall/domain/tables/games';
 import type { GameStakes } from '@floorcall/domain/tables/types';
-import { isGuestInRoom } from '@floorcall/domain/waitlist/rules';
 import type { RemovalReason, WaitlistEntry } from '@floorcall/domain/waitlist/types';
 
 import type { VenueWriteContext } from '../pipeline/context';
@@ -41,7 +41,7 @@ export function addEntry(
 /** Returns a removed entry to its list, as waiting. */
 export function reopenEntry(context: VenueWriteContext, guest: Guest, entry: WaitlistEntry): Guest {
   const { id, game, stakesLabel } = entry;
-  const arrivalDeadlineAt = isGuestInRoom(guest) ? null : entry.arrivalDeadlineAt;
+  const arrivalDeadlineAt = isInRoom(guest) ? null : entry.arrivalDeadlineAt;
   context.writes.update(context.refs.waitlist.doc(id), {
     status: 'waiting',
     calledAt: null,

@@ -3,6 +3,7 @@ import { getListEntries } from '@floorcall/domain/waitlist/rules';
 import { readDocuments } from '../../support/documents';
 import { createTableRoom } from '../../support/tableRoom';
 import { addWaitingGuest, HOLDEM, OMAHA } from '../../support/waitingGuests';
+import { fillList } from '../../support/waitlistBackend';
 
 /** Three players at T1, and a draw that moves the first to T2 seat 5 and lists the third, then the second. */
 async function createRoomWithDraw() {
@@ -53,6 +54,17 @@ describe('redistributeGuests', () => {
     await room.execute('redistributeGuests', room.draw);
 
     expect(await room.readListedGuestIds()).toEqual([room.thirdId, room.secondId, waitingId]);
+  });
+
+  it('lists the players left over even when the list is full', async () => {
+    const room = await createRoomWithDraw();
+    await fillList(room.backend, room.venueId, 300);
+
+    await room.execute('redistributeGuests', room.draw);
+
+    const guestIds = await room.readListedGuestIds();
+    expect(guestIds.slice(0, 2)).toEqual([room.thirdId, room.secondId]);
+    expect(guestIds).toHaveLength(302);
   });
 
   it('moves the entry of a player who is already on the list, instead of adding another', async () => {

@@ -2,6 +2,7 @@ import { getSummaryKey } from '@floorcall/domain/tables/games';
 import { HOUR_MS } from '@floorcall/domain/time/types';
 
 import { findInvariantViolations } from '../../support/invariants';
+import { getOutcomes } from '../../support/tableRoom';
 import { createTestRoom } from '../../support/testBackend';
 import { fillList, readEntry, readListNames } from '../../support/waitlistBackend';
 import {
@@ -114,6 +115,16 @@ describe('addWaitlistEntries', () => {
     });
   });
 
+  it('gives a list’s last two positions to two of three simultaneous additions', async () => {
+    const room = await createTestRoom();
+    await fillList(room.backend, room.venueId, 298);
+    const guestIds = [await room.createGuest(), await room.createGuest(), await room.createGuest()];
+
+    const outcomes = await getOutcomes(guestIds.map((guestId) => listGuest(room, guestId)));
+
+    expect(outcomes).toEqual(['applied', 'applied', 'waitlistFull']);
+  });
+
   it('rejects an empty choice of lists', async () => {
     const room = await createTestRoom();
 
@@ -170,6 +181,16 @@ describe('a call-in', () => {
     const room = await createTestRoom();
     const guestId = await room.createGuest();
     await room.owner.executeCommand('checkInGuest', { venueId: room.venueId, guestId });
+
+    const ana = await listGuest(room, guestId, { isCallIn: true });
+
+    expect((await readEntry(room, ana)).arrivalDeadlineAt).toBeNull();
+  });
+
+  it('is an ordinary entry for a guest who has waited in the room since before the cutoff', async () => {
+    const room = await createTestRoom({ time: '2027-03-02T05:50:00-05:00' });
+    const { guestId } = await listNewGuest(room, 'Ana', { waitlistKeys: [OMAHA] });
+    room.backend.advanceTime(HOUR_MS);
 
     const ana = await listGuest(room, guestId, { isCallIn: true });
 

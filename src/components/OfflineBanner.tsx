@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { getServerTime } from '../stores/clockStore';
 import { useConnectionStore, useIsOffline } from '../stores/connectionStore';
+import { useDealerStore } from '../stores/dealerStore';
 import { useFloorStore } from '../stores/floorStore';
 import { selectCurrentVenue, useSessionStore } from '../stores/sessionStore';
 
@@ -21,7 +22,9 @@ function formatStaleTime(time: EpochMs, timeZone: string): string {
 export function OfflineBanner(): ReactNode {
   const isOffline = useIsOffline();
   const disconnectedAt = useConnectionStore((state) => state.disconnectedAt);
-  const staleSince = useFloorStore((floor) => floor.savedAt) ?? disconnectedAt;
+  const floorSavedAt = useFloorStore((floor) => floor.savedAt);
+  const dealerSavedAt = useDealerStore((workspace) => workspace.savedAt);
+  const staleSince = floorSavedAt ?? dealerSavedAt ?? disconnectedAt;
   const timeZone = useSessionStore(
     (state) => (selectCurrentVenue(state) ?? state.access?.venues[0])?.timeZone,
   );

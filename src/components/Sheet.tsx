@@ -63,8 +63,10 @@ export function Sheet({
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) closeSheet();
+      const isDismissed = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      const targetOffset = isDismissed ? translationY + ENTRY_OFFSET : 0;
+      offset.set(withTiming(targetOffset, { duration: MOTION_DURATION_MS }));
+      if (isDismissed) closeSheet();
     });
 
   return (

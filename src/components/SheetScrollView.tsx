@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { spacing } from '../theme/layout';
 
@@ -12,7 +13,8 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // React Native's own event comes on Android before the sheet has shrunk, when it cannot scroll yet.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         contentRef.current,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -13,18 +13,27 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
+const IsNestedContext = createContext(false);
+
 export function Text({
   variant = 'body',
   color = 'textPrimary',
   isCentered,
   isTabular,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const isNested = useContext(IsNestedContext);
+  // Android applies a nested text's line height to the whole line, which clips larger text beside
+  // it. And a line height does not shrink with its font, so iOS can find no size that fits.
+  const omitsLineHeight = isNested || props.adjustsFontSizeToFit;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
+      // A native text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[
         typography[variant],
@@ -32,7 +41,10 @@ export function Text({
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
+        omitsLineHeight && { lineHeight: undefined },
       ]}
-    />
+    >
+      <IsNestedContext value>{children}</IsNestedContext>
+    </NativeText>
   );
 }

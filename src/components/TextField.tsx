@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { applyOpacity } from '../theme/colors';
 import { fonts, MAX_FONT_SCALE } from '../theme/typography';
 import { useColors, useColorSchemeName } from '../theme/useTheme';
 
@@ -45,10 +46,16 @@ export function TextField({
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
           keyboardAppearance={useColorSchemeName()}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          // Android paints the selection as given, and an opaque one would hide the text.
+          selectionColor={
+            Platform.OS === 'android' ? applyOpacity(colors.accent, 0.35) : colors.accent
+          }
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -47,13 +48,19 @@ export function hideToast(): void {
 
 function ToastMessage({ message, tone = 'success', action }: ToastContent): ReactNode {
   const styles = useStyles();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+
   function runAction(): void {
     hideToast();
     action?.onPress();
   }
 
   return (
-    <View testID="toast" style={[styles.toast, !action && styles.passThrough]}>
+    <View
+      testID="toast"
+      style={[styles.toast, { marginBottom: keyboardHeight }, !action && styles.passThrough]}
+    >
       <Icon name={ICONS_BY_TONE[tone]} size={22} color={tone} />
       <Text variant="bodyStrong" style={styles.message}>
         {message}
@@ -75,6 +82,8 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_CONFIG}
       animationConfig={{ type: 'timing', duration }}
+      type="message"
+      avoidKeyboard={false}
       position="bottom"
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />

@@ -6,6 +6,7 @@ import { NoVenueAccessScreen } from '../features/venues/NoVenueAccessScreen';
 import { VenueSummariesScreen } from '../features/venues/VenueSummariesScreen';
 import { useAccess, useHasPermission, useSessionStore } from '../stores/sessionStore';
 
+import { useFollowInvite } from './inviteDestination';
 import type { RouteProps } from './routes';
 import { useFollowDestination } from './venueDestination';
 import { WorkspaceTabs } from './WorkspaceTabs';
@@ -22,6 +23,7 @@ function HomeContent(): ReactNode {
 /** The bottom of the stack. It is not mounted while the lobby board shows. */
 export function HomeScreen(props: RouteProps<'Home'>): ReactNode {
   useFollowDestination(props);
+  useFollowInvite(props);
   return (
     <>
       <HomeContent />

@@ -32,7 +32,11 @@ export interface VenueDestination {
 }
 
 type ShellRouteParams = {
-  Home: NavigatorScreenParams<WorkspaceTabParams> | { destination: VenueDestination } | undefined;
+  Home:
+    | NavigatorScreenParams<WorkspaceTabParams>
+    | { destination: VenueDestination }
+    | { inviteCode: string }
+    | undefined;
   WaitlistDisplay: undefined;
   Loading: undefined;
   Confirm: undefined;

@@ -1,6 +1,6 @@
 import { DomainError } from '@floorcall/domain/errors/DomainError';
 
-import { ListenerRegistry, RELEASE_DELAY_MS } from './ListenerRegistry';
+import { ListenerRegistry, RELEASE_DELAY_MS, SNAPSHOT_TIMEOUT_MS } from './ListenerRegistry';
 
 const QUERY = { collection: 'tables', parentPath: 'venues/north' } as const;
 const TABLES = new Map([['t1', { id: 't1' }]]);
@@ -8,7 +8,9 @@ const TABLES = new Map([['t1', { id: 't1' }]]);
 /** A registry over a source whose snapshots and errors the test sends by hand. */
 function createRegistry() {
   const attempts = [];
+  const restartNetwork = jest.fn();
   const registry = new ListenerRegistry({
+    restartNetwork,
     listen(_query, sendSnapshot, sendError) {
       const attempt = { startedAt: Date.now(), isStopped: false, sendSnapshot, sendError };
       attempts.push(attempt);
@@ -25,7 +27,7 @@ function createRegistry() {
     return (attempts.at(-1).startedAt - failedAt) / 1000;
   }
 
-  return { registry, attempts, unsubscribe, measureRetryDelay };
+  return { registry, attempts, restartNetwork, unsubscribe, measureRetryDelay };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -108,5 +110,45 @@ describe('ListenerRegistry', () => {
     jest.runAllTimers();
 
     expect(attempts).toHaveLength(1);
+  });
+});
+
+describe('an expected snapshot', () => {
+  it('reconnects when it does not come', () => {
+    const { registry, restartNetwork } = createRegistry();
+
+    registry.expectSnapshot();
+    jest.advanceTimersByTime(SNAPSHOT_TIMEOUT_MS);
+
+    expect(restartNetwork).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not reconnect when it comes', () => {
+    const { registry, attempts, restartNetwork } = createRegistry();
+    registry.expectSnapshot();
+
+    attempts[0].sendSnapshot({ documents: TABLES, isFromCache: false });
+    jest.advanceTimersByTime(SNAPSHOT_TIMEOUT_MS);
+
+    expect(restartNetwork).not.toHaveBeenCalled();
+  });
+
+  it('leaves no timer once the listeners have closed', () => {
+    const { registry } = createRegistry();
+    registry.expectSnapshot();
+
+    registry.closeAll();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('follows the denial of a live listener', () => {
+    const { attempts, restartNetwork } = createRegistry();
+    attempts[0].sendSnapshot({ documents: TABLES, isFromCache: false });
+
+    attempts[0].sendError(new DomainError('noAccess', 'permission-denied'));
+    jest.advanceTimersByTime(SNAPSHOT_TIMEOUT_MS);
+
+    expect(restartNetwork).toHaveBeenCalledTimes(1);
   });
 });

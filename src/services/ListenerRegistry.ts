@@ -1,5 +1,6 @@
 import type { CollectionName, Documents } from '@floorcall/domain/collections';
 import { hasErrorCode } from '@floorcall/domain/errors/DomainError';
+import { SECOND_MS } from '@floorcall/domain/time/types';
 
 import { getBackoffDelay } from './backoff';
 import type { Database, DatabaseQuery, DatabaseSnapshot } from './database';
@@ -28,14 +29,17 @@ export const LOADING_RESULT: LiveResult<never> = {
 /** An unused listener stays open this long, since rapid resubscription can break Firestore's client. */
 export const RELEASE_DELAY_MS = 1000;
 
+export const SNAPSHOT_TIMEOUT_MS = 4 * SECOND_MS;
+
 /** Owns every Firestore listener: equal queries share one, and a failed one retries with backoff. */
 export class ListenerRegistry {
   /** Grows with every snapshot from the server; lets callers notice that listeners went silent. */
   serverSnapshotCount = 0;
 
   private readonly listenersByKey = new Map<string, Listener>();
+  private snapshotTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly database: Pick<Database, 'listen'>) {}
+  constructor(private readonly database: Pick<Database, 'listen' | 'restartNetwork'>) {}
 
   get listenerCount(): number {
     return this.listenersByKey.size;
@@ -69,8 +73,16 @@ export class ListenerRegistry {
     };
   }
 
+  /** Reconnects unless some listener hears from the server within `SNAPSHOT_TIMEOUT_MS`. */
+  expectSnapshot(): void {
+    clearTimeout(this.snapshotTimer);
+    if (this.listenerCount === 0) return;
+    this.snapshotTimer = setTimeout(() => void this.database.restartNetwork(), SNAPSHOT_TIMEOUT_MS);
+  }
+
   /** Closes every listener at once, so that no result passes from one user to the next. */
   closeAll(): void {
+    clearTimeout(this.snapshotTimer);
     for (const [key, listener] of this.listenersByKey) this.closeListener(key, listener);
   }
 
@@ -99,7 +111,10 @@ export class ListenerRegistry {
       hasServerSnapshot ||= !isFromCache;
       // Before the server has answered, a cached snapshot is empty or partial.
       if (!hasServerSnapshot) return;
-      if (!isFromCache) this.serverSnapshotCount += 1;
+      if (!isFromCache) {
+        this.serverSnapshotCount += 1;
+        clearTimeout(this.snapshotTimer);
+      }
       listener.failureCount = 0;
       this.publishResult(listener, { status: isFromCache ? 'stale' : 'live', documents });
     };
@@ -114,10 +129,14 @@ export class ListenerRegistry {
       getBackoffDelay(listener.failureCount),
     );
     listener.failureCount += 1;
-    if (hasErrorCode(error, 'noAccess'))
+    const wasLive = listener.result.status === 'live';
+    if (hasErrorCode(error, 'noAccess')) {
+      // Access is lost through a change, such as a revocation, that another listener must deliver.
+      if (wasLive && listener.subscribers.size > 0) this.expectSnapshot();
       this.publishResult(listener, { ...LOADING_RESULT, status: 'denied' });
-    else if (listener.result.status === 'live')
+    } else if (wasLive) {
       this.publishResult(listener, { ...listener.result, status: 'stale' });
+    }
   }
 
   private publishResult(listener: Listener, result: LiveResult<unknown>): void {

@@ -2,12 +2,14 @@ import { EMPTY_FLOOR, type Floor } from '@floorcall/domain/floor/types';
 import type { EpochMs } from '@floorcall/domain/time/types';
 import { create } from 'zustand';
 
-export interface FloorState extends Floor {
-  /** `saved` is the FloorSnapshot, shown until the server has answered. `idle` is no subscription. */
+export interface SubscriptionState {
+  /** `saved` is the device's copy, shown until the server has answered. `idle` is no subscription. */
   status: 'idle' | 'loading' | 'saved' | 'live' | 'denied';
   /** Set while `status` is `saved`. */
   savedAt: EpochMs | null;
 }
+
+export interface FloorState extends Floor, SubscriptionState {}
 
 export const IDLE_FLOOR_STATE: FloorState = { ...EMPTY_FLOOR, status: 'idle', savedAt: null };
 

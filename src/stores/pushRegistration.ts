@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@floorcall/domain/time/types';
+import NetInfo from '@react-native-community/netinfo';
 import * as yup from 'yup';
 import { create } from 'zustand';
 
@@ -59,7 +60,9 @@ export async function saveDeviceToken(services: Services, userId: string): Promi
   if ((await services.pushGateway.getPermission()) !== 'granted') return;
   const pushToken = await services.pushGateway.register();
   const previous = await loadRegistration();
-  if (previous && (previous.userId !== userId || previous.pushToken !== pushToken)) {
+  // A null token may be a passing failure, which must not cost this user the token that works.
+  const isTokenReplaced = pushToken !== null && pushToken !== previous?.pushToken;
+  if (previous && (previous.userId !== userId || isTokenReplaced)) {
     await services.api.executeCommand('releasePushToken', { pushToken: previous.pushToken });
   }
   if (!pushToken || useSessionStore.getState().identity?.userId !== userId) return;
@@ -69,6 +72,14 @@ export async function saveDeviceToken(services: Services, userId: string): Promi
     pushToken,
     updatedAt: getServerTime(),
   });
+}
+
+/**
+ * Run this while nobody is signed in. Android needs a network to invalidate its token, so after an
+ * offline sign-out it tries again at launch and at each change of network. Returns the function that stops.
+ */
+export function startUnregisteringDevice(pushGateway: PushGateway): () => void {
+  return NetInfo.addEventListener(() => void pushGateway.unregister());
 }
 
 /** Never rejects. A token that it could not delete is released by the next `saveDeviceToken`. */

@@ -76,6 +76,11 @@ export function selectFloorVenueId({ access, currentVenueId }: SessionState): st
   return (access && getFloorVenueIds(access).find((venueId) => venueId === currentVenueId)) ?? null;
 }
 
+/** The current venue's id, if the user is a dealer there. */
+export function selectDealerVenueId(state: SessionState): string | null {
+  return selectCurrentMembership(state)?.role === 'dealer' ? state.currentVenueId : null;
+}
+
 function requireValue<Value>(value: Value | null | undefined, name: string): Value {
   if (value == null) throw new Error(`${name} is not set on this screen`);
   return value;

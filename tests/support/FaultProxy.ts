@@ -3,6 +3,8 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 
 import { getLocalAddress, type EmulatorAddress } from '../../dev/emulatorConfig';
 
+const BAD_GATEWAY_RESPONSE = 'HTTP/1.1 502 Bad Gateway\r\nContent-Length: 0\r\n\r\n';
+
 /** Stands between one client and the Firestore and Functions emulators, on loopback, and fails on request. */
 export class FaultProxy {
   readonly address: EmulatorAddress = getLocalAddress();
@@ -10,6 +12,7 @@ export class FaultProxy {
   private readonly servers: Server[] = [];
   private readonly sockets = new Set<Socket>();
   private isReachable = true;
+  private isBadGateway = false;
   private isDroppingFunctionReply = false;
 
   static async start() {
@@ -23,6 +26,12 @@ export class FaultProxy {
   setReachable(isReachable: boolean) {
     this.isReachable = isReachable;
     if (!isReachable) this.sockets.forEach((socket) => socket.destroy());
+  }
+
+  /** Cuts open connections and answers new ones with an HTTP error, as a gateway without its backend does. */
+  failWithBadGateway() {
+    this.isBadGateway = true;
+    this.sockets.forEach((socket) => socket.destroy());
   }
 
   /** The next call reaches the function, and its connection is cut when the reply starts. */
@@ -39,6 +48,7 @@ export class FaultProxy {
     const { host, ports } = getLocalAddress();
     const server = createServer((client) => {
       if (!this.isReachable) return client.destroy();
+      if (this.isBadGateway) return client.resume().end(BAD_GATEWAY_RESPONSE);
       const upstream = connect(ports[name], host);
       for (const [socket, peer] of [
         [client, upstream],

@@ -1,43 +1,30 @@
 import type { DealerShift } from '@floorcall/domain/dealers/types';
-import { findVenueMembership } from '@floorcall/domain/memberships/access';
+import { getDealerVenueIds } from '@floorcall/domain/memberships/dealerVenues';
 import type { Table } from '@floorcall/domain/tables/types';
 import type { Venue } from '@floorcall/domain/venues/types';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
-import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { createVenueQuery, type DatabaseQuery } from '../../services/database';
 import { useServices } from '../../services/services';
+import { useDealerStore } from '../../stores/dealerStore';
 import { useAccess, useIdentity, useVenue } from '../../stores/sessionStore';
+import { getOpenShiftQuery } from '../../stores/sync/dealerQueries';
 
 export type DealerDuty =
   | { status: 'loading' | 'denied' | 'offDuty'; shift?: undefined; table?: undefined }
   | { status: 'waiting' | 'onBreak' | 'loading'; shift: DealerShift; table?: undefined }
   | { status: 'atTable'; shift: DealerShift; table: Table };
 
-function createOpenShiftQuery(venueId: string, userId: string): DatabaseQuery<'dealerShifts'> {
-  return createVenueQuery(venueId, 'dealerShifts', {
-    filters: [
-      ['userId', '==', userId],
-      ['clockOffAt', '==', null],
-    ],
-  });
-}
-
 /** The signed-in dealer's state in the current venue. */
 export function useDealerDuty(): DealerDuty {
-  const { userId } = useIdentity();
-  const venue = useVenue();
-  const shifts = useLiveQuery(createOpenShiftQuery(venue.id, userId));
-  const tables = useLiveQuery(
-    createVenueQuery(venue.id, 'tables', { filters: [['dealerUserId', '==', userId]] }),
-  );
-  const [shift] = shifts.documents.values();
+  const status = useDealerStore((state) => state.status);
+  const shift = useDealerStore((state) => state.shift);
+  const table = useDealerStore((state) => state.table);
 
-  if (shifts.status === 'loading' || shifts.status === 'denied') return { status: shifts.status };
+  if (status === 'denied') return { status };
+  if (status === 'idle' || status === 'loading') return { status: 'loading' };
   if (!shift) return { status: 'offDuty' };
   if (!shift.tableId) return { status: shift.isOnBreak ? 'onBreak' : 'waiting', shift };
   // The table comes from another listener, which may answer later.
-  const table = tables.documents.get(shift.tableId);
   return table ? { status: 'atTable', shift, table } : { status: 'loading', shift };
 }
 
@@ -47,26 +34,23 @@ export function useOtherShiftVenue(): Venue | undefined {
   const { userId } = useIdentity();
   const access = useAccess();
   const currentVenueId = useVenue().id;
-  const otherVenues = useMemo(
-    () =>
-      access.venues.filter(
-        (venue) =>
-          venue.id !== currentVenueId && findVenueMembership(access, venue)?.role === 'dealer',
-      ),
+  const otherVenueIds = useMemo(
+    () => getDealerVenueIds(access).filter((venueId) => venueId !== currentVenueId),
     [access, currentVenueId],
   );
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const unsubscribers = otherVenues.map((venue) =>
-        listeners.subscribe(createOpenShiftQuery(venue.id, userId), onChange),
+      const unsubscribers = otherVenueIds.map((venueId) =>
+        listeners.subscribe(getOpenShiftQuery(venueId, userId), onChange),
       );
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
-    [listeners, otherVenues, userId],
+    [listeners, otherVenueIds, userId],
   );
-  return useSyncExternalStore(subscribe, () =>
-    otherVenues.find(
-      (venue) => listeners.getResult(createOpenShiftQuery(venue.id, userId)).documents.size > 0,
+  const shiftVenueId = useSyncExternalStore(subscribe, () =>
+    otherVenueIds.find(
+      (venueId) => listeners.getResult(getOpenShiftQuery(venueId, userId)).documents.size > 0,
     ),
   );
+  return access.venues.find((venue) => venue.id === shiftVenueId);
 }

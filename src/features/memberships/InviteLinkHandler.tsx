@@ -1,8 +1,8 @@
 import { findLinkedInviteCode } from '@floorcall/domain/memberships/invites';
-import { useNavigation } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect, type ReactNode } from 'react';
 
+import { useOpenInvite } from '../../navigation/inviteDestination';
 import { useSessionStore } from '../../stores/sessionStore';
 
 import { usePendingInviteStore } from './pendingInviteStore';
@@ -17,7 +17,7 @@ function storeLinkedInvite(url: string | null): void {
 
 /** Opens AcceptInvite for an invite link, after sign-in if the link came before it. */
 export function InviteLinkHandler(): ReactNode {
-  const navigation = useNavigation();
+  const openInvite = useOpenInvite();
   const inviteCode = usePendingInviteStore((state) => state.inviteCode);
   const canOpenInvite = useSessionStore((state) => state.access !== null && !state.isDisplayMode);
 
@@ -30,8 +30,8 @@ export function InviteLinkHandler(): ReactNode {
   useEffect(() => {
     if (!inviteCode || !canOpenInvite) return;
     usePendingInviteStore.setState({ inviteCode: null });
-    navigation.navigate('AcceptInvite', { inviteCode });
-  }, [inviteCode, canOpenInvite, navigation]);
+    openInvite(inviteCode);
+  }, [inviteCode, canOpenInvite, openInvite]);
 
   return null;
 }

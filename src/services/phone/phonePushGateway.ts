@@ -2,6 +2,7 @@ import type { PushData } from '@floorcall/domain/notifications/types';
 import * as Notifications from 'expo-notifications';
 
 import type { IncomingPushMessage, PushGateway } from '../pushGateway';
+import { applyTimeout } from '../timeout';
 
 function convertNotification(
   notification: Notifications.Notification,
@@ -24,7 +25,9 @@ export const phonePushGateway: PushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
       const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+      if (!granted) return null;
+      // Without a network, iOS may never answer.
+      return String((await applyTimeout(Notifications.getDevicePushTokenAsync(), 'timeout')).data);
     } catch {
       // A device without push support still shows requests in the app.
       return null;

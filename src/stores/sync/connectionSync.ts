@@ -9,6 +9,9 @@ import { useConnectionStore } from '../connectionStore';
 
 import { getMembershipsQuery } from './accessQueries';
 
+// On iOS, NetInfo would otherwise poll a Google URL for a result that the app does not use.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** How long a connection attempt may last before the app calls itself offline. */
 const GRACE_PERIOD_MS = 6 * SECOND_MS;
 

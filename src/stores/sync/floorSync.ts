@@ -1,14 +1,13 @@
+import { getFloorVenueIds } from '@floorcall/domain/memberships/access';
 import { SECOND_MS } from '@floorcall/domain/time/types';
-import { AppState } from 'react-native';
 
 import type { ListenerRegistry } from '../../services/ListenerRegistry';
-import { getServerTime } from '../clockStore';
-import { useConnectionStore } from '../connectionStore';
 import { IDLE_FLOOR_STATE, useFloorStore } from '../floorStore';
 import { useSessionStore } from '../sessionStore';
 
 import { getFloorQueries } from './floorQueries';
 import { loadFloorSnapshot, saveFloorSnapshot } from './floorSnapshot';
+import { getSnapshotTime, subscribeToInterruptions } from './snapshotTiming';
 
 /** Serializing a large floor is too slow to do on every change. */
 const SAVE_INTERVAL_MS = 10 * SECOND_MS;
@@ -23,30 +22,19 @@ function startSavingFloor(userId: string, venueId: string): () => void {
     const floor = useFloorStore.getState();
     const { identity, access } = useSessionStore.getState();
     const hasAccess =
-      identity?.userId === userId && access?.venues.some((venue) => venue.id === venueId);
-    if (floor.status !== 'live' || !hasAccess) return;
-    void saveFloorSnapshot(
-      userId,
-      venueId,
-      floor,
-      useConnectionStore.getState().disconnectedAt ?? getServerTime(),
-    );
+      identity?.userId === userId && access && getFloorVenueIds(access).includes(venueId);
+    if (floor.status === 'live' && hasAccess)
+      void saveFloorSnapshot(userId, venueId, floor, getSnapshotTime());
   }
 
   const stopWatchingFloor = useFloorStore.subscribe((_floor, previousFloor) => {
     if (previousFloor.status === 'live') saveTimer ??= setTimeout(saveFloor, SAVE_INTERVAL_MS);
     else saveFloor();
   });
-  const stopWatchingConnection = useConnectionStore.subscribe(({ status }) => {
-    if (status === 'offline') saveFloor();
-  });
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') saveFloor();
-  });
+  const stopWatchingInterruptions = subscribeToInterruptions(saveFloor);
   return () => {
     stopWatchingFloor();
-    stopWatchingConnection();
-    appStateSubscription.remove();
+    stopWatchingInterruptions();
     saveFloor();
   };
 }

@@ -3,37 +3,54 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '../../services/services';
 import { useClockStore } from '../clockStore';
-import { selectFloorVenueId, setAccess, useSessionStore } from '../sessionStore';
+import { startUnregisteringDevice } from '../pushRegistration';
+import {
+  selectDealerVenueId,
+  selectFloorVenueId,
+  setAccess,
+  useSessionStore,
+  type SessionState,
+} from '../sessionStore';
 
 import { startAccessSync } from './accessSync';
 import { startConnectionSync } from './connectionSync';
+import { startDealerSync } from './dealerSync';
 import { startFloorSync } from './floorSync';
-import { loadLastVenueId, loadSessionSnapshot, startSavingSession } from './sessionSnapshot';
+import {
+  loadLastVenueId,
+  loadSavedIdentity,
+  loadSessionSnapshot,
+  startSavingSession,
+} from './sessionSnapshot';
 import { deleteSnapshots } from './userStorage';
 
-/** Runs the venue subscription of whichever venue is open, for roles that may read the floor. */
-function startCurrentFloorSync(services: Services, userId: string): () => void {
+/** Runs `startSync` for whichever venue `selectVenueId` gives. Returns the function that stops. */
+function followVenue(
+  selectVenueId: (state: SessionState) => string | null,
+  startSync: (venueId: string) => () => void,
+): () => void {
   let venueId: string | null = null;
-  let stopFloorSync: (() => void) | null = null;
+  let stopSync: (() => void) | null = null;
 
-  function followCurrentVenue(): void {
-    const nextVenueId = selectFloorVenueId(useSessionStore.getState());
+  function handleSession(state: SessionState): void {
+    const nextVenueId = selectVenueId(state);
     if (nextVenueId === venueId) return;
     venueId = nextVenueId;
-    stopFloorSync?.();
-    stopFloorSync = venueId ? startFloorSync(services.listeners, userId, venueId) : null;
+    stopSync?.();
+    stopSync = venueId ? startSync(venueId) : null;
   }
 
-  followCurrentVenue();
-  const stopWatchingSession = useSessionStore.subscribe(followCurrentVenue);
+  handleSession(useSessionStore.getState());
+  const stopWatchingSession = useSessionStore.subscribe(handleSession);
   return () => {
     stopWatchingSession();
-    stopFloorSync?.();
+    stopSync?.();
   };
 }
 
 /** Restores the saved session, then follows the server. Returns the function that stops. */
 function startUserSession(services: Services, identity: Identity): () => void {
+  const { listeners } = services;
   const { userId } = identity;
   let isStopped = false;
   let stopFunctions: (() => void)[] = [];
@@ -58,7 +75,8 @@ function startUserSession(services: Services, identity: Identity): () => void {
         startSavingSession(userId),
         startConnectionSync(services, userId),
         startAccessSync(services, identity),
-        startCurrentFloorSync(services, userId),
+        followVenue(selectFloorVenueId, (venueId) => startFloorSync(listeners, userId, venueId)),
+        followVenue(selectDealerVenueId, (venueId) => startDealerSync(listeners, userId, venueId)),
       ];
     },
   );
@@ -66,15 +84,23 @@ function startUserSession(services: Services, identity: Identity): () => void {
   return () => {
     isStopped = true;
     for (const stopSync of stopFunctions) stopSync();
-    services.listeners.closeAll();
+    listeners.closeAll();
   };
+}
+
+/** Removes what the last user left on the device. Returns the function that stops. */
+function startSignedOutSession({ pushGateway }: Services): () => void {
+  useSessionStore.setState({ isRestored: true });
+  void deleteSnapshots();
+  return startUnregisteringDevice(pushGateway);
 }
 
 /** Drives every store from the sign-in state. Returns the function that stops. */
 export function startSessionSync(services: Services, queryClient: QueryClient): () => void {
-  let stopUserSession: (() => void) | null = null;
+  let session: { identity: Identity | null; stop: () => void } | null = null;
+  let isStopped = false;
 
-  function endUserSession(): void {
+  function endSession(): void {
     // Cleared first, so that stopping the floor saves nothing for a user who has left.
     useSessionStore.setState({
       identity: null,
@@ -82,23 +108,29 @@ export function startSessionSync(services: Services, queryClient: QueryClient): 
       currentVenueId: null,
       isDisplayMode: false,
     });
-    stopUserSession?.();
-    stopUserSession = null;
+    session?.stop();
     queryClient.clear();
   }
 
+  function startSession(identity: Identity | null): void {
+    endSession();
+    const stop = identity ? startUserSession(services, identity) : startSignedOutSession(services);
+    session = { identity, stop };
+  }
+
+  // Firebase Auth reports a persisted login only after a request, which a bad network holds up
+  // for a minute. The saved session starts meanwhile, and goes on if Auth names the same user.
+  void loadSavedIdentity().then((identity) => {
+    if (identity && !session && !isStopped) startSession(identity);
+  });
   const stopWatchingIdentity = services.auth.onIdentityChanged((identity) => {
-    endUserSession();
-    if (identity) {
-      stopUserSession = startUserSession(services, identity);
-    } else {
-      useSessionStore.setState({ isRestored: true });
-      void deleteSnapshots();
-    }
+    if (!identity || identity.userId !== session?.identity?.userId) startSession(identity);
+    else if (useSessionStore.getState().identity) useSessionStore.setState({ identity });
   });
   return () => {
+    isStopped = true;
     stopWatchingIdentity();
-    endUserSession();
+    endSession();
     useSessionStore.setState(useSessionStore.getInitialState());
   };
 }

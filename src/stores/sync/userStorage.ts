@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as yup from 'yup';
 
-const SNAPSHOT_KEY_PREFIX = 'floorcall/snapshots/';
+export const SNAPSHOT_KEY_PREFIX = 'floorcall/snapshots/';
+
+/** Stored documents are checked this far and no further; a snapshot's version covers their fields. */
+export const documentSchema = yup.object({ id: yup.string().required() }).required();
 
 /** Everything under this key is a copy of server data, and is deleted at sign-out. */
 export function getSnapshotKey(userId: string, name: string): string {

@@ -5,7 +5,7 @@ import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { useSessionStore } from '../../../src/stores/sessionStore';
 import { createRoomInvite } from '../../support/invites';
 import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
-import { createRoom, createUniqueEmail, type Room } from '../../support/room';
+import { createAccount, createRoom, createUniqueEmail, type Room } from '../../support/room';
 
 async function createInviteLink(room: Room, email: string) {
   const inviteCode = await createRoomInvite(room, email, 'supervisor');
@@ -47,6 +47,18 @@ describe('an invite link', () => {
     await pressControl('Accept invite');
 
     expect(await screen.findByText('No games running')).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet, over which iOS would show the invite as a modal', async () => {
+    await launchApp(await createAccount(remoteAccounts));
+    await pressControl('Settings');
+    await pressControl(/Appearance/);
+    const sheetSubtitle = await screen.findByText('For this device');
+
+    openLink('floorcall://invite/10CD-EFGH-JKMN-PQRS');
+
+    expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+    expect(sheetSubtitle).not.toBeOnTheScreen();
   });
 
   it('is kept through account creation', async () => {

@@ -4,6 +4,7 @@ import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-nati
 import * as Notifications from 'expo-notifications';
 
 import { phonePushGateway } from '../../../src/services/phone/phonePushGateway';
+import { saveDeviceToken } from '../../../src/stores/pushRegistration';
 import { useSessionStore } from '../../../src/stores/sessionStore';
 import { signOutUser } from '../../../src/stores/signOut';
 import { launchApp, pressControl, remoteAccounts, setNetworkConnected } from '../../support/phone';
@@ -89,6 +90,33 @@ describe('push on a phone', () => {
 
     await waitForTokens(room.owner, [pushToken]);
     await waitForTokens(supervisor, []);
+  });
+
+  it('invalidates the token when the network returns after an offline sign-out', async () => {
+    const pushToken = setUpPhone('granted');
+    const supervisor = await (await createRoom(remoteAccounts)).addStaff('supervisor');
+    const { services } = await launchPhone(supervisor);
+    await waitForTokens(supervisor, [pushToken]);
+    setNetworkConnected(false);
+    await signOutUser(services);
+    await screen.findByLabelText('Email');
+    system.unregisterForNotificationsAsync.mockClear();
+
+    setNetworkConnected(true);
+
+    expect(system.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the saved token when the phone fails to give one', async () => {
+    const pushToken = setUpPhone('granted');
+    const supervisor = await (await createRoom(remoteAccounts)).addStaff('supervisor');
+    const { services } = await launchPhone(supervisor);
+    await waitForTokens(supervisor, [pushToken]);
+    system.getDevicePushTokenAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+    await saveDeviceToken(services, supervisor.userId);
+
+    await waitForTokens(supervisor, [pushToken]);
   });
 
   it('does not prompt again after a refusal', async () => {

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
+
 import { SheetScrollView } from '../../../src/components/SheetScrollView';
 import { showToast, ToastHost } from '../../../src/components/toast';
 

@@ -1,3 +1,4 @@
+import { isInRoom } from '../attendance/rules';
 import type { Attendance } from '../attendance/types';
 import { DomainError } from '../errors/DomainError';
 import type { Guest } from '../guests/types';
@@ -80,8 +81,7 @@ export function getVisitFields(
 
 /** A guest who is seated, or waiting in the room, must keep their open check-in. */
 export function checkCheckInRemoval(guest: Guest): DomainError | null {
-  const isWaitingInRoom = guest.activeEntries.some((entry) => entry.arrivalDeadlineAt === null);
-  if (!guest.seat && !isWaitingInRoom) return null;
+  if (!isInRoom({ ...guest, openAttendance: null })) return null;
   return new DomainError('checkInInUse', `guestId ${guest.id} is seated or listed`, {
     firstName: guest.firstName,
   });

@@ -21,6 +21,7 @@ import type {
   TableSums,
   WaitSums,
 } from './types';
+import { serializeVisitGuestIds } from './visits';
 
 /** Every UTC offset and daylight-saving shift is a multiple of this, so a slice lies in one hour. */
 const SLICE_MS = 15 * MINUTE_MS;
@@ -60,13 +61,11 @@ export function computeAttendanceStats(
   const visits = attendance.filter(
     (visit) => !visit.isVoided && isTimeInRange(visit.checkInAt, day),
   );
-  const visitCounts = new Map<string, number>();
-  for (const { guestId } of visits) visitCounts.set(guestId, (visitCounts.get(guestId) ?? 0) + 1);
   const checkInHours = visits.map((visit) => getClockHour(visit.checkInAt, day.timeZone));
   return {
     checkInCount: visits.length,
     newGuestCount: visits.filter((visit) => visit.isFirstVisit).length,
-    visitCountsByGuestId: Object.fromEntries(visitCounts),
+    visitGuestIds: serializeVisitGuestIds(visits.map((visit) => visit.guestId)),
     checkInCountsByHour: mapHours((hour) => checkInHours.filter((value) => value === hour).length),
   };
 }

@@ -9,7 +9,8 @@ export const insightErrorMessages = {
   exportTooLarge: ({ limit }) =>
     `An export holds up to ${formatNumber(Number(limit))} rows. Choose fewer days.`,
   attendanceNotFound: 'That record no longer exists. Go back to the register.',
-  attendanceVoided: 'This record has been voided, so it can’t be corrected.',
+  attendanceVoided:
+    'This record has been voided, so it can’t be corrected. Go back to the register.',
   checkOutBeforeCheckIn: 'The check-out is before the check-in. Check the dates and times.',
   checkOutRequired: 'This visit is over. Enter when the guest left.',
   visitInFuture: 'That time hasn’t come yet. Check the date.',

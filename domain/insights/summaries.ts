@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK } from '../time/types';
 
 import { countRangeDays, getPreviousRange, getRangeDates, isDateInRange } from './periods';
 import { addRows, getRatio, mapHours, mergeRows, sumBy, sumByHour } from './sums';
-import { computeTotals, countVisits } from './totals';
+import { computeTotals } from './totals';
 import type {
   DailyStats,
   DateRange,
@@ -18,6 +18,7 @@ import type {
   RequestStats,
   TableStats,
 } from './types';
+import { countDistinctGuests, countVisits } from './visits';
 
 export function selectDays(days: readonly DailyStats[], range: DateRange): DailyStats[] {
   return days.filter((day) => isDateInRange(day.businessDate, range));
@@ -46,10 +47,10 @@ export function summarizeRange(history: readonly DailyStats[], range: DateRange)
   const days = selectDays(history, range);
   const previousDays = selectDays(history, getPreviousRange(range));
   const finishedDays = days.filter(isDayFinished);
-  const attendanceRows = days.map(({ businessDate, checkInCount, visitCountsByGuestId }) => ({
-    businessDate,
-    checkInCount,
-    guestCount: Object.keys(visitCountsByGuestId).length,
+  const attendanceRows = days.map((day) => ({
+    businessDate: day.businessDate,
+    checkInCount: day.checkInCount,
+    guestCount: countDistinctGuests([day]),
   }));
   return {
     range,

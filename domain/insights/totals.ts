@@ -1,15 +1,6 @@
 import { getRatio, sumBy } from './sums';
 import type { DailyStats, ResponseSums, TableSums, Totals, WaitSums } from './types';
-
-/** The guests' visit counts over `days`, by guest id. */
-export function countVisits(days: readonly DailyStats[]): Map<string, number> {
-  const visitCounts = new Map<string, number>();
-  for (const day of days) {
-    for (const [guestId, visitCount] of Object.entries(day.visitCountsByGuestId))
-      visitCounts.set(guestId, (visitCounts.get(guestId) ?? 0) + visitCount);
-  }
-  return visitCounts;
-}
+import { countDistinctGuests } from './visits';
 
 export function computeTotals(days: readonly DailyStats[]): Totals {
   const games = days.flatMap((day) => day.games);
@@ -17,7 +8,7 @@ export function computeTotals(days: readonly DailyStats[]): Totals {
   const dealers = days.flatMap((day) => day.dealers);
   return {
     checkInCount: sumBy(days, (day) => day.checkInCount),
-    guestCount: countVisits(days).size,
+    guestCount: countDistinctGuests(days),
     newGuestCount: sumBy(days, (day) => day.newGuestCount),
     openMs: sumBy(games, (game) => game.openMs),
     offeredSeatMs: sumBy(games, (game) => game.offeredSeatMs),

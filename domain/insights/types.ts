@@ -74,8 +74,13 @@ export interface RequestStats extends ResponseSums {
 export interface AttendanceStats {
   checkInCount: number;
   newGuestCount: number;
-  /** Distinct guests cannot be summed over days, so their ids are kept. */
-  visitCountsByGuestId: Record<string, number>;
+  /**
+   * The guest of each check-in, since distinct guests cannot be summed over days. It is one string
+   * because Firestore decodes a map or an array many times slower. `getVisitGuestIds` reads it.
+   */
+  visitGuestIds?: string;
+  /** The earlier form of `visitGuestIds`, read only from a stored day that lacks that field. */
+  visitCountsByGuestId?: Record<string, number>;
   /** By the hour on the venue's clock, 0 to 23. */
   checkInCountsByHour: number[];
 }

@@ -1,3 +1,6 @@
+import { getVisitGuestIds } from '@floorcall/domain/insights/visits';
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { readDocument } from '../../support/documents';
 import { createJuneRoom, getJuneTime, parseCsv, readStoredDays } from '../../support/insights';
 
@@ -64,11 +67,11 @@ describe('correctAttendance', () => {
 
     await room.correctVisit(room.secondId, '07', '20:00', '22:00');
 
-    expect(await room.readDayField('visitCountsByGuestId')).toEqual([
-      {},
-      { [room.guestId]: 1 },
-      { [room.guestId]: 1 },
-      {},
+    expect((await readStoredDays(room)).map(getVisitGuestIds)).toEqual([
+      [],
+      [room.guestId],
+      [room.guestId],
+      [],
     ]);
   });
 
@@ -155,6 +158,18 @@ describe('voidAttendance', () => {
     await room.voidVisit(room.secondId);
 
     expect(await room.readDayField('checkInCount')).toEqual([0, 1, 0, 0]);
+  });
+
+  it('takes the guest out of a day that is stored with visitCountsByGuestId', async () => {
+    const room = await createVisits();
+    await room.refs.dailyStats.doc('2026-06-08').update({
+      visitGuestIds: FieldValue.delete(),
+      visitCountsByGuestId: { [room.guestId]: 1 },
+    });
+
+    await room.voidVisit(room.secondId);
+
+    expect((await room.getInsights('08')).totals.guestCount).toBe(0);
   });
 
   it('makes the next visit the first', async () => {

@@ -1,6 +1,7 @@
 import { DomainError } from '../errors/DomainError';
 
 import { hasPermission } from './permissions';
+import { includesVenue } from './team';
 import type { AccessGrant, Role, TeamEntry } from './types';
 
 export function getAssignableRoles(actorRole: Role): Role[] {
@@ -18,11 +19,9 @@ export function partitionVenueIds(
   actor: AccessGrant,
   venueIds: readonly string[],
 ): { sharedVenueIds: string[]; otherVenueIds: string[] } {
-  const isCovered = (venueId: string): boolean =>
-    actor.role === 'owner' || actor.venueIds.includes(venueId);
   return {
-    sharedVenueIds: venueIds.filter(isCovered),
-    otherVenueIds: venueIds.filter((venueId) => !isCovered(venueId)),
+    sharedVenueIds: venueIds.filter((venueId) => includesVenue(actor, venueId)),
+    otherVenueIds: venueIds.filter((venueId) => !includesVenue(actor, venueId)),
   };
 }
 

@@ -1,4 +1,5 @@
 import { findStaffName } from '@floorcall/domain/activity/names';
+import { includesVenue } from '@floorcall/domain/memberships/team';
 
 import type { VenueQuery } from '../pipeline/definitions';
 
@@ -13,7 +14,7 @@ export const getActivityStaff: VenueQuery<'getActivityStaff'> = {
       rootRefs.memberships.where('organizationId', '==', venue.organizationId),
     );
     const userIds = memberships
-      .filter(({ role, venueIds }) => role === 'owner' || venueIds.includes(venue.id))
+      .filter((membership) => includesVenue(membership, venue.id))
       .flatMap((membership) => membership.userId ?? []);
     const directory = await loadDirectory(context, { userIds });
     const staff = userIds.flatMap((userId) => {

@@ -5,8 +5,8 @@ import type { AccessGrant, Membership } from '@floorcall/domain/memberships/type
 import type { Activity } from '../activity/activityWrites';
 import type { OrganizationCommandContext } from '../pipeline/definitions';
 
-import { loadCoveredVenueIds } from './membershipReads';
-import { changeMembership, findOtherOwner } from './membershipWrites';
+import { findOtherOwner, loadCoveredVenueIds } from './membershipReads';
+import { changeMembership } from './membershipWrites';
 
 /**
  * Call it before `member` loses their role. Only an owner can remove another owner, and the

@@ -87,3 +87,19 @@ export async function loadInviteStatus(
   const inviterId = getMembershipId(invitation.organizationId, invitation.invite.invitedByUserId);
   return getInviteStatus(invitation, await reader.get(rootRefs.memberships.doc(inviterId)), now);
 }
+
+/** The longest-serving active owner of the organization, other than `membership`. */
+export async function findOtherOwner(
+  { reader, rootRefs }: Context,
+  membership: Membership,
+): Promise<Membership | undefined> {
+  const owners = await reader.query(
+    rootRefs.memberships
+      .where('organizationId', '==', membership.organizationId)
+      .where('status', '==', 'active')
+      .where('role', '==', 'owner'),
+  );
+  return owners
+    .filter((owner) => owner.id !== membership.id)
+    .sort((first, second) => first.createdAt - second.createdAt)[0];
+}

@@ -3,23 +3,9 @@ import type { Membership } from '@floorcall/domain/memberships/types';
 
 import { findOpenShift } from '../dealers/shiftReads';
 import { closeShift } from '../dealers/shiftWrites';
-import type { Context, WriteContext } from '../pipeline/context';
+import type { WriteContext } from '../pipeline/context';
 
-/** The longest-serving active owner of the organization, other than `membership`. */
-export async function findOtherOwner(
-  { reader, rootRefs }: Context,
-  membership: Membership,
-): Promise<Membership | undefined> {
-  const owners = await reader.query(
-    rootRefs.memberships
-      .where('organizationId', '==', membership.organizationId)
-      .where('status', '==', 'active')
-      .where('role', '==', 'owner'),
-  );
-  return owners
-    .filter((owner) => owner.id !== membership.id)
-    .sort((first, second) => first.createdAt - second.createdAt)[0];
-}
+import { findOtherOwner } from './membershipReads';
 
 /** Closes the member's open shift in this organization, unless `membership` still allows it. */
 async function closeUnauthorizedShift(

@@ -6,7 +6,7 @@ import { loadGuest } from '../guests/guestReads';
 import { getReservationRef } from '../guests/memberNumbers';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
-import { unlinkSeatRequests } from '../seatRequests/unlinkPlayer';
+import { unlinkSeatRequests } from '../seatRequests/seatRequestWrites';
 
 /** A manager's reason for an amendment is free text, which may name the guest. */
 async function clearAmendmentReasons(

@@ -1,7 +1,7 @@
 import { getCollectionGroup, getVenueRefs } from '../database/refs';
 import { scopeToVenue, type Context, type WriteContext } from '../pipeline/context';
 import { runTransaction } from '../pipeline/runTransaction';
-import { closeSeatRequest } from '../seatRequests/requestWrites';
+import { closeSeatRequest } from '../seatRequests/seatRequestWrites';
 
 import { loadLinkedGuests, loadRecordVenues, loadUserSeatRequests } from './accountReads';
 import { deleteDocuments } from './deleteDocuments';

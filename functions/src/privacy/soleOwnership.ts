@@ -1,7 +1,7 @@
 import type { Membership } from '@floorcall/domain/memberships/types';
 import type { OrganizationOption } from '@floorcall/domain/privacy/types';
 
-import { findOtherOwner } from '../memberships/membershipWrites';
+import { findOtherOwner } from '../memberships/membershipReads';
 import type { Context } from '../pipeline/context';
 import type { AccountQuery } from '../pipeline/definitions';
 

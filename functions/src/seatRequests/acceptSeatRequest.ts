@@ -12,12 +12,10 @@ import type { VenueCommand } from '../pipeline/definitions';
 import { findLinkedGuest } from '../players/playerReads';
 import { appendEntries } from '../waitlist/appendEntries';
 
-import {
-  closeSeatRequest,
-  createSeatRequestActivity,
-  loadSeatRequest,
-  notifyPlayer,
-} from './requestWrites';
+import { notifyPlayer } from './notifyPlayer';
+import { createSeatRequestActivity } from './seatRequestActivity';
+import { loadSeatRequest } from './seatRequestReads';
+import { closeSeatRequest } from './seatRequestWrites';
 
 /** Returns the player's guest, linked. The caller saves it. */
 async function linkPlayer(

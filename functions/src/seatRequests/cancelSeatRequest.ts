@@ -4,12 +4,9 @@ import { checkRequestPending } from '@floorcall/domain/seatRequests/rules';
 import type { AccountCommand } from '../pipeline/definitions';
 import { scopeToPlayerVenue } from '../players/playerReads';
 
-import {
-  closeSeatRequest,
-  createSeatRequestActivity,
-  createRequestNotFoundError,
-  loadSeatRequest,
-} from './requestWrites';
+import { createSeatRequestActivity } from './seatRequestActivity';
+import { createRequestNotFoundError, loadSeatRequest } from './seatRequestReads';
+import { closeSeatRequest } from './seatRequestWrites';
 
 export const cancelSeatRequest: AccountCommand<'cancelSeatRequest'> = {
   permission: 'player',

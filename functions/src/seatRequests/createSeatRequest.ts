@@ -9,7 +9,7 @@ import type { VenueWriteContext } from '../pipeline/context';
 import type { AccountCommand } from '../pipeline/definitions';
 import { findLinkedGuest, scopeToPlayerVenue } from '../players/playerReads';
 
-import { createSeatRequestActivity } from './requestWrites';
+import { createSeatRequestActivity } from './seatRequestActivity';
 
 async function loadPlayerStanding(
   context: VenueWriteContext,

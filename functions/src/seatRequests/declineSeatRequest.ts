@@ -4,12 +4,10 @@ import { formatGame } from '@floorcall/domain/tables/games';
 
 import type { VenueCommand } from '../pipeline/definitions';
 
-import {
-  closeSeatRequest,
-  createSeatRequestActivity,
-  loadSeatRequest,
-  notifyPlayer,
-} from './requestWrites';
+import { notifyPlayer } from './notifyPlayer';
+import { createSeatRequestActivity } from './seatRequestActivity';
+import { loadSeatRequest } from './seatRequestReads';
+import { closeSeatRequest } from './seatRequestWrites';
 
 export const declineSeatRequest: VenueCommand<'declineSeatRequest'> = {
   permission: 'operateFloor',

@@ -8,7 +8,8 @@ export const privacyErrorMessages = {
   privacyRequestLimitReached: ({ limit }) =>
     `You already have ${limit} open requests with this organization. Wait for an answer first.`,
   privacyRequestNotFound: 'That request was withdrawn, so there’s nothing left to do.',
-  privacyRequestAlreadyCompleted: 'Another owner has already completed this request.',
+  privacyRequestAlreadyCompleted:
+    'Another owner has already completed this request. Go back to read the answer.',
   restrictedGuestNotErasable: ({ restriction }) =>
-    `A ${restriction} guest can’t be erased until the restriction ends.`,
+    `A ${restriction} guest can’t be erased until the restriction ends. Try again after that.`,
 } satisfies ErrorMessages;

@@ -3,7 +3,8 @@ import { formatCount } from '../text/format';
 
 export const venueErrorMessages = {
   venueInactive: 'This venue is deactivated. An owner can reactivate it from Venues.',
-  venueLimitReached: ({ limit }) => `An organization can have up to ${limit} venues.`,
+  venueLimitReached: ({ limit }) =>
+    `An organization can have up to ${limit} venues. Reuse a deactivated one, or create another organization.`,
   venueHasOpenTables: ({ openTableCount }) =>
     `Close the ${formatCount(Number(openTableCount), 'open table')} before deactivating this venue.`,
   venueHasOpenShifts: ({ dealerCount }) =>

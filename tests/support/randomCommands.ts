@@ -134,6 +134,23 @@ const COMMAND_KINDS: Record<string, CommandKind> = {
     getInput: (pickers, floor) => ({ requestId: pickers.pickId(floor.floorRequests) }),
   },
   closeTable: { weight: 2, getInput: (pickers) => ({ tableId: pickers.pickTable() }) },
+  endGame: {
+    weight: 1,
+    getInput: (pickers, floor) => {
+      const tableId = pickers.pickTable();
+      const seats = [...floor.seats.values()].filter((seat) => seat.tableId === tableId);
+      return {
+        tableId,
+        guestIds: seats.map((seat) => seat.guestId),
+        shouldCheckOut: pickers.pickItem([true, false]),
+      };
+    },
+  },
+  createTransferRequest: {
+    weight: 2,
+    isRepeatable: true,
+    getInput: (pickers) => ({ guestId: pickers.pickSeatedGuest() }),
+  },
   openTable: {
     weight: 1,
     getInput: (pickers, floor) => ({

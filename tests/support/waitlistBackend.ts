@@ -4,12 +4,12 @@ import { getListEntries } from '@floorcall/domain/waitlist/rules';
 
 import type { LocalBackend } from '../../dev/backend/LocalBackend';
 import { admitGuest } from '../../functions/src/attendance/attendanceWrites';
-import { getUserRefs } from '../../functions/src/database/refs';
 import { saveGuest } from '../../functions/src/guests/guestWrites';
 import { createContext, scopeToVenue } from '../../functions/src/pipeline/context';
 import { runTransaction } from '../../functions/src/pipeline/runTransaction';
 import { addEntry } from '../../functions/src/waitlist/entryWrites';
 
+import { registerDevice } from './devices';
 import { readDocument, readDocuments } from './documents';
 import { createAccount } from './room';
 import type { TestRoom } from './testBackend';
@@ -33,9 +33,7 @@ export async function createPlayer(
   displayName = 'Robin Vale',
 ) {
   const player = await createAccount(backend, displayName);
-  await getUserRefs(backend.rootRefs, player.userId)
-    .devices.doc('phone')
-    .set({ id: 'phone', pushToken: 'player-token', updatedAt: backend.getTime() });
+  await registerDevice({ backend }, player, 'player-token');
   return player;
 }
 

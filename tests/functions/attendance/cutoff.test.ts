@@ -92,6 +92,16 @@ describe('the cutoff job', () => {
     expect(await room.readGuest(room.guestId)).toMatchObject({ needsCutoffReview: true });
   });
 
+  it('keeps a waiting guest on their list, for review', async () => {
+    const room = await createGuestRoom();
+    await room.listGuest();
+
+    await runCutoffsAt(room, CUTOFF);
+
+    expect(await room.readEntries()).toMatchObject([{ status: 'waiting' }]);
+    expect(await room.readGuest(room.guestId)).toMatchObject({ needsCutoffReview: true });
+  });
+
   it('asks for no review of a guest who is neither seated nor listed', async () => {
     const room = await createGuestRoom();
     await room.checkIn();

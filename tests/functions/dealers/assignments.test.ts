@@ -1,8 +1,9 @@
 import { addDealerOnDuty, assignDealer, openStaffedTable } from '../../support/dealers';
+import { registerDevice } from '../../support/devices';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createTestRoom } from '../../support/testBackend';
 
-import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
+import { readOpenAssignments, readShift } from './dealerDocuments';
 
 describe('assignDealer', () => {
   it('links the table, the shift and an open assignment', async () => {

@@ -1,5 +1,4 @@
 import type { Account } from '../../../dev/backend/account';
-import { getUserRefs } from '../../../functions/src/database/refs';
 import { readDocuments } from '../../support/documents';
 import type { TestRoom } from '../../support/testBackend';
 
@@ -11,11 +10,4 @@ export async function readShift(room: TestRoom, dealer: Account) {
 
 export function readOpenAssignments(room: TestRoom) {
   return readDocuments(room.refs.dealerAssignments.where('endedAt', '==', null));
-}
-
-/** Registers a device whose push token is the account's user id. */
-export async function registerDevice(room: TestRoom, { userId }: Account) {
-  await getUserRefs(room.backend.rootRefs, userId)
-    .devices.doc('phone')
-    .set({ id: 'phone', pushToken: userId, updatedAt: 0 });
 }

@@ -7,10 +7,11 @@ import {
   createTableSteps,
   openStaffedTable,
 } from '../../support/dealers';
+import { registerDevice } from '../../support/devices';
 import { readDocuments } from '../../support/documents';
 import { createTestRoom, type TestRoom } from '../../support/testBackend';
 
-import { readOpenAssignments, readShift, registerDevice } from './dealerDocuments';
+import { readOpenAssignments, readShift } from './dealerDocuments';
 
 async function createRotationRoom() {
   const room = await createTestRoom();
@@ -89,6 +90,22 @@ describe('saveRotation', () => {
 
     await expect(saveRotation(room, steps, { name: ' rotation a ' })).rejects.toMatchObject({
       code: 'rotationNameInUse',
+    });
+  });
+
+  it('refuses the 101st rotation of a venue, and names the limit', async () => {
+    const room = await createTestRoom();
+    const batch = room.backend.dependencies.firestore.batch();
+    for (let index = 0; index < 100; index += 1) {
+      const id = `rotation${index}`;
+      batch.set(room.refs.rotations.doc(id), { id, name: id, tableIds: [] });
+    }
+    await batch.commit();
+    const steps = [...createTableSteps(await room.openTable()), BREAK_STEP];
+
+    await expect(saveRotation(room, steps)).rejects.toMatchObject({
+      code: 'rotationLimitReached',
+      parameters: { limit: 100 },
     });
   });
 

@@ -2,9 +2,9 @@ import type { CommandInput } from '@floorcall/domain/api';
 import { MINUTE_MS } from '@floorcall/domain/time/types';
 
 import { addDealerOnDuty, assignDealer, openStaffedTable } from '../../support/dealers';
+import { registerDevice } from '../../support/devices';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createTestRoom } from '../../support/testBackend';
-import { registerDevice } from '../dealers/dealerDocuments';
 
 async function createRequestRoom() {
   const room = await createTestRoom({ time: '2027-03-01T20:00:00Z' });

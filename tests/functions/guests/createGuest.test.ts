@@ -65,6 +65,14 @@ describe('createGuest', () => {
     });
   });
 
+  it.each(['1890-04-27', '2090-04-27'])('rejects the mistyped birth date %s', async (birthDate) => {
+    const room = await createTestRoom();
+
+    await expect(room.createGuest({ birthDate })).rejects.toMatchObject({
+      code: 'birthDateOutOfRange',
+    });
+  });
+
   it('accepts a guest on their 18th birthday', async () => {
     const room = await createTestRoom({ time: '2027-01-10T00:00:00-05:00' });
 

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '@floorcall/domain/time/types';
 
 import { writeHistory } from '../../../dev/seed/writeHistory';
 import { createJuneRoom } from '../../support/insights';
+import { listNewGuest, runEntryCommand } from '../../support/waitlistCommands';
 
 describe('getInsights', () => {
   it('counts an open table up to now', async () => {
@@ -54,30 +55,17 @@ describe('getInsights', () => {
 
   it('does not count a call-in who never came as a walk-away', async () => {
     const room = await createJuneRoom();
-    const { owner, venueId } = room;
-    const { entryIds } = await owner.executeCommand('addWaitlistEntries', {
-      venueId,
-      guestId: await room.createGuest(),
-      waitlistKeys: [{ game: 'stud', stakesLabel: '4/8' }],
-      isCallIn: true,
-    });
-
-    await owner.executeCommand('removeWaitlistEntry', { venueId, entryId: entryIds[0] });
+    const entry = await listNewGuest(room, 'Ana', { isCallIn: true });
+    await runEntryCommand(room, 'removeWaitlistEntry', entry);
 
     expect((await room.getInsights('05')).totals.abandonedEntryCount).toBe(0);
   });
 
   it('does not count a removal that was undone as a walk-away', async () => {
     const room = await createJuneRoom();
-    const { owner, venueId } = room;
-    const { entryIds } = await owner.executeCommand('addWaitlistEntries', {
-      venueId,
-      guestId: await room.createGuest(),
-      waitlistKeys: [{ game: 'stud', stakesLabel: '4/8' }],
-    });
-    await owner.executeCommand('removeWaitlistEntry', { venueId, entryId: entryIds[0] });
-
-    await owner.executeCommand('restoreWaitlistEntry', { venueId, entryId: entryIds[0] });
+    const entry = await listNewGuest(room);
+    await runEntryCommand(room, 'removeWaitlistEntry', entry);
+    await runEntryCommand(room, 'restoreWaitlistEntry', entry);
 
     expect((await room.getInsights('05')).totals.abandonedEntryCount).toBe(0);
   });

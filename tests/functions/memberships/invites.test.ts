@@ -9,6 +9,28 @@ import { createTeamRoom } from './teamRoom';
 
 const email = 'noor@example.com';
 
+describe('the activity log', () => {
+  it.each([
+    ['reissueInvite', 'inviteReissued'],
+    ['cancelInvite', 'inviteCancelled'],
+  ] as const)('records %s', async (commandName, action) => {
+    const { owner, organizationId, createInvite, readActivity } = await createTeamRoom();
+    const { membershipId } = await createInvite({ email });
+
+    await owner.executeCommand(commandName, { organizationId, membershipId });
+
+    expect(await readActivity(action)).toMatchObject([{ targetId: membershipId }]);
+  });
+
+  it('records createInvite', async () => {
+    const { createInvite, readActivity } = await createTeamRoom();
+
+    const { membershipId } = await createInvite({ email });
+
+    expect(await readActivity('inviteCreated')).toMatchObject([{ targetId: membershipId }]);
+  });
+});
+
 describe('createInvite', () => {
   it('stores the code nowhere', async () => {
     const room = await createTeamRoom();
@@ -115,6 +137,21 @@ describe('acceptInvite', () => {
       venueIds: [room.venueId],
       invite: null,
     });
+  });
+
+  it('gives the owner of one organization only the invited role in another', async () => {
+    const room = await createTeamRoom();
+    const { organizationId, venueId } = room;
+    const { owner: otherOwner } = await createRoom(room.backend);
+
+    await addMember(room.owner, otherOwner, {
+      organizationId,
+      role: 'dealer',
+      venueIds: [venueId],
+    });
+
+    await expect(otherOwner.executeCommand('startShift', { venueId })).resolves.toEqual({});
+    await expect(room.getTeam(otherOwner)).rejects.toMatchObject({ code: 'noAccess' });
   });
 
   it('accepts a code in lowercase with other separators', async () => {

@@ -176,6 +176,16 @@ describe('ownership', () => {
     });
   });
 
+  it('logs both role changes of a handover', async () => {
+    const { owner, organizationId, addStaff, readActivity } = await createTeamRoom();
+    const { membershipId } = await addStaff('manager');
+
+    await owner.executeCommand('transferOwnership', { organizationId, membershipId });
+
+    const roles = (await readActivity('membershipUpdated')).map(({ details }) => details.role);
+    expect(roles.sort()).toEqual(['manager', 'owner']);
+  });
+
   it('cannot be handed over to oneself', async () => {
     const { owner, organizationId } = await createTeamRoom();
 

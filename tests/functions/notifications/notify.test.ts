@@ -1,8 +1,9 @@
 import type { Role } from '@floorcall/domain/memberships/types';
 
-import { getUserRefs } from '../../../functions/src/database/refs';
 import { notifyFloorStaff } from '../../../functions/src/notifications/notify';
 import { createContext } from '../../../functions/src/pipeline/context';
+import { assignDealer } from '../../support/dealers';
+import { registerDevice } from '../../support/devices';
 import { readDocument } from '../../support/documents';
 import { createAccount } from '../../support/room';
 import { createTestRoom, type TestRoom } from '../../support/testBackend';
@@ -14,8 +15,7 @@ async function addStaffWithDevice(
   venueIds = [room.venueId],
 ) {
   const member = await room.addStaff(role, { venueIds });
-  const { devices } = getUserRefs(room.backend.rootRefs, member.userId);
-  await devices.doc(pushToken).set({ id: pushToken, pushToken, updatedAt: 0 });
+  await registerDevice(room, member, pushToken);
   return member;
 }
 
@@ -35,11 +35,7 @@ async function assignDealerWithDevice(room: TestRoom) {
   const dealer = await addStaffWithDevice(room, 'dealer', 'dealer-token');
   const tableId = await room.openTable();
   await dealer.executeCommand('startShift', { venueId });
-  await room.owner.executeCommand('assignDealer', {
-    venueId,
-    tableId,
-    dealerUserId: dealer.userId,
-  });
+  await assignDealer(room, dealer, tableId);
   return { dealer, table: await room.readTable(tableId) };
 }
 

@@ -5,22 +5,10 @@ import { getUserRefs } from '../../../functions/src/database/refs';
 import { createContext } from '../../../functions/src/pipeline/context';
 import { finishPendingDeletions } from '../../../functions/src/privacy/pendingDeletions';
 import { findDocumentsContaining } from '../../support/databaseScan';
+import { addDealerOnDuty, openStaffedTable } from '../../support/dealers';
 import { readDocument, readDocuments } from '../../support/documents';
 import { createAccount, createRoom } from '../../support/room';
 import { createTestBackend, createTestRoom, type TestRoom } from '../../support/testBackend';
-
-async function addAssignedDealer(room: TestRoom, displayName?: string) {
-  const { venueId } = room;
-  const dealer = await room.addStaff('dealer', { displayName });
-  const tableId = await room.openTable();
-  await dealer.executeCommand('startShift', { venueId });
-  await room.owner.executeCommand('assignDealer', {
-    venueId,
-    tableId,
-    dealerUserId: dealer.userId,
-  });
-  return { dealer, tableId };
-}
 
 describe('deleteAccount', () => {
   it('removes the sign-in', async () => {
@@ -51,7 +39,7 @@ describe('deleteAccount', () => {
 
   it('ends an open shift and frees the table', async () => {
     const room = await createTestRoom();
-    const { dealer, tableId } = await addAssignedDealer(room);
+    const { dealer, tableId } = await openStaffedTable(room);
 
     await dealer.executeCommand('deleteAccount', {});
 
@@ -197,8 +185,11 @@ describe('finishPendingDeletions', () => {
 describe('a scan of every collection', () => {
   async function createActiveStaff(room: TestRoom) {
     const { backend, organizationId, venueId } = room;
-    const { dealer } = await addAssignedDealer(room, 'Zebulon Quarrington');
-    const { dealer: otherDealer } = await addAssignedDealer(room);
+    const dealer = await addDealerOnDuty(room, {
+      displayName: 'Zebulon Quarrington',
+      tableId: await room.openTable(),
+    });
+    const { dealer: otherDealer } = await openStaffedTable(room);
     const supervisor = await room.addStaff('supervisor', { displayName: 'Ysolde Thackeray' });
     const { requestId } = await otherDealer.executeCommand('createFloorRequest', {
       venueId,

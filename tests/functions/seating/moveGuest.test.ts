@@ -68,6 +68,17 @@ describe('swapGuests', () => {
     },
   );
 
+  it('ends only the entry for the destination’s game', async () => {
+    const { tableId, ...room } = await createTableRoom();
+    const guestId = await room.seatNewGuest(tableId, 1);
+    const otherGuestId = await room.seatNewGuest(await room.openTable(OMAHA), 1);
+    await room.execute('addWaitlistEntries', { guestId, waitlistKeys: [HOLDEM, OMAHA] });
+
+    await room.execute('swapGuests', { guestId, otherGuestId });
+
+    expect((await room.readGuest(guestId))?.activeEntries).toMatchObject([HOLDEM]);
+  });
+
   it('logs both players in one entry', async () => {
     const { tableId, ...room } = await createTableRoom();
     const guestId = await room.seatNewGuest(tableId, 1);

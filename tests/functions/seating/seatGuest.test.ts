@@ -38,6 +38,28 @@ describe('seatGuest', () => {
     await expect(room.seatNewGuest(tableId, 10)).rejects.toMatchObject({ code: 'seatOutOfRange' });
   });
 
+  it('rejects a guest of another venue', async () => {
+    const { tableId, ...room } = await createTableRoom();
+    const guestId = await room.createGuest({ venueId: await room.createVenue() });
+
+    await expect(room.execute('seatGuest', { guestId, tableId, seatNo: 1 })).rejects.toMatchObject({
+      code: 'guestNotFound',
+    });
+  });
+
+  it('gives one seat to a guest who is seated at two tables at once', async () => {
+    const { tableId, otherTableId, ...room } = await createTableRoom();
+    const guestId = await room.createGuest();
+
+    const outcomes = await getOutcomes(
+      [tableId, otherTableId].map((id) =>
+        room.execute('seatGuest', { guestId, tableId: id, seatNo: 1 }),
+      ),
+    );
+
+    expect(outcomes).toEqual(['applied', 'guestAlreadySeated']);
+  });
+
   it('gives a seat to exactly one of two simultaneous guests', async () => {
     const { tableId, ...room } = await createTableRoom();
     const guestIds = [await room.createGuest(), await room.createGuest()];
@@ -87,6 +109,16 @@ describe('seatGuest from a waitlist', () => {
 
     expect(await room.readSeat(omahaTableId, 2)).toBeUndefined();
     expect(await room.readActivity('guestMoved')).toHaveLength(1);
+  });
+
+  it('keeps the other entries of a guest whom it moves', async () => {
+    const { tableId, ...room } = await createTableRoom();
+    const guestId = await room.seatNewGuest(await room.openTable({ game: 'stud' }), 2);
+    await room.execute('addWaitlistEntries', { guestId, waitlistKeys: [HOLDEM, OMAHA] });
+
+    await room.execute('seatGuest', { guestId, tableId, seatNo: 1 });
+
+    expect((await room.readGuest(guestId))?.activeEntries).toMatchObject([OMAHA]);
   });
 
   it('logs how many guests in the room were skipped', async () => {

@@ -65,6 +65,16 @@ describe('unseatGuest and restoreSeat', () => {
     expect(await room.readActivity('guestCheckedIn')).toMatchObject([{ guestIds: [guestId] }]);
   });
 
+  it('rejects restoring the seat of a guest who has checked out since', async () => {
+    const { guestId, ...room } = await createRoomWithPlayer();
+    await room.execute('unseatGuest', { guestId });
+    await room.execute('checkOutGuest', { guestId });
+
+    await expect(room.execute('restoreSeat', { guestId })).rejects.toMatchObject({
+      code: 'seatNotRestorable',
+    });
+  });
+
   it('rejects restoring a seat that another guest has taken', async () => {
     const { guestId, tableId, ...room } = await createRoomWithPlayer();
     await room.execute('unseatGuest', { guestId });

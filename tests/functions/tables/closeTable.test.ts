@@ -1,12 +1,10 @@
+import { addDealerOnDuty } from '../../support/dealers';
 import { readDocuments } from '../../support/documents';
 import { createTableRoom, getOutcomes } from '../../support/tableRoom';
 
 async function createRoomWithDealer() {
   const room = await createTableRoom();
-  const dealer = await room.addStaff('dealer');
-  await dealer.executeCommand('startShift', { venueId: room.venueId });
-  await room.execute('assignDealer', { tableId: room.tableId, dealerUserId: dealer.userId });
-  return { ...room, dealer };
+  return { ...room, dealer: await addDealerOnDuty(room, { tableId: room.tableId }) };
 }
 
 describe('closeTable', () => {
@@ -70,6 +68,15 @@ describe('closeTable', () => {
     await room.execute('closeTable', { tableId });
 
     expect((await room.readTable(otherTableId))?.mainTableId).toBeNull();
+  });
+
+  it('ends the table’s own must-move link', async () => {
+    const { tableId, otherTableId, ...room } = await createTableRoom();
+    await room.execute('setMainTable', { tableId, mainTableId: otherTableId });
+
+    await room.execute('closeTable', { tableId });
+
+    expect((await room.readTable(tableId))?.mainTableId).toBeNull();
   });
 
   it('never leaves a guest at a closed table when it races with a seating', async () => {

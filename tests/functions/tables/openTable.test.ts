@@ -1,5 +1,6 @@
 import { MAX_TABLES_PER_VENUE } from '@floorcall/domain/tables/rules';
 
+import { getOutcomes } from '../../support/tableRoom';
 import { createTestRoom } from '../../support/testBackend';
 
 describe('openTable', () => {
@@ -48,6 +49,14 @@ describe('openTable', () => {
       code: 'tableLimitReached',
       parameters: { limit: 300 },
     });
+  });
+
+  it('opens one of two tables that take the same label at once', async () => {
+    const room = await createTestRoom();
+
+    const outcomes = await getOutcomes(['T1', 't1'].map((label) => room.openTable({ label })));
+
+    expect(outcomes).toEqual(['applied', 'tableLabelInUse']);
   });
 
   it('rejects the label of an open table, whatever its case and spaces', async () => {

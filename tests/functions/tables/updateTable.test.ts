@@ -41,6 +41,15 @@ describe('updateTable', () => {
     });
   });
 
+  it('rejects the label of a closed table', async () => {
+    const { tableId, otherTableId, ...room } = await createTableRoom();
+    await room.execute('closeTable', { tableId: otherTableId });
+
+    await expect(room.execute('updateTable', { tableId, label: 'T2' })).rejects.toMatchObject({
+      code: 'tableLabelOnClosedTable',
+    });
+  });
+
   it('gives seated guests the new label', async () => {
     const { tableId, ...room } = await createTableRoom();
     const guestId = await room.seatNewGuest(tableId, 1);

@@ -118,6 +118,28 @@ describe('deactivateVenue', () => {
     await expect(room.openTable()).rejects.toMatchObject({ code: 'venueInactive' });
   });
 
+  it('makes the venue refuse a dealer who clocks on', async () => {
+    const room = await createTestRoom();
+    const dealer = await room.addStaff('dealer');
+
+    await deactivateVenue(room);
+
+    await expect(
+      dealer.executeCommand('startShift', { venueId: room.venueId }),
+    ).rejects.toMatchObject({ code: 'venueInactive' });
+  });
+
+  it('keeps the history readable in Insights', async () => {
+    const room = await createTestRoom({ time: '2027-01-14T20:00:00Z' });
+    const { owner, venueId } = room;
+    await owner.executeCommand('checkInGuest', { venueId, guestId: await room.createGuest() });
+
+    await deactivateVenue(room);
+
+    const { totals } = await owner.executeQuery('getInsights', { venueId, dayCount: 1 });
+    expect(totals.checkInCount).toBe(1);
+  });
+
   it('keeps the guests', async () => {
     const room = await createTestRoom();
     const guestId = await room.createGuest();

@@ -125,6 +125,20 @@ describe('addWaitlistEntries', () => {
     expect(outcomes).toEqual(['applied', 'applied', 'waitlistFull']);
   });
 
+  it('rejects a guest’s 21st list and names the limit', async () => {
+    const room = await createTestRoom();
+    const waitlistKeys = Array.from({ length: 20 }, (_value, index) => ({
+      game: 'stud',
+      stakesLabel: `${index}/50`,
+    }));
+    const { guestId } = await listNewGuest(room, 'Ana', { waitlistKeys });
+
+    await expect(listGuest(room, guestId)).rejects.toMatchObject({
+      code: 'guestEntryLimitReached',
+      parameters: { limit: 20 },
+    });
+  });
+
   it('rejects an empty choice of lists', async () => {
     const room = await createTestRoom();
 
@@ -175,6 +189,16 @@ describe('a call-in', () => {
     });
 
     expect((await readEntry(room, ana)).arrivalDeadlineAt).toBeNull();
+  });
+
+  it('keeps its position at check-in', async () => {
+    const room = await createTestRoom();
+    const { guestId } = await listNewGuest(room, 'Ana', { isCallIn: true });
+    await listNewGuest(room, 'Ben');
+
+    await room.owner.executeCommand('checkInGuest', { venueId: room.venueId, guestId });
+
+    expect(await readListNames(room)).toEqual(['Ana', 'Ben']);
   });
 
   it('is an ordinary entry for a guest who is already checked in', async () => {

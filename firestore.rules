@@ -78,7 +78,9 @@ service cloud.firestore {
       match /devices/{deviceId} {
         allow read, delete: if isUser(userId);
         allow create, update: if isUndeletedOwner()
-          && hasExactly(['id', 'pushToken', 'updatedAt'])
+          && (hasExactly(['id', 'pushToken', 'updatedAt'])
+            || (hasExactly(['id', 'pushToken', 'updatedAt', 'platform'])
+              && request.resource.data.platform in ['ios', 'android']))
           && request.resource.data.id == deviceId
           && isText(request.resource.data.pushToken, 4096)
           && request.resource.data.updatedAt is number;

@@ -1,9 +1,10 @@
 import type { PushMessage } from '@floorcall/domain/notifications/types';
+import type { DevicePlatform } from '@floorcall/domain/users/types';
 
 import type { PushSender } from '../../functions/src/dependencies';
 
 export interface RecordingPushSender extends PushSender {
-  sentMessages: (PushMessage & { token: string })[];
+  sentMessages: (PushMessage & { token: string; platform?: DevicePlatform })[];
 }
 
 /** Records sends in memory. */
@@ -11,8 +12,8 @@ export function createRecordingPushSender(): RecordingPushSender {
   const sentMessages: RecordingPushSender['sentMessages'] = [];
   return {
     sentMessages,
-    send(token, title, body, data) {
-      sentMessages.push({ token, title, body, data });
+    send(token, title, body, data, platform) {
+      sentMessages.push({ token, platform, title, body, data });
       return Promise.resolve();
     },
   };

@@ -10,10 +10,14 @@ export interface User {
   deletedAt: EpochMs | null;
 }
 
+export type DevicePlatform = 'ios' | 'android';
+
 /** One installation of the app that receives push notifications. */
 export interface Device {
   id: string;
   pushToken: string;
+  /** Says whether `pushToken` is an APNs or an FCM token. */
+  platform?: DevicePlatform;
   updatedAt: EpochMs;
 }
 

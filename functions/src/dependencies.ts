@@ -1,12 +1,19 @@
 import type { PushData } from '@floorcall/domain/notifications/types';
 import type { EpochMs } from '@floorcall/domain/time/types';
+import type { DevicePlatform } from '@floorcall/domain/users/types';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Usage } from './database/DocumentReader';
 
 export interface PushSender {
-  send(token: string, title: string, body: string, data?: PushData): Promise<void>;
+  send(
+    token: string,
+    title: string,
+    body: string,
+    data?: PushData,
+    platform?: DevicePlatform,
+  ): Promise<void>;
 }
 
 export interface Logger {

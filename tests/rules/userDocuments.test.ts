@@ -104,6 +104,20 @@ describe.each([
     assertFails(setDoc(doc(getFirestoreAs('player'), path), { ...fields, role: 'owner' })));
 });
 
+describe('a device’s platform', () => {
+  function saveDevice(platform: string) {
+    return setDoc(doc(getFirestoreAs('player'), 'users/player/devices/tablet'), {
+      ...DEVICE,
+      id: 'tablet',
+      platform,
+    });
+  }
+
+  it.each(['ios', 'android'])('can be %s', (platform) => assertSucceeds(saveDevice(platform)));
+
+  it('can be nothing else', () => assertFails(saveDevice('web')));
+});
+
 it('refuses following a venue in another user’s name', () =>
   assertFails(
     setDoc(doc(getFirestoreAs('player'), 'users/player/followedVenues/north'), {

@@ -18,13 +18,12 @@ export async function notifyUsers(
   const deviceLists = await Promise.all(
     userIds.map((userId) => reader.query(getUserRefs(rootRefs, userId).devices)),
   );
-  const pushTokens = new Set(deviceLists.flat().map((device) => device.pushToken));
+  const devicesByToken = new Map(deviceLists.flat().map((device) => [device.pushToken, device]));
+  const { title, body, data } = message;
   await Promise.all(
-    [...pushTokens].map((pushToken) =>
+    [...devicesByToken.values()].map(({ pushToken, platform }) =>
       runIsolated(context, 'PushSender.send', () =>
-        applyPushTimeout(
-          dependencies.pushSender.send(pushToken, message.title, message.body, message.data),
-        ),
+        applyPushTimeout(dependencies.pushSender.send(pushToken, title, body, data, platform)),
       ),
     ),
   );

@@ -38,14 +38,14 @@ describe('the relay PushSender', () => {
     });
     const data = { venueId: 'venue-1', screen: 'Requests' } as const;
 
-    await sender.send('token-1', 'Call floor', 'T4 · 王芳', data);
+    await sender.send('token-1', 'Call floor', 'T4 · 王芳', data, 'ios');
 
     expect(requests).toEqual([
       {
         method: 'POST',
         url: '/push',
         authorization: 'Bearer secret-1',
-        body: { token: 'token-1', title: 'Call floor', body: 'T4 · 王芳', data },
+        body: { token: 'token-1', platform: 'ios', title: 'Call floor', body: 'T4 · 王芳', data },
       },
     ]);
   });

@@ -12,7 +12,7 @@ interface RelayOptions {
 /** Posts each notification to the operator's relay, which forwards it to APNs or FCM. */
 export function createRelayPushSender({ getUrl, getSecret, logInfo }: RelayOptions): PushSender {
   return {
-    async send(token, title, body, data) {
+    async send(token, title, body, data, platform) {
       const url = getUrl();
       if (url === '') {
         logInfo('push is off: PUSH_RELAY_URL is empty');
@@ -21,7 +21,7 @@ export function createRelayPushSender({ getUrl, getSecret, logInfo }: RelayOptio
       const response = await fetch(url, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${getSecret()}` },
-        body: JSON.stringify({ token, title, body, data }),
+        body: JSON.stringify({ token, platform, title, body, data }),
         signal: AbortSignal.timeout(PUSH_TIMEOUT_MS),
       });
       // An unread body keeps its connection busy.

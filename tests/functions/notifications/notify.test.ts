@@ -1,5 +1,6 @@
 import type { Role } from '@floorcall/domain/memberships/types';
 
+import { getUserRefs } from '../../../functions/src/database/refs';
 import { notifyFloorStaff } from '../../../functions/src/notifications/notify';
 import { createContext } from '../../../functions/src/pipeline/context';
 import { assignDealer } from '../../support/dealers';
@@ -46,6 +47,18 @@ describe('notifyFloorStaff', () => {
       await addStaffWithDevice(room, role, role);
 
     expect(await notifyVenue(room)).toEqual(['manager', 'owner', 'supervisor']);
+  });
+
+  it('gives the sender the platform of the device', async () => {
+    const room = await createTestRoom();
+    const { userId } = await addStaffWithDevice(room, 'supervisor', 'token');
+    await getUserRefs(room.backend.rootRefs, userId)
+      .devices.doc('phone')
+      .update({ platform: 'android' });
+
+    await notifyVenue(room);
+
+    expect(room.backend.pushSender.sentMessages).toMatchObject([{ platform: 'android' }]);
   });
 
   it('skips the staff of another venue', async () => {

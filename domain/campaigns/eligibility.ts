@@ -1,4 +1,5 @@
 import type { Attendance } from '../attendance/types';
+import { compareText } from '../text/format';
 import { DAY_MS, type EpochMs } from '../time/types';
 
 import type { CampaignRule, GuestVisitCount } from './types';
@@ -14,9 +15,7 @@ export function getWindowStart(windowDays: number, now: EpochMs): EpochMs {
 
 /** Most visits first. The id breaks ties, so that pages neither overlap nor skip a guest. */
 export function compareVisitCounts(first: GuestVisitCount, second: GuestVisitCount): number {
-  if (first.visitCount !== second.visitCount) return second.visitCount - first.visitCount;
-  if (first.guestId === second.guestId) return 0;
-  return first.guestId < second.guestId ? -1 : 1;
+  return second.visitCount - first.visitCount || compareText(first.guestId, second.guestId);
 }
 
 /** The guests whose check-ins meet `rule`, in the order of `compareVisitCounts`. */

@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 
 import { splitIntoChunks } from '../arrays/splitIntoChunks';
 import { getFullName } from '../guests/rules';
+import { getIdentitySortKey, getNameKey, getPhoneKey } from '../guests/search';
+import { compareText } from '../text/format';
 
 import { hasGarbledText, readOptionalCell } from './cells';
 import { OUTCOME_LABELS } from './labels';
@@ -23,10 +25,28 @@ export function selectPreviewRows(rows: readonly ImportRow[]): ImportRow[] {
   return [...new Set(previewRows)].sort((first, second) => first.rowNumber - second.rowNumber);
 }
 
-/** Rows with a member number go first, so that no generated number takes one that the file uses. */
+function getRowSortKey(row: ImportRow): string {
+  return getIdentitySortKey({
+    nameKey: getNameKey(getRowName(row)),
+    phoneKey: getPhoneKey(readOptionalCell(row.cells.phone)),
+  });
+}
+
+/** Keeps the file's order among equal rows. */
+function sortByIdentity(rows: readonly ImportRow[]): ImportRow[] {
+  return rows
+    .map((row) => ({ row, sortKey: getRowSortKey(row) }))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
+    .map(({ row }) => row);
+}
+
+/**
+ * Rows with a member number go first, so that no generated number takes one that the file uses.
+ * The others are sorted, so that the server finds a chunk's duplicates in one range of its index.
+ */
 export function planChunks(rows: readonly ImportRow[]): ImportRow[][] {
   const hasMemberNo = (row: ImportRow): boolean => readOptionalCell(row.cells.memberNo) !== '';
-  const unnumberedRows = rows.filter((row) => !hasMemberNo(row));
+  const unnumberedRows = sortByIdentity(rows.filter((row) => !hasMemberNo(row)));
   return [
     ...splitIntoChunks(rows.filter(hasMemberNo), MAX_ROWS_PER_CHUNK),
     ...splitIntoChunks(unnumberedRows, MAX_ROWS_PER_QUERY),

@@ -127,6 +127,18 @@ describe('planning', () => {
     ).toEqual([3, 2]);
   });
 
+  it('sorts the rows without a member number by name, then phone', () => {
+    const { rows } = analyzeText(
+      'Name,Phone\nKen Ito,\nÁna Ruiz,415 555 0101\nana ruiz,415 555 0100',
+    );
+
+    expect(
+      planChunks(rows)
+        .flat()
+        .map((row) => row.rowNumber),
+    ).toEqual([4, 3, 2]);
+  });
+
   it('escapes a name that a spreadsheet would run as a formula', () => {
     const csv = formatIssuesCsv([{ rowNumber: 2, name: '=1+1', outcome: 'refused', cause: 'Bad' }]);
 

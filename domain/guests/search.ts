@@ -34,6 +34,14 @@ export function isSameIdentity(first: GuestIdentity, second: GuestIdentity): boo
   );
 }
 
+/** Sorts like the index on `nameKey`, then `phoneKey`. */
+export function getIdentitySortKey({
+  nameKey,
+  phoneKey,
+}: Pick<GuestIdentity, 'nameKey' | 'phoneKey'>): string {
+  return `${nameKey}\0${phoneKey ?? ''}`;
+}
+
 function getSearchTerms(guest: SearchableGuest): string[] {
   const firstWords = getSearchWords(guest.firstName);
   const lastWords = getSearchWords(guest.lastName);

@@ -15,12 +15,15 @@ export function getInitials(name: string): string {
   return initials.join('').toUpperCase();
 }
 
+/** Orders by code unit, whatever the locale. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 /** Orders runs of digits by value and ignores case, so that `T2` precedes `t10`. */
 export function compareNaturally(first: string, second: string): number {
-  const firstKey = getNaturalSortKey(first);
-  const secondKey = getNaturalSortKey(second);
-  if (firstKey === secondKey) return 0;
-  return firstKey < secondKey ? -1 : 1;
+  return compareText(getNaturalSortKey(first), getNaturalSortKey(second));
 }
 
 function getNaturalSortKey(text: string): string {

@@ -33,7 +33,7 @@ export async function importText(room: Pick<Room, 'owner' | 'venueId'>, text: st
   };
 }
 
-/** A file of distinct guests. Without member numbers, a large one is slow on the emulator, which has no indexes. */
+/** A file of distinct guests. */
 export function createMemberList(rowCount: number, { hasMemberNumbers = true } = {}) {
   const lines = Array.from({ length: rowCount }, (_value, index) =>
     ['Ana', 'Ruiz', hasMemberNumbers ? `M${index}` : '', 5_550_000_000 + index].join(),

@@ -1,13 +1,12 @@
-import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
-import { MAX_ROWS_PER_QUERY } from '@floorcall/domain/guestImport/limits';
 import type { GuestFields } from '@floorcall/domain/guests/api';
 import { getMemberNumberId } from '@floorcall/domain/guests/rules';
 import { getGuestIdentity, isSameIdentity } from '@floorcall/domain/guests/search';
 import type { Guest, GuestIdentity } from '@floorcall/domain/guests/types';
-import { Filter } from 'firebase-admin/firestore';
 
 import { createRandomMemberNo, generateMemberNo, getReservationRef } from '../guests/memberNumbers';
 import type { VenueContext } from '../pipeline/context';
+
+import { loadGuestsByIdentity } from './identityReads';
 
 type DirectoryEntry = GuestIdentity & Pick<Guest, 'id' | 'memberNo'>;
 
@@ -17,26 +16,6 @@ async function loadGuestsByMemberNo(context: VenueContext, memberNos: string[]):
     [...new Set(memberNos)].map((memberNo) => getReservationRef(context, memberNo)),
   );
   return reader.getAll(reservations.map(({ guestId }) => refs.guests.doc(guestId)));
-}
-
-/** Filters on the whole identity, so that a common name does not read all its namesakes. */
-async function loadGuestsByIdentity(
-  { reader, refs }: VenueContext,
-  identities: GuestIdentity[],
-): Promise<Guest[]> {
-  const filters = identities.map(({ nameKey, phoneKey, birthDate }) =>
-    Filter.and(
-      Filter.where('nameKey', '==', nameKey),
-      Filter.where('phoneKey', '==', phoneKey),
-      Filter.where('birthDate', '==', birthDate),
-    ),
-  );
-  const results = await Promise.all(
-    splitIntoChunks(filters, MAX_ROWS_PER_QUERY).map((alternatives) =>
-      reader.query(refs.guests.where(Filter.or(...alternatives))),
-    ),
-  );
-  return results.flat();
 }
 
 /**

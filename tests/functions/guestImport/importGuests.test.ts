@@ -115,6 +115,23 @@ describe('importGuests', () => {
     ]);
   });
 
+  it('skips registered guests who have many others between them', async () => {
+    const room = await createTestRoom();
+    const text = 'Name,Phone\nAl Abe,\nZoe Yun,415 555 0100';
+    await importText(room, text);
+    await importText(room, createMemberList(10));
+
+    expect((await importText(room, text)).addedCount).toBe(0);
+  });
+
+  it('skips registered guests whose names JavaScript and Firestore order differently', async () => {
+    const room = await createTestRoom();
+    const text = 'Name\n𠮷田 明\n﨑山 恵';
+    await importText(room, text);
+
+    expect((await importText(room, text)).addedCount).toBe(0);
+  });
+
   it('adds namesakes whose phones differ', async () => {
     const room = await createTestRoom();
     await room.createGuest({ firstName: 'Ana', lastName: 'Ruiz', phone: '415 555 0100' });

@@ -6,11 +6,12 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 
 /** Adds the numeric fields, and takes every other field from `second`. */
 export function addRows<Row extends object>(first: Row, second: Row): Row {
-  const entries = Object.entries(second).map(([field, value]: [string, unknown]) => [
-    field,
-    typeof value === 'number' ? value + Number(first[field as keyof Row]) : value,
-  ]);
-  return Object.fromEntries(entries) as Row;
+  const sum = { ...second } as Record<string, unknown>;
+  for (const field in second) {
+    const value = second[field];
+    if (typeof value === 'number') sum[field] = value + Number(first[field]);
+  }
+  return sum as Row;
 }
 
 /** Adds up the rows that share a key. */
@@ -20,8 +21,9 @@ export function mergeRows<Row extends object>(
 ): Row[] {
   const rowsByKey = new Map<string, Row>();
   for (const row of rows) {
-    const earlierRow = rowsByKey.get(getKey(row));
-    rowsByKey.set(getKey(row), earlierRow ? addRows(earlierRow, row) : row);
+    const key = getKey(row);
+    const earlierRow = rowsByKey.get(key);
+    rowsByKey.set(key, earlierRow ? addRows(earlierRow, row) : row);
   }
   return [...rowsByKey.values()];
 }

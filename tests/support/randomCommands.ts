@@ -29,6 +29,8 @@ function createPickers(room: LargeRoom, floor: Floor, choices: number[]) {
     pickSeatedGuest: () => pickFitting(room.guestIds, isSeated),
     pickUnseatedGuest: () => pickFitting(room.guestIds, (guestId) => !isSeated(guestId)),
     pickTable: () => pickItem(room.tableIds),
+    pickClosedTable: () =>
+      pickFitting(room.tableIds, (id) => floor.tables.get(id)?.status === 'closed'),
     pickDealer: () => pickItem(room.dealers),
     pickSeat() {
       const tableId = pickFitting(room.tableIds, (id) => getEmptySeats(id).length > 0);
@@ -154,7 +156,7 @@ const COMMAND_KINDS: Record<string, CommandKind> = {
   openTable: {
     weight: 1,
     getInput: (pickers, floor) => ({
-      label: floor.tables.get(pickers.pickTable())?.label,
+      label: floor.tables.get(pickers.pickClosedTable())?.label,
       maxSeats: 4,
       ...pickers.pickItem(ROOM_GAMES),
     }),

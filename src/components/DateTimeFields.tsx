@@ -1,15 +1,19 @@
 import { formatCalendarDate } from '@floorcall/domain/time/format';
 import { format, parse } from 'date-fns';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../services/services';
 import { spacing } from '../theme/layout';
 import { useColorSchemeName } from '../theme/useTheme';
 
-import { ButtonRow } from './ButtonRow';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
+
+const ICONS_BY_MODE = { date: 'calendar-outline', time: 'time-outline' } as const;
+
+/** With less of the window per field, an icon would push the value onto a second line. */
+const MIN_FIELD_WIDTH_FOR_ICON = 180;
 
 export interface DateTimeField extends FieldProps {
   label: string;
@@ -34,6 +38,8 @@ export function DateTimeFields({ fields }: { fields: DateTimeField[] }): ReactNo
   const { DateTimePicker } = useServices();
   const isDark = useColorSchemeName() === 'dark';
   const [openLabel, setOpenLabel] = useState<string | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= fields.length * MIN_FIELD_WIDTH_FOR_ICON;
   const openField = fields.find((field) => field.label === openLabel);
 
   function togglePicker(label: string): void {
@@ -43,21 +49,22 @@ export function DateTimeFields({ fields }: { fields: DateTimeField[] }): ReactNo
 
   return (
     <View style={styles.container}>
-      <ButtonRow>
+      <View style={styles.row}>
         {fields.map((field) => (
-          <PickerField
-            key={field.label}
-            label={field.label}
-            hint={field.hint}
-            errorMessage={field.errorMessage}
-            placeholder={field.placeholder}
-            valueText={formatValue(field)}
-            icon={field.mode === 'date' ? 'calendar-outline' : 'time-outline'}
-            isActive={field === openField}
-            onPress={() => togglePicker(field.label)}
-          />
+          <View key={field.label} style={styles[field.mode]}>
+            <PickerField
+              label={field.label}
+              hint={field.hint}
+              errorMessage={field.errorMessage}
+              placeholder={field.placeholder}
+              valueText={formatValue(field)}
+              icon={hasIcons ? ICONS_BY_MODE[field.mode] : null}
+              isActive={field === openField}
+              onPress={() => togglePicker(field.label)}
+            />
+          </View>
         ))}
-      </ButtonRow>
+      </View>
       {openField && (
         <DateTimePicker
           key={openField.label}
@@ -73,4 +80,7 @@ export function DateTimeFields({ fields }: { fields: DateTimeField[] }): ReactNo
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  date: { flex: 5 },
+  time: { flex: 4 },
 });

@@ -11,7 +11,7 @@ interface PickerFieldProps extends FieldProps {
   /** Null shows `placeholder`. */
   valueText: string | null;
   placeholder?: string;
-  icon?: IconName;
+  icon?: IconName | null;
   isActive?: boolean;
   onPress: () => void;
 }
@@ -44,7 +44,7 @@ export function PickerField({
         >
           {valueText ?? placeholder}
         </Text>
-        <Icon name={icon} size={18} color="textSecondary" />
+        {icon && <Icon name={icon} size={18} color="textSecondary" />}
       </Touchable>
     </Field>
   );

@@ -38,13 +38,18 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        // By default a right-to-left name would align to the far edge, away from its row.
+        !isNested && { textAlign: isCentered ? 'center' : 'left' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
         omitsLineHeight && { lineHeight: undefined },
       ]}
     >
-      <IsNestedContext value>{children}</IsNestedContext>
+      {typeof children === 'string' ? (
+        children
+      ) : (
+        <IsNestedContext value>{children}</IsNestedContext>
+      )}
     </NativeText>
   );
 }

@@ -94,6 +94,21 @@ describe('restoreWaitlistEntry', () => {
     expect((await readEntry(room, ana)).arrivalDeadlineAt).toBeNull();
   });
 
+  it('restores a guest who was under cutoff review, with a new check-in', async () => {
+    const room = await createTestRoom({ time: '2027-03-02T05:50:00-05:00' });
+    const ana = await listNewGuest(room);
+    room.backend.advanceTime(20 * MINUTE_MS);
+    await room.backend.runJobs();
+    await runEntryCommand(room, 'removeWaitlistEntry', ana);
+
+    await runEntryCommand(room, 'restoreWaitlistEntry', ana);
+
+    expect(await room.readGuest(ana.guestId)).toMatchObject({
+      activeEntries: [{ entryId: ana.entryId, arrivalDeadlineAt: null }],
+      openAttendance: { checkInAt: room.backend.getTime() },
+    });
+  });
+
   it('is rejected after the guest rejoined the list', async () => {
     const { room, ben, restoreEntry } = await createRoomWithRemoval();
     await listGuest(room, ben.guestId);

@@ -6,7 +6,7 @@ import type { CampaignRule, GuestVisitCount } from './types';
 
 export const ELIGIBLE_GUEST_PAGE_SIZE = 50;
 
-type CheckIn = Pick<Attendance, 'guestId' | 'checkInAt' | 'isVoided'>;
+export type CheckIn = Pick<Attendance, 'guestId' | 'checkInAt' | 'isVoided'>;
 
 /** The window is the last `windowDays` periods of 24 hours. A check-in at this instant counts. */
 export function getWindowStart(windowDays: number, now: EpochMs): EpochMs {

@@ -11,15 +11,15 @@ import { isGuestRestricted } from '../engage/publications';
 import type { VenueContext } from '../pipeline/context';
 import type { VenueQuery } from '../pipeline/definitions';
 
+import { loadCheckIns } from './checkInReads';
+
 /** Reads the window's check-ins, and the guests who have enough of them. */
 async function loadEligibleGuests(
   context: VenueContext,
   rule: CampaignRule,
 ): Promise<EligibleGuest[]> {
   const { now, reader, refs } = context;
-  const checkIns = await reader.query(
-    refs.attendance.where('checkInAt', '>=', getWindowStart(rule.windowDays, now)),
-  );
+  const checkIns = await loadCheckIns(context, getWindowStart(rule.windowDays, now));
   const visitCounts = getQualifyingVisitCounts(checkIns, rule, now);
   const guests = await reader.getAll(visitCounts.map(({ guestId }) => refs.guests.doc(guestId)));
   const guestsById = new Map(guests.map((guest) => [guest.id, guest]));

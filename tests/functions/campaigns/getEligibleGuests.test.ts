@@ -68,6 +68,44 @@ describe('getEligibleGuests', () => {
     expect((await loadEligibleGuests(room, 3)).eligibleCount).toBe(0);
   });
 
+  describe('with stored days', () => {
+    /** The venue is 31 days old, and its finished days are stored. */
+    async function createRoomWithHistory(visitDaysAgo: number[]) {
+      const room = await createTestRoom({ time });
+      room.backend.advanceTime(31 * DAY_MS);
+      await createVisitingGuest(room, getTimesDaysAgo(room, visitDaysAgo));
+      await room.backend.runJobs();
+      return room;
+    }
+
+    it('counts each check-in of the window once, in its first day, a stored day and today', async () => {
+      const room = await createRoomWithHistory([30.01, 30, 10.1, 10, 1, 0]);
+
+      expect((await loadEligibleGuests(room, 1)).guests).toMatchObject([{ visitCount: 5 }]);
+    });
+
+    it('ignores a check-in that was voided after its day was stored', async () => {
+      const room = await createRoomWithHistory([10]);
+      const [attendance] = await readDocuments(room.refs.attendance);
+
+      await room.owner.executeCommand('voidAttendance', {
+        venueId: room.venueId,
+        attendanceId: attendance.id,
+        reason: 'Wrong guest',
+      });
+
+      expect((await loadEligibleGuests(room, 1)).eligibleCount).toBe(0);
+    });
+
+    it('reads no more documents for more check-ins', async () => {
+      const rooms = [await createRoomWithHistory([5]), await createRoomWithHistory([5, 6, 7, 8])];
+
+      for (const room of rooms) await loadEligibleGuests(room, 1);
+
+      expect(rooms[1].backend.lastUsage).toEqual(rooms[0].backend.lastUsage);
+    });
+  });
+
   it('omits a self-excluded guest', async () => {
     const room = await createTestRoom({ time });
     const { venueId } = room;

@@ -7,6 +7,7 @@ import { RemoteClient } from '../../dev/backend/RemoteClient';
 import { getLocalAddress } from '../../dev/emulatorConfig';
 import { createFakePushGateway } from '../../dev/fakes/fakePushGateway';
 import { fakeSocialSignIn } from '../../dev/fakes/fakeSocialSignIn';
+import { releaseListeners } from '../../dev/releaseListeners';
 import { App } from '../../src/App';
 import { hideToast } from '../../src/components/toast';
 import { PhoneDateTimePicker } from '../../src/services/phone/PhoneDateTimePicker';
@@ -17,7 +18,9 @@ const openClients: RemoteClient[] = [];
 afterEach(async () => {
   if (openClients.length > 0 && screen.isDetached !== true) hideToast();
   cleanup();
-  await Promise.all(openClients.splice(0).map((client) => client.close()));
+  const clients = openClients.splice(0);
+  await Promise.all(clients.map((client) => releaseListeners(client.services)));
+  await Promise.all(clients.map((client) => client.close()));
   await AsyncStorage.clear();
 });
 

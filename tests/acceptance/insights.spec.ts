@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { addCalendarDays, getBusinessDate, getZonedTime } from '@floorcall/domain/time/calendar';
+
 import { expect, getButton, openTab, test } from '../support/browser';
 import { createRoom } from '../support/room';
 
@@ -22,6 +24,29 @@ test('check 12: a range with no data shows the empty message and no chart errors
   // The `openDevice` fixture fails the test on any console warning or error.
   await expect(page.getByText('No activity in this range')).toBeVisible();
   await expect(page.getByRole('img', { name: /attendance/ })).toHaveCount(0);
+});
+
+test('a manager steps back from Today to last night’s figures and register', async ({
+  backend,
+  openDevice,
+}) => {
+  const timeZone = 'America/New_York';
+  const yesterday = addCalendarDays(getBusinessDate(Date.now(), timeZone), -1);
+  backend.setTime(getZonedTime(yesterday, timeZone, 20, 30));
+  const room = await createRoom(backend, { timeZone });
+  const input = { venueId: room.venueId, guestId: await room.createGuest() };
+  await room.owner.executeCommand('checkInGuest', input);
+  await room.owner.executeCommand('checkOutGuest', input);
+  backend.setTime(null);
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+
+  await page.getByRole('radio', { name: 'Today' }).tap();
+  await getButton(page, 'Previous day').tap();
+
+  await expect(page.getByRole('img', { name: /^Attendance by hour: 1 check-in/ })).toBeVisible();
+  await getButton(page, /^Attendance register/).tap();
+  await expect(getButton(page, /^Ana Ruiz, 8:30 PM/)).toBeVisible();
 });
 
 test('touching a bar shows its day', async ({ backend, openDevice }) => {

@@ -84,6 +84,22 @@ test('a venue without staff does not claim that the whole team is empty', async 
   await openTeam(page, 'North Room');
 
   await expect(page.getByText('It’s just you at this venue')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'All venues · 2' })).toBeVisible();
+});
+
+test('a search without a match at this venue leads to the match at another', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.addStaff('dealer', { venueIds: [await room.createVenue()] });
+  const page = await openDevice(room.owner);
+  await openTeam(page, 'North Room');
+
+  await page.getByLabel('Search the team').fill('Maya');
+  await getButton(page, 'Search all venues').tap();
+
+  await expect(getButton(page, /^Maya Singh/)).toBeVisible();
 });
 
 test('a dealer is assigned a table from their page', async ({ backend, openDevice }) => {
@@ -114,6 +130,7 @@ test('Resend shows a new code, and the earlier one stops working', async ({
   await getButton(page, `Resend invite to ${invitee.email}`).tap();
 
   await expect(page.getByTestId('invite-code')).toBeVisible();
+  await expect(page.getByText('The earlier code no longer works.')).toBeVisible();
   await expect(invitee.executeCommand('acceptInvite', { inviteCode })).rejects.toMatchObject({
     code: 'inviteCancelled',
   });

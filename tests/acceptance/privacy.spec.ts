@@ -41,6 +41,24 @@ test('a sole owner closes the organization, then deletes the account', async ({
   await expect(page.getByText('Your account was deleted')).toBeVisible();
 });
 
+test('an owner closes the organization from Settings and keeps the account', async ({
+  backend,
+  openDevice,
+}) => {
+  const page = await openDevice((await createRoom(backend)).owner);
+  await getButton(page, /^North Room/).tap();
+  await expect(page.getByText('No games running')).toBeVisible();
+  await getButton(page, 'Settings').tap();
+
+  await getButton(page, /^Close organization/).tap();
+  await page.getByLabel('Organization name').fill('Harbor Card Rooms');
+  await getButton(page, 'Close and delete its data').tap();
+  await expect(page.getByText('Harbor Card Rooms is closed')).toBeVisible();
+  await getButton(page, 'Back').tap();
+
+  await expect(page.getByText(/^No venue access/)).toBeVisible();
+});
+
 test('an owner answers a written request, and the requester sees it', async ({
   backend,
   openDevice,

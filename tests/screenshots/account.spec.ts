@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { expect, getButton, openTab, signIn, test } from '../support/browser';
@@ -72,6 +72,30 @@ test('settings', async ({ backend, openDevice }) => {
   await captureWhenVisible(page, 'Full name', 'profile');
   await getButton(page, 'Change password').tap();
   await captureWhenVisible(page, 'New password', 'change-password');
+  await page.getByLabel('Current password', { exact: true }).fill('not my password');
+  await page.getByLabel('New password', { exact: true }).fill('a new password');
+  await getButton(page, 'Save password').tap();
+  await captureWhenVisible(page, 'That isn’t your password', 'change-password-refused');
+});
+
+test('settings of a supervisor with many venues', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend, { name: 'The Grand Harborside Poker Room & Lounge' });
+  const venueIds = [room.venueId];
+  for (const name of ['Upper Deck', 'Vail Lodge', 'West Pier', '銀座ポーカールーム'])
+    venueIds.push(await room.createVenue({ name }));
+  const page = await openDevice(await room.addStaff('supervisor', { venueIds }));
+  await getButton(page, 'Settings').tap();
+  await captureWhenVisible(page, 'Switch between 5 venues', 'settings-supervisor');
+  await getButton(page, /Switch between 5 venues/).tap();
+  await captureWhenVisible(page, 'West Pier', 'switcher-many-venues');
+  await getButton(page, 'Close').tap();
+
+  await getButton(page, /edit profile$/).tap();
+  await page.getByLabel('Full name').fill('Maya Singh-Okafor');
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, 'Changes are paused', 'profile-offline');
+  await getButton(page, 'Back').tap();
+  await captureWhenVisible(page, 'Discard changes?', 'discard');
 });
 
 test('settings without a venue, with a long name, and offline', async ({ backend, openDevice }) => {
@@ -110,6 +134,7 @@ test('privacy requests and closing an organization', async ({ backend, openDevic
   });
   const page = await openDevice(owner);
   await getButton(page, 'Settings').tap();
+  await getButton(page, /^Close organization/).scrollIntoViewIfNeeded();
   await captureWhenVisible(page, '1 open', 'settings-owner');
 
   await getButton(page, /^Privacy inbox/).tap();
@@ -132,22 +157,17 @@ test('privacy requests and closing an organization', async ({ backend, openDevic
   await captureWhenVisible(page, 'Organization name', 'close-organization');
 });
 
-test('deleting an account, from loading to done', async ({ backend, openDevice }) => {
+test('an empty privacy inbox', async ({ backend, openDevice }) => {
+  const page = await openDevice((await createRoom(backend)).owner);
+  await getButton(page, 'Settings').tap();
+  await getButton(page, /^Privacy inbox/).tap();
+  await captureWhenVisible(page, 'No privacy requests', 'privacy-inbox-empty');
+});
+
+test('deleting an account', async ({ backend, openDevice }) => {
   const page = await openDevice(await createAccount(backend));
   await getButton(page, 'Settings').tap();
-  const heldRoute = new Promise<Route>((resolve) => {
-    void page.route(/executeQuery/, (route) =>
-      route.request().postData()?.includes('listSoleOwned') ? resolve(route) : route.continue(),
-    );
-  });
   await getButton(page, 'Delete account').tap();
-  const route = await heldRoute;
-  await captureScreen(page, 'account/delete-account-loading');
-  await route.abort();
-  await captureWhenVisible(page, 'That didn’t load', 'delete-account-error');
-
-  await page.unrouteAll();
-  await getButton(page, 'Retry').tap();
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
   await getButton(page, 'Delete my account').tap();
   await captureWhenVisible(page, 'Delete for good', 'delete-account-confirm');

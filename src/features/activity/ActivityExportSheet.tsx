@@ -1,15 +1,20 @@
 import { MAX_RANGE_DAY_COUNT } from '@floorcall/domain/insights/periods';
 import type { ReactNode } from 'react';
 
+import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import type { RouteProps } from '../../navigation/routes';
-import { PERIOD_PRESETS } from '../insights/PeriodPicker';
 import { useCsvExport } from '../insights/useCsvExport';
 
-const PERIODS = [...PERIOD_PRESETS, { dayCount: MAX_RANGE_DAY_COUNT, label: '12 months' }];
+const PERIODS = [
+  { dayCount: 1, label: 'Today' },
+  { dayCount: 7, label: 'Last 7 days' },
+  { dayCount: 30, label: 'Last 30 days' },
+  { dayCount: MAX_RANGE_DAY_COUNT, label: 'Last 12 months' },
+];
 
 export function ActivityExportSheet({ route }: RouteProps<'ActivityExport'>): ReactNode {
   const { filter } = route.params;
@@ -25,7 +30,8 @@ export function ActivityExportSheet({ route }: RouteProps<'ActivityExport'>): Re
         {PERIODS.map(({ dayCount, label }) => (
           <ListRow
             key={dayCount}
-            title={dayCount === 1 ? label : `Last ${label}`}
+            title={label}
+            leading={<IconTile icon="calendar-outline" tone="info" />}
             isLoading={csvExport.pendingInput?.period.dayCount === dayCount}
             isDisabled={csvExport.isDisabled}
             onPress={() =>

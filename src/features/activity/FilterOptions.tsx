@@ -68,6 +68,11 @@ export function GuestOptions({ onSelect }: OptionsProps): ReactNode {
   return (
     <>
       <SearchField label="Name or member number" value={query} onChange={setQuery} autoFocus />
+      {query.trim() === '' && (
+        <Text color="textSecondary" isCentered>
+          Find a guest to see everything logged about them.
+        </Text>
+      )}
       <GuestSearchResults
         query={query}
         onSelect={(guest) => onSelect({ value: guest.id, label: getFullName(guest) })}

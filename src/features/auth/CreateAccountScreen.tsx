@@ -1,19 +1,20 @@
 import { newAccountSchema, type NewAccountFields } from '@floorcall/domain/auth/schemas';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { FormIntroduction } from '../../components/FormIntroduction';
 import { FormScreen } from '../../components/FormScreen';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
 
-import { DisplayNameField, EmailField, PasswordField } from './CredentialFields';
+import { DisplayNameField } from './CredentialFields';
+import { EmailAndPasswordFields } from './EmailAndPasswordFields';
 
 export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): ReactNode {
   const { auth, userDocuments } = useServices();
@@ -38,9 +39,10 @@ export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): Rea
       }
     >
       <PendingInviteNotice />
-      <Text color="textSecondary">
-        Next, you’ll join your team with an invite code or set up your own card room.
-      </Text>
+      <FormIntroduction
+        icon="person-add-outline"
+        message="Next, you’ll join your team with an invite code or set up your own card room."
+      />
       <DisplayNameField
         control={form.control}
         name="displayName"
@@ -48,21 +50,13 @@ export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): Rea
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <EmailField
-        control={form.control}
-        name="email"
-        hint="If you were invited, use the address that got the invite."
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        isNew
-        enterKeyHint="go"
-        onSubmitEditing={() => void submitForm()}
-      />
+      <FormProvider {...form}>
+        <EmailAndPasswordFields
+          emailHint="If you were invited, use the address that got the invite."
+          isNewPassword
+          onSubmit={submitForm}
+        />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FormIntroduction } from '../../components/FormIntroduction';
 import { FormScreen } from '../../components/FormScreen';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useClose } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
@@ -42,7 +42,11 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>): Rea
         footer={
           <>
             <Button label="Back to sign-in" onPress={closeScreen} />
-            <Button label="Send it again" variant="plain" onPress={() => setRecipient(null)} />
+            <Button
+              label="No email? Try again"
+              variant="plain"
+              onPress={() => setRecipient(null)}
+            />
           </>
         }
       >
@@ -66,9 +70,10 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>): Rea
         </>
       }
     >
-      <Text color="textSecondary">
-        Enter the email you sign in with. We’ll send you a link to choose a new password.
-      </Text>
+      <FormIntroduction
+        icon="key-outline"
+        message="Enter the email you sign in with. We’ll send you a link to choose a new password."
+      />
       <EmailField
         control={form.control}
         name="email"

@@ -2,7 +2,7 @@ import { signInSchema, type SignInFields } from '@floorcall/domain/auth/schemas'
 import { hasErrorCode } from '@floorcall/domain/errors/DomainError';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppLogo } from '../../components/AppLogo';
@@ -17,7 +17,7 @@ import { useServices } from '../../services/services';
 import { sizes, spacing } from '../../theme/layout';
 import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
 
-import { EmailField, PasswordField } from './CredentialFields';
+import { EmailAndPasswordFields } from './EmailAndPasswordFields';
 import { SignOutNotice } from './SignOutNotice';
 import { SocialSignInButtons } from './SocialSignInButtons';
 
@@ -55,19 +55,9 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactNode {
         </View>
         <SignOutNotice />
         <PendingInviteNotice />
-        <EmailField
-          control={form.control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          enterKeyHint="go"
-          onSubmitEditing={() => void submitForm()}
-        />
+        <FormProvider {...form}>
+          <EmailAndPasswordFields onSubmit={submitForm} />
+        </FormProvider>
         <Touchable
           onPress={() => openWithEmail('ResetPassword')}
           style={[styles.link, styles.resetLink]}
@@ -111,7 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     gap: spacing.md,
   },
-  brand: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  brand: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
   appName: { marginTop: spacing.sm, fontSize: 34, lineHeight: 40 },
   link: { minHeight: sizes.touchTarget, marginVertical: -spacing.sm, justifyContent: 'center' },
   resetLink: { alignSelf: 'flex-end' },

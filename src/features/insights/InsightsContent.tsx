@@ -42,7 +42,7 @@ export function InsightsContent<Summary extends InsightsSummary>({
   emptyFooter,
   children,
 }: InsightsContentProps<Summary>): ReactNode {
-  useAutoRefresh(result.refetch, selection.customRange === null);
+  useAutoRefresh(result.refetch, selection.period.dayCount !== undefined);
   if (selection.errorMessage !== null) return null;
 
   function renderSummary(summary: Summary): ReactNode {
@@ -64,8 +64,8 @@ export function InsightsContent<Summary extends InsightsSummary>({
       <Fragment key={`${range.startDate}/${range.endDate}`}>
         {children(summary)}
         <Text variant="caption" color="textSecondary" isCentered>
-          Arrows compare with {formatDateRange(getPreviousRange(range))}. A day runs from 6 AM to 6
-          AM venue time, and today counts up to now.
+          Arrows compare with {formatDateRange(getPreviousRange(range))}. A day runs from 6&nbsp;AM
+          to 6&nbsp;AM venue time, and today counts up to now.
         </Text>
       </Fragment>
     );

@@ -13,7 +13,7 @@ import { FrequentGuestsCard, GuestMixCard } from './cards/GuestCards';
 import { DealersCard, RequestsCard } from './cards/StaffCards';
 import { AttendanceCard, AverageTiles, GameHoursCard, TotalTiles } from './cards/SummaryCards';
 import { InsightsContent } from './InsightsContent';
-import { CustomRangeFields, PeriodChips } from './PeriodPicker';
+import { PeriodFields, PeriodChips } from './PeriodPicker';
 import { RecordLinks } from './RecordLinks';
 import { usePeriod } from './usePeriod';
 
@@ -49,7 +49,7 @@ export function InsightsView({ switcher }: { switcher: ReactNode }): ReactNode {
       {switcher}
       <PeriodChips selection={selection} />
       <ScreenScrollView>
-        <CustomRangeFields selection={selection} />
+        <PeriodFields selection={selection} />
         <InsightsContent selection={selection} result={result} emptyFooter={recordLinks}>
           {(insights) => (
             <>

@@ -3,25 +3,23 @@ import type { ReactNode } from 'react';
 import { BackHeader } from '../../components/Headers';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useServerQuery } from '../../hooks/useFetch';
+import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/routes';
-import { useAccess } from '../../stores/sessionStore';
 
 import { WaitsCard } from './cards/FloorCards';
 import { GuestMixCard } from './cards/GuestCards';
 import { AttendanceCard, AverageTiles, GameHoursCard, TotalTiles } from './cards/SummaryCards';
 import { VenueComparisonCard } from './cards/VenueComparisonCard';
 import { InsightsContent } from './InsightsContent';
-import { CustomRangeFields, PeriodChips } from './PeriodPicker';
+import { PeriodFields, PeriodChips } from './PeriodPicker';
 import { usePeriod } from './usePeriod';
 
 export function OrganizationInsightsScreen({
   route,
 }: RouteProps<'OrganizationInsights'>): ReactNode {
   const { organizationId } = route.params;
-  const { organizations, venues } = useAccess();
-  const organization = organizations.find(({ id }) => id === organizationId);
-  const firstVenue = venues.find((venue) => venue.organizationId === organizationId);
-  const selection = usePeriod(firstVenue?.timeZone ?? 'UTC');
+  const organization = useOrganization(organizationId);
+  const selection = usePeriod(organization.venues[0]?.timeZone ?? 'UTC');
   const result = useServerQuery(
     'getOrganizationInsights',
     { organizationId, ...selection.period },
@@ -29,10 +27,10 @@ export function OrganizationInsightsScreen({
   );
 
   return (
-    <Screen header={<BackHeader title="Compare venues" subtitle={organization?.name} />}>
+    <Screen header={<BackHeader title="Compare venues" subtitle={organization.name} />}>
       <PeriodChips selection={selection} />
       <ScreenScrollView>
-        <CustomRangeFields selection={selection} />
+        <PeriodFields selection={selection} />
         <InsightsContent selection={selection} result={result}>
           {(insights) => (
             <>

@@ -4,21 +4,24 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { DateTimeFields } from '../../components/DateTimeFields';
 import { Notice } from '../../components/Notice';
 
+import { DayPicker } from './DayPicker';
 import type { PeriodSelection } from './usePeriod';
 
-export const PERIOD_PRESETS = [
-  { dayCount: 1, label: 'Today' },
-  { dayCount: 7, label: '7 days' },
-  { dayCount: 30, label: '30 days' },
-];
+const PRESET_DAY_COUNTS = [7, 30];
 
 export function PeriodChips({ selection }: { selection: PeriodSelection }): ReactNode {
+  const { singleDate, today } = selection;
   return (
     <ChipRow>
-      {PERIOD_PRESETS.map(({ dayCount, label }) => (
+      <Chip
+        label={singleDate === null || singleDate === today ? 'Today' : '1 day'}
+        isSelected={singleDate !== null}
+        onPress={() => selection.selectDate(today)}
+      />
+      {PRESET_DAY_COUNTS.map((dayCount) => (
         <Chip
           key={dayCount}
-          label={label}
+          label={`${dayCount} days`}
           isSelected={selection.period.dayCount === dayCount}
           onPress={() => selection.selectDayCount(dayCount)}
         />
@@ -32,9 +35,10 @@ export function PeriodChips({ selection }: { selection: PeriodSelection }): Reac
   );
 }
 
-/** Renders nothing while a preset is selected. */
-export function CustomRangeFields({ selection }: { selection: PeriodSelection }): ReactNode {
-  const { customRange, errorMessage, today, selectCustomRange } = selection;
+/** The date controls of a single day or a custom range. The other presets have none. */
+export function PeriodFields({ selection }: { selection: PeriodSelection }): ReactNode {
+  const { singleDate, customRange, errorMessage, today, selectDate, selectCustomRange } = selection;
+  if (singleDate) return <DayPicker date={singleDate} today={today} onChange={selectDate} />;
   if (!customRange) return null;
   return (
     <>

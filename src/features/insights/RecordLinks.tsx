@@ -18,7 +18,7 @@ export function RecordLinks({ selection }: { selection: PeriodSelection }): Reac
   const latestItem = useServerQuery('getActivityLog', { venueId, pageSize: 1 }).data?.items[0];
   const isLatestItemToday =
     latestItem && getBusinessDate(latestItem.at, timeZone) === selection.today;
-  const businessDate = selection.customRange?.endDate;
+  const businessDate = selection.period.endDate;
   return (
     <ListGroup>
       <ListRow

@@ -4,17 +4,15 @@ import { findLinkedInviteCode, formatInviteCode } from '@floorcall/domain/member
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { FormIntroduction } from '../../components/FormIntroduction';
 import { FormScreen } from '../../components/FormScreen';
 import { BackHeader } from '../../components/Headers';
-import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
@@ -22,7 +20,6 @@ import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useAccess, useIdentity } from '../../stores/sessionStore';
 import { signOutUser } from '../../stores/signOut';
-import { spacing } from '../../theme/layout';
 
 import { usePendingInviteStore } from './pendingInviteStore';
 import { useOpenJoinedOrganization } from './useOpenJoinedOrganization';
@@ -66,14 +63,14 @@ function AcceptInviteForm({ linkedCode }: { linkedCode: string }): ReactNode {
         />
       }
     >
-      <View style={styles.introduction}>
-        <IconTile icon="mail-open-outline" tone="success" size={64} />
-        <Text color="textSecondary" isCentered style={styles.message}>
-          {linkedCode
+      <FormIntroduction
+        icon="mail-open-outline"
+        message={
+          linkedCode
             ? 'Your code is filled in. Accept the invite to get access to the venue.'
-            : 'Type the code that your manager sent you, or paste the invite link.'}
-        </Text>
-      </View>
+            : 'Type the code that your manager sent you, or paste the invite link.'
+        }
+      />
       <TextField
         label="Invite code"
         placeholder="XXXX-XXXX-XXXX-XXXX"
@@ -108,8 +105,3 @@ export function AcceptInviteScreen({ route }: RouteProps<'AcceptInvite'>): React
   // The key starts a new form when another link opens while this screen shows.
   return <AcceptInviteForm key={linkedCode} linkedCode={linkedCode} />;
 }
-
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  message: { maxWidth: 300 },
-});

@@ -22,10 +22,11 @@ import { useServices } from '../../services/services';
 import { useAccess } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 
+import { insertEmailBreaks } from './emailBreaks';
 import { useOrganizationName } from './useTeam';
 
 export function InviteCodeScreen({ route }: RouteProps<'InviteCode'>): ReactNode {
-  const { inviteCode, email, role } = route.params;
+  const { inviteCode, email, role, isReissued } = route.params;
   const { files } = useServices();
   const closeScreen = useClose();
   const organizationName = useOrganizationName();
@@ -66,11 +67,16 @@ export function InviteCodeScreen({ route }: RouteProps<'InviteCode'>): ReactNode
           <View style={styles.summary}>
             <IconTile icon="mail-open-outline" tone="success" size={56} />
             <Text variant="headline" isCentered style={styles.email}>
-              {email}
+              {insertEmailBreaks(email)}
             </Text>
             <Text color="textSecondary" isCentered>
               joins as {formatRoleWithArticle(role)} with this code.
             </Text>
+            {isReissued && (
+              <Text color="warning" isCentered>
+                The earlier code no longer works.
+              </Text>
+            )}
           </View>
           <Card tone="accent" style={styles.codeCard}>
             <Text testID="invite-code" variant="headline" isCentered selectable style={styles.code}>

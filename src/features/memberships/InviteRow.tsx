@@ -5,10 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useNow } from '../../hooks/useNow';
 import { useMembership, useVenue } from '../../stores/sessionStore';
+
+import { insertEmailBreaks } from './emailBreaks';
+import { InviteStatusIcon } from './InviteStatusIcon';
 
 interface InviteRowProps {
   invite: TeamInvite;
@@ -28,16 +30,9 @@ export function InviteRow({ invite, resendProps }: InviteRowProps): ReactNode {
   const subtitle = `${ROLE_LABELS[invite.role]} · ${statusText}`;
   return (
     <ListRow
-      // A zero-width space lets a long address wrap before the at sign instead of within a word.
-      title={invite.email.replace('@', '\u200B@')}
+      title={insertEmailBreaks(invite.email)}
       subtitle={subtitle}
-      leading={
-        invite.status === 'pending' ? (
-          <IconTile icon="mail-outline" tone="info" />
-        ) : (
-          <IconTile icon="hourglass-outline" tone="warning" />
-        )
-      }
+      leading={<InviteStatusIcon status={invite.status} />}
       accessibilityLabel={`${invite.email}, ${subtitle}`}
       onPress={() => navigation.navigate('Invite', { membershipId: invite.membershipId })}
       action={

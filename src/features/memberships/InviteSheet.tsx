@@ -5,6 +5,8 @@ import { formatZonedTime } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -15,6 +17,8 @@ import type { RouteProps } from '../../navigation/routes';
 import { useMembership, useVenue } from '../../stores/sessionStore';
 
 import { AccessRows } from './AccessRows';
+import { insertEmailBreaks } from './emailBreaks';
+import { InviteStatusIcon } from './InviteStatusIcon';
 import { useReissueInvite } from './useReissueInvite';
 import { useTeam } from './useTeam';
 
@@ -38,7 +42,7 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
   async function resendInvite({ email, role }: TeamInvite): Promise<void> {
     cancelInvite.clearError();
     const inviteCode = await reissue.requestCode(membershipId);
-    if (inviteCode) navigation.replace('InviteCode', { inviteCode, email, role });
+    if (inviteCode) navigation.replace('InviteCode', { inviteCode, email, role, isReissued: true });
   }
 
   async function confirmCancellation({ email }: TeamInvite): Promise<void> {
@@ -65,8 +69,7 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
   const canManage = canManageInvite(actor, invite);
   return (
     <Sheet
-      title={invite.email}
-      subtitle={describeInviteStatus(invite, timeZone)}
+      title="Invite"
       footer={
         canManage && (
           <>
@@ -86,6 +89,13 @@ export function InviteSheet({ navigation, route }: RouteProps<'Invite'>): ReactN
         )
       }
     >
+      <ListGroup>
+        <ListRow
+          title={insertEmailBreaks(invite.email)}
+          subtitle={describeInviteStatus(invite, timeZone)}
+          leading={<InviteStatusIcon status={invite.status} />}
+        />
+      </ListGroup>
       <AccessRows entry={invite} />
       <Text variant="caption" color="textSecondary">
         {canManage

@@ -41,7 +41,7 @@ function getRemovalTexts(
     return {
       label: 'Remove from my venues',
       summary: 'They keep their access elsewhere',
-      question: `Remove ${displayName} from your venues?`,
+      question: `Remove ${displayName}?`,
       consequence: `They lose your venues at once and keep the others. Only an owner can add them back.${shiftConsequence}`,
       outcome: `${displayName} was removed from your venues`,
     };
@@ -65,7 +65,7 @@ export function MemberActions({ member }: { member: TeamMember }): ReactNode {
   const revokeMembership = useCommand('revokeMembership');
   const input = { organizationId: actor.organizationId, membershipId: member.membershipId };
   const isSelf = member.membershipId === actor.id;
-  const canSucceedActor =
+  const canTransferOwnership =
     actor.role === 'owner' && !isSelf && (member.role === 'manager' || member.role === 'owner');
   const removal = getRemovalTexts(member, isSelf, organizationName);
 
@@ -94,7 +94,7 @@ export function MemberActions({ member }: { member: TeamMember }): ReactNode {
 
   return (
     <ListGroup>
-      {canSucceedActor && (
+      {canTransferOwnership && (
         <ListRow
           title="Hand over ownership"
           subtitle="You stay on as a manager"

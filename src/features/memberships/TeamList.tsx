@@ -55,7 +55,8 @@ export function TeamList({ sections, header, footer, onRefresh }: TeamListProps)
 
   async function resendInvite({ membershipId, email, role }: TeamInvite): Promise<void> {
     const inviteCode = await reissue.requestCode(membershipId);
-    if (inviteCode) navigation.navigate('InviteCode', { inviteCode, email, role });
+    if (inviteCode)
+      navigation.navigate('InviteCode', { inviteCode, email, role, isReissued: true });
   }
 
   function renderEntry(entry: TeamInvite | TeamMember): ReactNode {

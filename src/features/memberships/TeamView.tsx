@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
-import { getTeamSections } from '@floorcall/domain/memberships/team';
+import { getTeamSections, type TeamSections } from '@floorcall/domain/memberships/team';
 import type { Team } from '@floorcall/domain/memberships/types';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -20,6 +20,10 @@ import { spacing } from '../../theme/layout';
 import { TeamList } from './TeamList';
 import { useManagedVenues, useTeam } from './useTeam';
 
+function countEntries({ invites, floorStaff, dealers }: TeamSections): number {
+  return invites.length + floorStaff.length + dealers.length;
+}
+
 export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const venue = useVenue();
@@ -34,25 +38,31 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
     onPress: () => navigation.navigate('InviteForm'),
   } as const;
 
-  function renderNoMatches(): ReactElement {
-    const widenAction = { label: 'Search all venues', onPress: () => setShowsAllVenues(true) };
+  function renderNoMatches(totalCount: number): ReactElement {
+    const widenAction = {
+      label: 'Search all venues',
+      variant: 'secondary',
+      onPress: () => setShowsAllVenues(true),
+    } as const;
     return (
       <EmptyState
         picture="search-outline"
         tone="textSecondary"
-        title="Nobody matches"
-        message="Try part of a name, an email address or a role."
-        action={
-          hasSeveralVenues && !showsAllVenues ? { ...widenAction, variant: 'secondary' } : undefined
+        title={totalCount > 0 ? 'Nobody matches at this venue' : 'Nobody matches'}
+        message={
+          totalCount > 0
+            ? 'Someone at another of your venues does.'
+            : 'Try part of a name, email or role.'
         }
+        action={totalCount > 0 ? widenAction : undefined}
       />
     );
   }
 
-  function renderFooter(team: Team, entryCount: number): ReactElement | null {
-    if (searchText.trim() !== '') return entryCount === 0 ? renderNoMatches() : null;
+  function renderFooter(entryCount: number, totalCount: number): ReactElement | null {
+    if (searchText.trim() !== '') return entryCount === 0 ? renderNoMatches(totalCount) : null;
     if (entryCount > 1) return null;
-    const hasStaffElsewhere = team.members.length + team.invites.length > entryCount;
+    const hasStaffElsewhere = totalCount > entryCount;
     return (
       <EmptyState
         picture="people-outline"
@@ -64,16 +74,14 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
   }
 
   function renderTeam(team: Team): ReactNode {
-    const sections = getTeamSections(team, {
-      searchText,
-      venueId: showsAllVenues ? null : venue.id,
-    });
-    const { invites, floorStaff, dealers } = sections;
+    const venueSections = getTeamSections(team, { searchText, venueId: venue.id });
+    const allSections = getTeamSections(team, { searchText, venueId: null });
+    const sections = showsAllVenues ? allSections : venueSections;
     return (
       <TeamList
         sections={sections}
         onRefresh={teamResult.refetch}
-        footer={renderFooter(team, invites.length + floorStaff.length + dealers.length)}
+        footer={renderFooter(countEntries(sections), countEntries(allSections))}
         header={
           <View style={styles.filters}>
             <Notice
@@ -85,12 +93,12 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
             {hasSeveralVenues && (
               <ChipRow>
                 <Chip
-                  label="This venue"
+                  label={`This venue · ${countEntries(venueSections)}`}
                   isSelected={!showsAllVenues}
                   onPress={() => setShowsAllVenues(false)}
                 />
                 <Chip
-                  label="All venues"
+                  label={`All venues · ${countEntries(allSections)}`}
                   isSelected={showsAllVenues}
                   onPress={() => setShowsAllVenues(true)}
                 />

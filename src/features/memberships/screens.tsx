@@ -14,7 +14,7 @@ export type MembershipRouteParams = {
   AcceptInvite: { inviteCode?: string } | undefined;
   InviteForm: undefined;
   /** The only place where a code is shown, since the server stores its hash alone. */
-  InviteCode: { inviteCode: string; email: string; role: Role };
+  InviteCode: { inviteCode: string; email: string; role: Role; isReissued?: boolean };
   Invite: { membershipId: string };
   Member: { membershipId: string };
   MemberAccess: { membershipId: string };

@@ -3,7 +3,8 @@ import type { Venue } from '@floorcall/domain/venues/types';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useServerQuery } from '../../hooks/useFetch';
-import { useAccess, useVenue } from '../../stores/sessionStore';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useVenue } from '../../stores/sessionStore';
 
 /** The team of the current venue's organization, as far as the user may see it. */
 export function useTeam(): UseQueryResult<Team> {
@@ -12,11 +13,10 @@ export function useTeam(): UseQueryResult<Team> {
 
 /** The user's venues in the current organization. */
 export function useManagedVenues(): Venue[] {
-  const { organizationId } = useVenue();
-  return useAccess().venues.filter((venue) => venue.organizationId === organizationId);
+  return useOrganization(useVenue().organizationId).venues;
 }
 
 export function useOrganizationName(): string {
   const { organizationId, name: venueName } = useVenue();
-  return useAccess().organizations.find(({ id }) => id === organizationId)?.name ?? venueName;
+  return useOrganization(organizationId).name ?? venueName;
 }

@@ -100,6 +100,7 @@ export function DeleteAccountForm({ header }: { header: ReactNode }): ReactNode 
           name="password"
           errorMessage={isPasswordIncorrect ? deleteAccount.errorMessage : null}
           enterKeyHint="done"
+          onChange={deleteAccount.clearError}
         />
       )}
     </FormScreen>

@@ -12,8 +12,8 @@ import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
+import { useOrganization } from '../../hooks/useOrganization';
 import { getTeamDestination, useOpenDestination } from '../../navigation/venueDestination';
-import { useAccess } from '../../stores/sessionStore';
 
 import { DeleteAccountForm } from './DeleteAccountForm';
 
@@ -24,9 +24,8 @@ function SoleOwnedOrganizationCard({
 }): ReactNode {
   const navigation = useNavigation();
   const openDestination = useOpenDestination();
-  const venue = useAccess().venues.find(
-    ({ organizationId }) => organizationId === organization.organizationId,
-  );
+  const isWritable = useIsWritable();
+  const [venue] = useOrganization(organization.organizationId).venues;
   return (
     <Card>
       <Text variant="title">{organization.name}</Text>
@@ -45,7 +44,7 @@ function SoleOwnedOrganizationCard({
         label="Close organization"
         accessibilityLabel={`Close ${organization.name}`}
         variant="danger"
-        isDisabled={!useIsWritable()}
+        isDisabled={!isWritable}
         onPress={() => navigation.navigate('CloseOrganization', organization)}
       />
     </Card>

@@ -13,8 +13,8 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useOrganization } from '../../hooks/useOrganization';
 import { getServerTime } from '../../stores/clockStore';
-import { useAccess } from '../../stores/sessionStore';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 import { useDeviceTimeZone } from '../venues/useDeviceTimeZone';
@@ -50,9 +50,7 @@ export function PrivacyRequestCard({
   action,
 }: PrivacyRequestCardProps): ReactNode {
   const styles = useStyles();
-  const venue = useAccess().venues.find(
-    ({ organizationId }) => organizationId === request.organizationId,
-  );
+  const [venue] = useOrganization(request.organizationId).venues;
   const deviceTimeZone = useDeviceTimeZone();
   // A former member has no venue to take the time zone from.
   const timeZone = venue?.timeZone ?? deviceTimeZone?.name ?? 'UTC';
@@ -91,13 +89,13 @@ export function PrivacyRequestCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { gap: 2 },
+  heading: { gap: spacing.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
   response: {
     padding: spacing.md,

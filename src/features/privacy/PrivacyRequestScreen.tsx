@@ -6,10 +6,8 @@ import { BackHeader } from '../../components/Headers';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { FetchedContent } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { ListSkeleton } from '../../components/Skeleton';
 import { useAction } from '../../hooks/useAction';
 import { useServerQuery } from '../../hooks/useFetch';
 import { useIsWritable } from '../../hooks/useIsWritable';
@@ -17,6 +15,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 
 import { PrivacyRequestCard } from './PrivacyRequestCard';
+import { PrivacyRequestList } from './PrivacyRequestList';
 import { shareExport } from './shareExport';
 
 export function PrivacyRequestScreen({ navigation }: RouteProps<'PrivacyRequest'>): ReactNode {
@@ -49,25 +48,22 @@ export function PrivacyRequestScreen({ navigation }: RouteProps<'PrivacyRequest'
           />
         </ListGroup>
         <SectionLabel label="Your requests" />
-        <FetchedContent result={sentRequests} skeleton={<ListSkeleton rowCount={2} />}>
-          {({ requests }) =>
-            requests.length === 0 ? (
-              <EmptyState
-                picture="shield-checkmark-outline"
-                title="No requests yet"
-                message="Write one to have your data explained, corrected or erased."
-              />
-            ) : (
-              requests.map((request) => (
-                <PrivacyRequestCard
-                  key={request.id}
-                  request={request}
-                  correspondent={`To ${request.organizationName}`}
-                />
-              ))
-            )
+        <PrivacyRequestList
+          result={sentRequests}
+          renderCard={(request) => (
+            <PrivacyRequestCard
+              request={request}
+              correspondent={`To ${request.organizationName}`}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              picture="shield-checkmark-outline"
+              title="No requests yet"
+              message="Write one to have your data explained, corrected or erased."
+            />
           }
-        </FetchedContent>
+        />
       </ScreenScrollView>
     </Screen>
   );

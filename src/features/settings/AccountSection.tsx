@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useServices } from '../../services/services';
 import { useAppearanceStore } from '../../stores/appearanceStore';
+import { useHasPermission } from '../../stores/sessionStore';
 import { signOutUser } from '../../stores/signOut';
 import { usePushPermission } from '../notifications/usePushPermission';
 
@@ -21,13 +22,14 @@ export function AccountSection(): ReactNode {
   const requestConfirmation = useConfirm();
   const pushPermission = usePushPermission();
   const appearance = useAppearanceStore((state) => state.appearance);
+  const isDealer = useHasPermission('deal');
   const signOut = useAction(() => signOutUser(services));
 
   async function confirmSignOut(): Promise<void> {
+    const shiftWarning = isDealer ? ' Signing out doesn’t clock you off.' : '';
     const isConfirmed = await requestConfirmation({
       title: 'Sign out?',
-      message:
-        'This device stops getting your alerts, and you’ll need a connection to sign back in.',
+      message: `This device stops getting your alerts, and you’ll need a connection to sign back in.${shiftWarning}`,
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) await signOut.execute();

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { FormIntroduction } from '../../components/FormIntroduction';
 import { FormScreen } from '../../components/FormScreen';
 import { playHaptic } from '../../components/haptics';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
 import { useClose } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
 import { useIsWritable } from '../../hooks/useIsWritable';
@@ -36,6 +36,7 @@ export function ChangePasswordScreen(): ReactNode {
     { errorDisplay: 'inline' },
   );
   const isPasswordIncorrect = hasErrorCode(changePassword.error, 'passwordIncorrect');
+  const submitForm = form.handleSubmit(changePassword.execute);
 
   return (
     <FormScreen
@@ -47,17 +48,21 @@ export function ChangePasswordScreen(): ReactNode {
             label="Save password"
             isLoading={changePassword.isPending}
             isDisabled={!isWritable}
-            onPress={form.handleSubmit(changePassword.execute)}
+            onPress={submitForm}
           />
         </>
       }
     >
-      <Text color="textSecondary">Your other devices are signed out within an hour.</Text>
+      <FormIntroduction
+        icon="key-outline"
+        message="After the change, your other devices are signed out within an hour."
+      />
       <PasswordField
         control={form.control}
         name="currentPassword"
         label="Current password"
         errorMessage={isPasswordIncorrect ? changePassword.errorMessage : null}
+        onChange={changePassword.clearError}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
@@ -67,7 +72,8 @@ export function ChangePasswordScreen(): ReactNode {
         name="newPassword"
         label="New password"
         isNew
-        enterKeyHint="done"
+        enterKeyHint="go"
+        onSubmitEditing={() => void submitForm()}
       />
     </FormScreen>
   );

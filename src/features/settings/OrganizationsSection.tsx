@@ -34,6 +34,17 @@ export function OrganizationsSection(): ReactNode {
           leading={<IconTile icon="add-circle-outline" />}
           onPress={() => navigation.navigate('CreateOrganization')}
         />
+        {ownedOrganizations.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            title="Close organization"
+            titleColor="danger"
+            subtitle={name}
+            leading={<IconTile icon="close-circle-outline" tone="danger" />}
+            hasChevron={false}
+            onPress={() => navigation.navigate('CloseOrganization', { organizationId: id, name })}
+          />
+        ))}
       </ListGroup>
     </>
   );

@@ -21,9 +21,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactNode {
     >
       <Avatar name={profile.displayName} size={56} />
       <View style={styles.texts}>
-        <Text variant="headline" numberOfLines={2}>
-          {profile.displayName}
-        </Text>
+        <Text variant="headline">{profile.displayName}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {profile.email}
         </Text>

@@ -12,6 +12,7 @@ import {
   useHasPermission,
   useSessionStore,
 } from '../../stores/sessionStore';
+import { useShareVenueId } from '../venues/useShareVenueId';
 import { VenueList } from '../venues/VenueList';
 
 /** More venues than this would push the account's rows off the screen. */
@@ -22,20 +23,36 @@ export function VenueSection(): ReactNode {
   const closeSettings = useClose();
   const venueCount = useAccess().venues.length;
   const currentVenue = useSessionStore(selectCurrentVenue);
-  const houseSettingsRow = useHasPermission('manageVenue') && (
-    <ListRow
-      title="House settings"
-      subtitle="Timers, minimum age, player app"
-      leading={<IconTile icon="options-outline" />}
-      onPress={() => navigation.navigate('VenueSettings')}
-    />
-  );
+  const canManageVenue = useHasPermission('manageVenue');
+  const canOperateFloor = useHasPermission('operateFloor');
+  const shareVenueId = useShareVenueId();
+
+  /** A manager shares the id from House settings, which a supervisor cannot open. */
+  function renderCurrentVenueRow(): ReactNode {
+    if (!currentVenue || !canOperateFloor) return null;
+    return canManageVenue ? (
+      <ListRow
+        title="House settings"
+        subtitle="Timers, minimum age, player app"
+        leading={<IconTile icon="options-outline" />}
+        onPress={() => navigation.navigate('VenueSettings')}
+      />
+    ) : (
+      <ListRow
+        title="Share venue ID"
+        subtitle="Lets a guest find you in the player app"
+        leading={<IconTile icon="share-outline" />}
+        hasChevron={false}
+        onPress={() => shareVenueId.execute(currentVenue)}
+      />
+    );
+  }
 
   if (venueCount > 0 && venueCount <= MAX_LISTED_VENUES) {
     return (
       <>
         <SectionLabel label="Venue" />
-        <VenueList onSelect={closeSettings}>{houseSettingsRow}</VenueList>
+        <VenueList onSelect={closeSettings}>{renderCurrentVenueRow()}</VenueList>
       </>
     );
   }
@@ -51,7 +68,7 @@ export function VenueSection(): ReactNode {
           leading={<IconTile icon="business" tone="accent" />}
           onPress={() => navigation.navigate('VenueSwitcher')}
         />
-        {houseSettingsRow}
+        {renderCurrentVenueRow()}
       </ListGroup>
     </>
   );

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
+import { FormIntroduction } from '../../components/FormIntroduction';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
@@ -40,10 +40,10 @@ export function CreateOrganizationScreen({
         </>
       }
     >
-      <Text color="textSecondary">
-        An organization holds your venues and your staff. You’ll be its owner, and add its first
-        venue next.
-      </Text>
+      <FormIntroduction
+        icon="business-outline"
+        message="An organization holds your venues and your staff. You’ll be its owner, and add its first venue next."
+      />
       <FormTextField
         control={form.control}
         name="name"

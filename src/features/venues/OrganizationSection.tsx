@@ -10,8 +10,9 @@ import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useIsWritable } from '../../hooks/useIsWritable';
+import { useOrganization } from '../../hooks/useOrganization';
 import { getTeamDestination, useOpenDestination } from '../../navigation/venueDestination';
-import { selectVenue, useAccess } from '../../stores/sessionStore';
+import { selectVenue } from '../../stores/sessionStore';
 
 import { OrganizationTotalsCard } from './OrganizationTotalsCard';
 import { VenueCard } from './VenueCard';
@@ -65,7 +66,7 @@ export function OrganizationSection({ membership }: { membership: Membership }):
   const navigation = useNavigation();
   const openDestination = useOpenDestination();
   const { organizationId, role } = membership;
-  const venues = useAccess().venues.filter((venue) => venue.organizationId === organizationId);
+  const { venues } = useOrganization(organizationId);
   const [firstVenue] = venues;
   if (!firstVenue) return <NoVenuesState membership={membership} />;
 

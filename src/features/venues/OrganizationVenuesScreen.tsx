@@ -9,8 +9,8 @@ import { NoAccessState } from '../../components/LoadStates';
 import { GroupedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
+import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/routes';
-import { useAccess } from '../../stores/sessionStore';
 
 import { formatTimeZone } from './timeZones';
 
@@ -20,16 +20,11 @@ export function OrganizationVenuesScreen({
   route,
 }: RouteProps<'OrganizationVenues'>): ReactNode {
   const { organizationId } = route.params;
-  const { organizations, venues } = useAccess();
+  const organization = useOrganization(organizationId);
   const isDisabled = !useIsWritable();
   return (
     <Screen
-      header={
-        <BackHeader
-          title="Edit venues"
-          subtitle={organizations.find(({ id }) => id === organizationId)?.name}
-        />
-      }
+      header={<BackHeader title="Edit venues" subtitle={organization.name} />}
       footer={
         <Button
           label="Add a venue"
@@ -40,7 +35,7 @@ export function OrganizationVenuesScreen({
       }
     >
       <GroupedList
-        items={venues.filter((venue) => venue.organizationId === organizationId)}
+        items={organization.venues}
         getKey={(venue) => venue.id}
         emptyState={<NoAccessState />}
         renderRow={(venue) => (

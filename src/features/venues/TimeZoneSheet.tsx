@@ -10,7 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 
-import { searchTimeZones } from './timeZones';
+import { findTimeZoneOption, searchTimeZones } from './timeZones';
 import { useDeviceTimeZone } from './useDeviceTimeZone';
 
 const MAX_ROW_COUNT = 20;
@@ -19,7 +19,8 @@ const MAX_ROW_COUNT = 20;
 export function TimeZoneSheet({ navigation, route }: RouteProps<'TimeZonePicker'>): ReactNode {
   const deviceOption = useDeviceTimeZone();
   const [query, setQuery] = useState('');
-  const options = searchTimeZones(query, deviceOption);
+  const selectedOption = findTimeZoneOption(route.params.timeZone ?? null);
+  const options = searchTimeZones(query, deviceOption, selectedOption);
 
   return (
     <Sheet
@@ -46,7 +47,7 @@ export function TimeZoneSheet({ navigation, route }: RouteProps<'TimeZonePicker'
                   <LiveText getText={(now) => formatClockTime(now, option.name)} />
                 </Text>
               }
-              isSelected={option.name === route.params.timeZone}
+              isSelected={option === selectedOption}
               onPress={() =>
                 navigation.popTo('VenueForm', { ...route.params, timeZone: option.name })
               }

@@ -72,7 +72,7 @@ export function VenueCard({ venue, role }: { venue: Venue; role: Role }): ReactN
     >
       <View>
         <View style={styles.row}>
-          <Text variant="title" numberOfLines={2} style={styles.flexible}>
+          <Text variant="title" numberOfLines={3} style={styles.flexible}>
             {venue.name}
           </Text>
           {summary && <StatusBadge counters={summary} />}

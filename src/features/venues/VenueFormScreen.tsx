@@ -13,8 +13,9 @@ import { PickerField } from '../../components/PickerField';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/routes';
-import { selectVenue, useAccess } from '../../stores/sessionStore';
+import { selectVenue } from '../../stores/sessionStore';
 
 import { formatTimeZone } from './timeZones';
 import { useDeviceTimeZone } from './useDeviceTimeZone';
@@ -22,8 +23,8 @@ import { VenueActivationSection } from './VenueActivationSection';
 
 export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>): ReactNode {
   const { organizationId, venueId, timeZone: pickedTimeZone } = route.params;
-  const { organizations, venues } = useAccess();
-  const venue = venues.find(({ id }) => id === venueId);
+  const organization = useOrganization(organizationId);
+  const venue = organization.venues.find(({ id }) => id === venueId);
   const deviceTimeZone = useDeviceTimeZone()?.name;
   const createVenue = useCommand('createVenue', { errorDisplay: 'inline' });
   const updateVenue = useCommand('updateVenue', { errorDisplay: 'inline' });
@@ -36,7 +37,8 @@ export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>):
       addressText: venue?.addressText ?? '',
     },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const { allowLeaving } = useDiscardGuard(isDirty);
 
   useEffect(() => {
     if (pickedTimeZone)
@@ -66,10 +68,7 @@ export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>):
   return (
     <FormScreen
       header={
-        <BackHeader
-          title={venueId ? 'Edit venue' : 'New venue'}
-          subtitle={organizations.find(({ id }) => id === organizationId)?.name}
-        />
+        <BackHeader title={venueId ? 'Edit venue' : 'New venue'} subtitle={organization.name} />
       }
       footer={
         <>
@@ -77,7 +76,8 @@ export function VenueFormScreen({ navigation, route }: RouteProps<'VenueForm'>):
           <Button
             label={venueId ? 'Save changes' : 'Create venue'}
             onPress={submitForm}
-            {...command.buttonProps}
+            isLoading={command.isPending}
+            isDisabled={command.isDisabled || (venue !== undefined && !isDirty)}
           />
         </>
       }

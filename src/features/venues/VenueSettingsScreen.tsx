@@ -15,23 +15,19 @@ import { useClose } from '../../components/Sheet';
 import { StepperRow } from '../../components/StepperRow';
 import { Switch } from '../../components/Switch';
 import { showToast } from '../../components/toast';
-import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
-import { useServices } from '../../services/services';
 import { useHasPermission, useVenue } from '../../stores/sessionStore';
 
 import { formatTimeZone } from './timeZones';
+import { useShareVenueId } from './useShareVenueId';
 
 const TIMER_STEP_MINUTES = 5;
 
 function VenueIdRow(): ReactNode {
   const venue = useVenue();
-  const { files } = useServices();
-  const shareVenueId = useAction(() =>
-    files.shareText(`Find ${venue.name} in the player app with this venue ID: ${venue.id}`),
-  );
+  const shareVenueId = useShareVenueId();
   return (
     <ListRow
       title="Venue ID"
@@ -40,7 +36,7 @@ function VenueIdRow(): ReactNode {
         <IconButton
           icon="share-outline"
           label="Share venue ID"
-          onPress={() => shareVenueId.execute()}
+          onPress={() => shareVenueId.execute(venue)}
         />
       }
     />

@@ -17,6 +17,16 @@ describe('the time zone list', () => {
     expect(firstOption?.name).toBe('Europe/Berlin');
   });
 
+  it('lists the selected zone before the zone of the device', () => {
+    const [firstOption] = searchTimeZones(
+      '',
+      findTimeZoneOption('Europe/Berlin'),
+      findTimeZoneOption('Asia/Tokyo'),
+    );
+
+    expect(firstOption?.name).toBe('Asia/Tokyo');
+  });
+
   it.each([
     ['new york', 'America/New_York'],
     ['SÃO paulo', 'America/Sao_Paulo'],

@@ -59,14 +59,16 @@ export function formatTimeZone(timeZone: string): string {
   return option ? `${option.cityName} · ${option.genericName}` : timeZone;
 }
 
-/** The matches of `query`: the device's zone first, then its country's zones, then west to east. */
+/** The matches of `query`: the selected zone, the device's, its country's, then west to east. */
 export function searchTimeZones(
   query: string,
   deviceOption: TimeZoneOption | undefined,
+  selectedOption?: TimeZoneOption,
 ): TimeZoneOption[] {
   function getRank(option: TimeZoneOption): number {
-    if (option === deviceOption) return 0;
-    return option.countryName === deviceOption?.countryName ? 1 : 2;
+    if (option === selectedOption) return 0;
+    if (option === deviceOption) return 1;
+    return option.countryName === deviceOption?.countryName ? 2 : 3;
   }
 
   return TIME_ZONE_OPTIONS.filter((option) => matchesWordPrefixes(option.searchText, query)).sort(

@@ -52,6 +52,22 @@ describe('Insights', () => {
   });
 });
 
+describe('Compare venues', () => {
+  it('ranks the venues by the chosen total', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.openTable({ venueId: await room.createVenue({ name: 'Riverside' }) });
+    await launchApp(room.owner);
+    await pressControl(/^Compare venues/);
+
+    await pressControl('Hours', 'tab');
+
+    await screen.findByLabelText('North Room: 0 h');
+    expect(screen.getAllByLabelText(/^(North Room|Riverside): /)[0]).toHaveTextContent(
+      /^Riverside/,
+    );
+  });
+});
+
 describe('the attendance register', () => {
   it('shows a record as voided after a void', async () => {
     await openInsights();

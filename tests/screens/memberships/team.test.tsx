@@ -88,11 +88,12 @@ describe('Team', () => {
     await pressControl('Create invite');
     await pressControl('Send by email');
 
-    const inviteCode = screen.getByTestId('invite-code').props.children;
-    expect(services.files.composeMail).toHaveBeenCalledWith({
+    const [mail] = jest.mocked(services.files.composeMail).mock.lastCall;
+    expect(mail).toMatchObject({
       recipient: 'noor@example.com',
       subject: 'Join Harbor Card Rooms on Floorcall',
-      body: expect.stringContaining(`floorcall://invite/${inviteCode}`),
     });
+    const [, linkedCode] = mail.body.match(/floorcall:\/\/invite\/(\S+)/);
+    expect(screen.getByTestId('invite-code')).toHaveTextContent(linkedCode);
   });
 });

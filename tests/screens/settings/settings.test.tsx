@@ -9,7 +9,7 @@ import {
   pressControl,
   remoteAccounts,
 } from '../../support/phone';
-import { createAccount } from '../../support/room';
+import { createAccount, createRoom } from '../../support/room';
 
 async function openSettings() {
   const account = await createAccount(remoteAccounts, 'Robin Vale');
@@ -70,6 +70,25 @@ describe('Settings', () => {
         content: expect.stringContaining(account.email),
       }),
     );
+  });
+
+  it('lets a supervisor share the venue’s id', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { services } = await launchApp(await room.addStaff('supervisor'));
+
+    await pressControl('Settings');
+    await pressControl(/^Share venue ID/);
+
+    expect(services.files.shareText).toHaveBeenCalledWith(expect.stringContaining(room.venueId));
+  });
+
+  it('warns a dealer that signing out does not end a shift', async () => {
+    await launchApp(await (await createRoom(remoteAccounts)).addStaff('dealer'));
+
+    await pressControl('Settings');
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/Signing out doesn’t clock you off/)).toBeOnTheScreen();
   });
 
   it('keeps the account when the password is wrong', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addMember } from '../../../dev/backend/account';
-import { launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createAccount, createRoom } from '../../support/room';
 
 async function openHouseSettings() {
@@ -62,6 +62,17 @@ describe('Venue Summaries', () => {
     await screen.findByText('Edit venues');
 
     expect(screen.queryByText('Compare venues')).toBeNull();
+  });
+
+  it('shows the new name of an edited venue', async () => {
+    await launchApp((await createRoom(remoteAccounts)).owner);
+    await pressControl(/Edit venues/);
+    await pressControl(/Eastern Time/);
+
+    await fillField('Venue name', 'South Room');
+    await pressControl('Save changes');
+
+    expect(await screen.findByRole('button', { name: 'South Room' })).toBeOnTheScreen();
   });
 
   it('marks a venue that the owner has deactivated', async () => {

@@ -61,7 +61,7 @@ export function FigureTable({ headers, rows, itemName }: FigureTableProps): Reac
           style={styles.row}
         >
           <Text
-            numberOfLines={2}
+            numberOfLines={3}
             style={row.ratio === undefined ? styles.flexible : styles.shortLabel}
           >
             {row.label}

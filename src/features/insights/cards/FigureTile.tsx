@@ -33,6 +33,7 @@ export function Figure({ label, valueText, change }: FigureProps): ReactNode {
       accessible
       role="group"
       aria-label={`${label}: ${spokenValue}${change ? `, ${describeChange(change)}` : ''}`}
+      style={styles.figure}
     >
       <Text variant="caption" color="textSecondary">
         {label}
@@ -55,6 +56,8 @@ export function FigureTile(props: FigureProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.md },
+  // Keeps the values of two tiles level when only one label wraps.
+  figure: { flexGrow: 1, justifyContent: 'space-between' },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -78,7 +78,11 @@ export function AttendanceCard({ summary }: SummaryProps): ReactNode {
   const peakBar = bars[findPeakIndex(bars.map((bar) => bar.value))];
   const peakText = peakBar?.value ? ` Busiest: ${peakBar.description}` : '';
   return (
-    <InsightCard title={title} caption={caption}>
+    <InsightCard
+      title={title}
+      caption={caption}
+      emptyMessage={summary.totals.checkInCount === 0 && 'Nobody checked in.'}
+    >
       <BarChart bars={bars} summary={`${title}: ${caption}.${peakText}`} />
     </InsightCard>
   );

@@ -1,38 +1,33 @@
 import { formatHours, formatPercent, formatWait } from '@floorcall/domain/insights/format';
 import { getAverageWaitMs, getOccupancy } from '@floorcall/domain/insights/totals';
-import type { Totals, VenueTotals } from '@floorcall/domain/insights/types';
+import type { VenueTotals } from '@floorcall/domain/insights/types';
 import { formatCount, formatNumber } from '@floorcall/domain/text/format';
 import { useState, type ReactNode } from 'react';
 
-import { Chip, ChipRow } from '../../../components/Chip';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { BarRows } from '../charts/BarRows';
 
 import { FigureTable } from './FigureTable';
 import { InsightCard } from './InsightCard';
 
-interface Metric {
-  label: string;
-  field: keyof Totals;
-  formatValue: (value: number) => string;
-}
+const METRICS = [
+  { value: 'checkInCount', label: 'Check-ins' },
+  { value: 'guestCount', label: 'Guests' },
+  { value: 'openMs', label: 'Hours' },
+] as const;
 
-const CHECK_INS: Metric = { label: 'Check-ins', field: 'checkInCount', formatValue: formatNumber };
-
-const METRICS: Metric[] = [
-  CHECK_INS,
-  { label: 'Guests', field: 'guestCount', formatValue: formatNumber },
-  { label: 'Table hours', field: 'openMs', formatValue: formatHours },
-];
+type Metric = (typeof METRICS)[number]['value'];
 
 /** Ranks the venues by a chosen total, then lists their averages. */
 export function VenueComparisonCard({ venues }: { venues: VenueTotals[] }): ReactNode {
-  const [metric, setMetric] = useState(CHECK_INS);
+  const [metric, setMetric] = useState<Metric>('checkInCount');
+  const formatValue = metric === 'openMs' ? formatHours : formatNumber;
   const barRows = venues
     .map(({ venueId, name, totals }) => ({
       key: venueId,
       label: name,
-      value: totals[metric.field],
-      valueText: metric.formatValue(totals[metric.field]),
+      value: totals[metric],
+      valueText: formatValue(totals[metric]),
     }))
     .sort((first, second) => second.value - first.value);
   const averageRows = venues.map(({ venueId, name, totals }) => ({
@@ -43,17 +38,8 @@ export function VenueComparisonCard({ venues }: { venues: VenueTotals[] }): Reac
   return (
     <>
       <InsightCard title="Side by side" caption={formatCount(venues.length, 'venue')}>
-        <ChipRow isWrapped>
-          {METRICS.map((option) => (
-            <Chip
-              key={option.label}
-              label={option.label}
-              isSelected={option === metric}
-              onPress={() => setMetric(option)}
-            />
-          ))}
-        </ChipRow>
-        <BarRows rows={barRows} />
+        <SegmentedControl segments={METRICS} value={metric} onChange={setMetric} />
+        <BarRows rows={barRows} isStacked />
       </InsightCard>
       <InsightCard title="Averages by venue">
         <FigureTable headers={['Occupancy', 'Wait']} rows={averageRows} itemName="venues" />

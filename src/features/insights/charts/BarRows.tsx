@@ -16,33 +16,54 @@ export interface BarRow {
   valueText: string;
 }
 
-/** Horizontal bars, scaled to the longest. */
-export function BarRows({ rows }: { rows: BarRow[] }): ReactNode {
+interface BarProps extends Pick<BarRow, 'label' | 'valueText'> {
+  ratio: number;
+}
+
+function InlineBar({ label, valueText, ratio }: BarProps): ReactNode {
   const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={styles.row}>
+      <Text numberOfLines={2} style={{ width: LABEL_WIDTH * textScale }}>
+        {label}
+      </Text>
+      <View style={styles.flexible}>
+        <ProgressBar ratio={ratio} />
+      </View>
+      <Text
+        variant="bodyStrong"
+        isTabular
+        style={[styles.value, { width: VALUE_WIDTH * textScale }]}
+      >
+        {valueText}
+      </Text>
+    </View>
+  );
+}
+
+function StackedBar({ label, valueText, ratio }: BarProps): ReactNode {
+  return (
+    <View style={styles.stack}>
+      <View style={styles.row}>
+        <Text style={styles.flexible}>{label}</Text>
+        <Text variant="bodyStrong" isTabular>
+          {valueText}
+        </Text>
+      </View>
+      <ProgressBar ratio={ratio} />
+    </View>
+  );
+}
+
+/** Horizontal bars, scaled to the longest. `isStacked` puts each label above its bar. */
+export function BarRows({ rows, isStacked }: { rows: BarRow[]; isStacked?: boolean }): ReactNode {
+  const Bar = isStacked ? StackedBar : InlineBar;
   const maxValue = Math.max(...rows.map((row) => row.value)) || 1;
   return (
     <View style={styles.rows}>
       {rows.map(({ key, label, value, valueText }) => (
-        <View
-          key={key}
-          accessible
-          role="group"
-          aria-label={`${label}: ${valueText}`}
-          style={styles.row}
-        >
-          <Text numberOfLines={2} style={{ width: LABEL_WIDTH * textScale }}>
-            {label}
-          </Text>
-          <View style={styles.bar}>
-            <ProgressBar ratio={value / maxValue} />
-          </View>
-          <Text
-            variant="bodyStrong"
-            isTabular
-            style={[styles.value, { width: VALUE_WIDTH * textScale }]}
-          >
-            {valueText}
-          </Text>
+        <View key={key} accessible role="group" aria-label={`${label}: ${valueText}`}>
+          <Bar label={label} valueText={valueText} ratio={value / maxValue} />
         </View>
       ))}
     </View>
@@ -52,6 +73,7 @@ export function BarRows({ rows }: { rows: BarRow[] }): ReactNode {
 const styles = StyleSheet.create({
   rows: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bar: { flex: 1 },
+  stack: { gap: 6, paddingBottom: spacing.xs },
+  flexible: { flex: 1 },
   value: { textAlign: 'right' },
 });

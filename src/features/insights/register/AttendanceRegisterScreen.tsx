@@ -11,9 +11,10 @@ import { useServerQuery } from '../../../hooks/useFetch';
 import { useNow } from '../../../hooks/useNow';
 import type { RouteProps } from '../../../navigation/routes';
 import { useVenue } from '../../../stores/sessionStore';
+import { DayPicker } from '../DayPicker';
+import { useAutoRefresh } from '../useAutoRefresh';
 import { useCsvExport } from '../useCsvExport';
 
-import { DayPicker } from './DayPicker';
 import { RegisterList } from './RegisterList';
 
 export function AttendanceRegisterScreen({
@@ -27,6 +28,7 @@ export function AttendanceRegisterScreen({
   const today = result.data?.today ?? clockDate;
   const businessDate = route.params.businessDate ?? today;
   const checkInCount = result.data?.records.filter((record) => !record.isVoided).length;
+  useAutoRefresh(result.refetch, businessDate === today);
 
   return (
     <Screen

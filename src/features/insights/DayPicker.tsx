@@ -4,11 +4,11 @@ import type { CalendarDate } from '@floorcall/domain/time/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { useServices } from '../../../services/services';
-import { radii, spacing } from '../../../theme/layout';
-import { useColorSchemeName } from '../../../theme/useTheme';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useServices } from '../../services/services';
+import { radii, spacing } from '../../theme/layout';
+import { useColorSchemeName } from '../../theme/useTheme';
 
 interface DayPickerProps {
   date: CalendarDate;
@@ -16,12 +16,17 @@ interface DayPickerProps {
   onChange: (date: CalendarDate) => void;
 }
 
+function formatDay(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) return 'Today';
+  return date === addCalendarDays(today, -1) ? 'Yesterday' : formatCalendarDate(date, 'EEE, MMM d');
+}
+
 /** Steps through the days up to today, or opens the platform's calendar. */
 export function DayPicker({ date, today, onChange }: DayPickerProps): ReactNode {
   const { DateTimePicker } = useServices();
   const isDark = useColorSchemeName() === 'dark';
   const [isOpen, setIsOpen] = useState(false);
-  const label = date === today ? 'Today' : formatCalendarDate(date, 'EEE, MMM d');
+  const label = formatDay(date, today);
 
   function pickDate(pickedDate: CalendarDate): void {
     setIsOpen(false);

@@ -42,13 +42,13 @@ describe('describeActivity', () => {
     );
   });
 
-  it('tells a shift that staff ended from one that the dealer ended', () => {
+  it.each([
+    ['maya', 'Maya clocked Dana Wolfe off'],
+    ['dana', 'Dana clocked off'],
+  ])('describes Dana’s shift that %s ended', (actorUserId, expectedSentence) => {
     const details = { subjectUserId: 'dana' };
 
-    expect(describeEntry('shiftEnded', { details }).sentence).toBe('Maya clocked Dana Wolfe off');
-    expect(describeEntry('shiftEnded', { details, actorUserId: 'dana' }).sentence).toBe(
-      'Dana clocked off',
-    );
+    expect(describeEntry('shiftEnded', { details, actorUserId }).sentence).toBe(expectedSentence);
   });
 
   it('gives both roles of a role change', () => {

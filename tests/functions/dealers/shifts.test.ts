@@ -82,16 +82,25 @@ describe('endShift', () => {
 });
 
 describe('endDealerShift', () => {
-  it('lets floor staff end a forgotten shift, and logs who did', async () => {
+  async function endForgottenShift() {
     const room = await createTestRoom();
     const dealer = await addDealerOnDuty(room);
-
     await room.owner.executeCommand('endDealerShift', {
       venueId: room.venueId,
       dealerUserId: dealer.userId,
     });
+    return { room, dealer };
+  }
+
+  it('lets floor staff end a forgotten shift', async () => {
+    const { room } = await endForgottenShift();
 
     expect(await room.readSummary()).toMatchObject({ dealerCount: 0 });
+  });
+
+  it('logs who ended the shift', async () => {
+    const { room, dealer } = await endForgottenShift();
+
     expect(await room.readActivity('shiftEnded')).toMatchObject([
       { actorUserId: room.owner.userId, details: { subjectUserId: dealer.userId } },
     ]);

@@ -196,14 +196,23 @@ describe('resolveFloorRequest', () => {
     expect(await room.readSummary()).toMatchObject({ openRequestCount: 0 });
   });
 
-  it('frees the named seat and logs the seat change', async () => {
+  async function freeRequestedSeat() {
     const { room, tableId, raiseRequest } = await createRequestRoom();
     const guestId = await room.seatNewGuest(tableId, 7);
     const request = await raiseRequest({ type: 'playerChange', seatNo: 7 });
-
     await room.owner.executeCommand('resolveFloorRequest', { ...request, shouldFreeSeat: true });
+    return { room, tableId, guestId };
+  }
+
+  it('frees the named seat', async () => {
+    const { room, tableId } = await freeRequestedSeat();
 
     expect(await room.readSeat(tableId, 7)).toBeUndefined();
+  });
+
+  it('logs the seat that it frees', async () => {
+    const { room, guestId } = await freeRequestedSeat();
+
     expect(await room.readActivity('guestUnseated')).toMatchObject([{ guestIds: [guestId] }]);
   });
 

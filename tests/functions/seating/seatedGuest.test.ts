@@ -87,7 +87,7 @@ describe('unseatGuest and restoreSeat', () => {
 });
 
 describe('guest breaks', () => {
-  it('holds the seat, and a repeat does not restart the timer', async () => {
+  it('keeps its timer when it is started again', async () => {
     const { guestId, tableId, ...room } = await createRoomWithPlayer();
     room.backend.advanceTime(MINUTE_MS);
     const since = room.backend.getTime();

@@ -22,6 +22,7 @@ import { connectEmulators } from './connectEmulators';
 import { getAddressFromAppHost } from './emulatorConfig';
 import { createFakePushGateway } from './fakes/fakePushGateway';
 import { fakeSocialSignIn } from './fakes/fakeSocialSignIn';
+import { releaseListeners } from './releaseListeners';
 import { TestLoginPicker } from './TestLoginPicker';
 
 const isBrowser = Platform.OS === 'web';
@@ -34,9 +35,6 @@ const handles = connectEmulators(
 );
 
 const fakePushGateway = createFakePushGateway(address);
-// Lets browser tests and the developer console deliver notifications and open screens.
-Object.assign(globalThis, { fakePushGateway, navigationRef });
-
 const services: Services = {
   ...createBackendServices(handles, randomUUID),
   pushGateway: fakePushGateway,
@@ -45,6 +43,13 @@ const services: Services = {
   DateTimePicker: isBrowser ? BrowserDateTimePicker : PhoneDateTimePicker,
   SignInFooter: TestLoginPicker,
 };
+
+// For browser tests and the developer console.
+Object.assign(globalThis, {
+  fakePushGateway,
+  navigationRef,
+  releaseListeners: () => releaseListeners(services),
+});
 
 if (isBrowser) applyBrowserStyles();
 else startNativeAppearanceSync();

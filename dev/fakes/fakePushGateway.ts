@@ -61,6 +61,7 @@ export function createFakePushGateway(
   }
 
   return {
+    platform: 'android',
     token,
     deliveredMessages,
     deliverMessage,

@@ -1,4 +1,5 @@
 import type { PushMessage } from '@floorcall/domain/notifications/types';
+import type { DevicePlatform } from '@floorcall/domain/users/types';
 
 /** `undetermined` means that `register` can still ask; after `denied` only the system settings can. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
@@ -9,6 +10,8 @@ export interface IncomingPushMessage extends PushMessage {
 }
 
 export interface PushGateway {
+  /** Whose push service issues this device's token. */
+  platform: DevicePlatform;
   /** Asks for permission if needed. Resolves to the device's token, or null if there is none. */
   register(): Promise<string | null>;
   /** Stops delivery to this device until the next `register`, and clears its notifications. */

@@ -70,6 +70,7 @@ export async function saveDeviceToken(services: Services, userId: string): Promi
   await services.userDocuments.saveDevice(userId, {
     id: getDeviceId(pushToken),
     pushToken,
+    platform: services.pushGateway.platform,
     updatedAt: getServerTime(),
   });
 }

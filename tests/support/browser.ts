@@ -36,6 +36,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name: new RegExp(`^${name}(, \\d+ new)?$`) }).tap();
 }
 
+async function closeDevice(context: BrowserContext) {
+  await Promise.allSettled(context.pages().map((page) => page.evaluate('releaseListeners()')));
+  await context.close();
+}
+
 interface Fixtures {
   /** Opens the app on a new device, signed in as `account`, or on Sign-in without one. */
   openDevice: (account?: { email: string }) => Promise<Page>;
@@ -83,7 +88,7 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
       if (account) await signIn(page, account);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeDevice));
     expect([...new Set(warnings)], 'console warnings').toEqual([]);
   },
 });

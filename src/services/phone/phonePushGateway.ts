@@ -1,5 +1,6 @@
 import type { PushData } from '@floorcall/domain/notifications/types';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { IncomingPushMessage, PushGateway } from '../pushGateway';
 import { applyTimeout } from '../timeout';
@@ -17,6 +18,7 @@ function convertNotification(
  * decides what to show, and nothing appears over the lobby board.
  */
 export const phonePushGateway: PushGateway = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
   async register() {
     try {
       // Android 13 shows the permission prompt only once a channel exists.

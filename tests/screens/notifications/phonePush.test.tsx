@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { phonePushGateway } from '../../../src/services/phone/phonePushGateway';
 import { saveDeviceToken } from '../../../src/stores/pushRegistration';
 import { useSessionStore } from '../../../src/stores/sessionStore';
 import { signOutUser } from '../../../src/stores/signOut';
 import { launchApp, pressControl, remoteAccounts, setNetworkConnected } from '../../support/phone';
-import { createRoom } from '../../support/room';
+import { createAccount, createRoom } from '../../support/room';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
@@ -57,9 +58,13 @@ function createRequestNotification(venueId: string) {
   };
 }
 
-async function waitForTokens({ database, userId }: RemoteAccount, expectedTokens: string[]) {
+function fetchDevices({ database, userId }: RemoteAccount) {
+  return database.fetch({ collection: 'devices', parentPath: `users/${userId}` });
+}
+
+async function waitForTokens(account: RemoteAccount, expectedTokens: string[]) {
   await waitFor(async () => {
-    const devices = await database.fetch({ collection: 'devices', parentPath: `users/${userId}` });
+    const devices = await fetchDevices(account);
     expect(devices.map((device) => device.pushToken)).toEqual(expectedTokens);
   });
 }
@@ -74,6 +79,16 @@ describe('push on a phone', () => {
     await signOutUser(services);
 
     await waitForTokens(supervisor, []);
+  });
+
+  it('saves the platform with the token', async () => {
+    const pushToken = setUpPhone('granted');
+    const account = await createAccount(remoteAccounts);
+
+    await launchPhone(account);
+
+    await waitForTokens(account, [pushToken]);
+    expect(await fetchDevices(account)).toMatchObject([{ platform: Platform.OS }]);
   });
 
   it('moves the token to the next user after an offline sign-out', async () => {

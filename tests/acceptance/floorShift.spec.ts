@@ -3,15 +3,12 @@ import type { Page } from '@playwright/test';
 import { expect, getButton, openTab, test } from '../support/browser';
 import { addDealerOnDuty } from '../support/dealers';
 import { readDocuments } from '../support/documents';
+import { tapButtons } from '../support/floorPages';
 import { createRoom, type Room } from '../support/room';
 import { listNewGuests } from '../support/waitlistCommands';
 
 /** With the walk-in, one more than a page of the list. */
 const LISTED_NAMES = Array.from({ length: 25 }, (_value, index) => `Guest${index + 1}`);
-
-async function tapButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await getButton(page, name).tap();
-}
 
 async function openFirstTable(page: Page) {
   await tapButtons(page, 'Open a table');

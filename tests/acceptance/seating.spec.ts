@@ -143,6 +143,21 @@ test('three taps on Table Detail break a table', async ({ backend, openDevice })
   await expect(page.getByRole('group', { name: 'Waiting: 1' })).toBeVisible();
 });
 
+test('a table of ten seats fits a small phone without scrolling', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.openTable({ maxSeats: 10 });
+  const page = await openDevice(await room.addStaff('supervisor'));
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openTableDetail(page, 'T1');
+
+  await expect(getButton(page, 'Seat 5, open')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('img', { name: 'No dealer' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a long press on a player opens their actions', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
   await room.seatNewGuest(await room.openTable(), 4);

@@ -66,7 +66,7 @@ test('empty floor and closed table', async ({ backend, openDevice }) => {
   await captureScreen(page, 'tables/table-closed');
 });
 
-test('large room', async ({ backend, openDevice }) => {
+test('a room with filters', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
   const tableId = await room.openTable({
     label: 'High Limit 1',
@@ -77,7 +77,7 @@ test('large room', async ({ backend, openDevice }) => {
     await room.openTable({ game: index % 3 === 0 ? 'omaha' : 'holdem' });
   const page = await openDevice(await room.addStaff('supervisor'));
   await expect(page.getByRole('checkbox', { name: 'Open seats' })).toBeVisible();
-  await captureScreen(page, 'tables/floor-large', { isMainScreen: true });
+  await captureScreen(page, 'tables/floor-filters', { isMainScreen: true });
 
   await page.getByRole('checkbox', { name: 'Open seats' }).tap();
   await page.getByRole('radio', { name: /^Mixed/ }).tap();

@@ -9,8 +9,12 @@ async function getCenter(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Drags `handle` up or down with one finger, to where `target` is. */
-export async function dragHandle(handle: Locator, target: Locator) {
+/** Drags `handle` up or down with one finger to where `target` is, and drops it after `waitBeforeDrop`. */
+export async function dragHandle(
+  handle: Locator,
+  target: Locator,
+  waitBeforeDrop?: () => Promise<void>,
+) {
   const page = handle.page();
   const start = await getCenter(handle);
   const end = await getCenter(target);
@@ -23,5 +27,6 @@ export async function dragHandle(handle: Locator, target: Locator) {
       touchPoints: [{ x: start.x, y: start.y + ((end.y - start.y) * moveIndex) / MOVE_COUNT }],
     });
   }
+  await waitBeforeDrop?.();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

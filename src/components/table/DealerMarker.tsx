@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from '../Text';
 
-import { MARKER_WIDTH, NameTag, TagText } from './NameTag';
+import { NameTag, TagText } from './NameTag';
 
 export function DealerMarker({
   name,
@@ -25,7 +25,7 @@ export function DealerMarker({
         style={[
           styles.dealer,
           !name && styles.missingDealer,
-          { width: diameter, height: diameter },
+          { width: diameter, height: diameter, borderRadius: diameter * 0.3 },
         ]}
       >
         <Text variant="title" color={name ? 'background' : 'warning'} allowFontScaling={false}>
@@ -40,9 +40,8 @@ export function DealerMarker({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  marker: { width: MARKER_WIDTH, alignItems: 'center' },
+  marker: { alignItems: 'center' },
   dealer: {
-    borderRadius: 16,
     borderWidth: 2,
     borderColor: colors.background,
     alignItems: 'center',

@@ -5,7 +5,6 @@ import type { Tone } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Text } from '../Text';
 
-export const MARKER_WIDTH = 84;
 /** The map has no room for larger text; each marker's spoken label says the same. */
 const MAX_TAG_FONT_SCALE = 1.1;
 
@@ -30,7 +29,7 @@ export function TagText({ children, color }: { children: ReactNode; color?: Tone
 
 const useStyles = createThemedStyles((colors) => ({
   nameTag: {
-    maxWidth: MARKER_WIDTH,
+    maxWidth: '100%',
     marginTop: -5,
     paddingHorizontal: 7,
     paddingVertical: 2,

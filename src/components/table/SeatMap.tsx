@@ -12,14 +12,11 @@ import { useColors } from '../../theme/useTheme';
 import { Text } from '../Text';
 
 import { DealerMarker } from './DealerMarker';
-import { MARKER_WIDTH } from './NameTag';
 import { getSeatPoint, type Size } from './seatGeometry';
+import { getSeatMapLayout, MIN_SEAT_MAP_HEIGHT, NAME_TAG_OVERHANG } from './seatMapLayout';
 import { SeatMarker, type SeatMarkerProps } from './SeatMarker';
 import { TableSurface } from './TableSurface';
 
-/** Ten seats overlap in less, so a smaller screen scrolls. */
-const MIN_HEIGHT = 380;
-const NAME_TAG_HEIGHT = 20;
 const RAIL_WIDTH = 18;
 const BETTING_LINE_INSET = 48;
 
@@ -33,21 +30,11 @@ interface SeatMapProps {
   getSeatProps?: GetSeatProps;
 }
 
-function getRailSize(container: Size, diameter: number): Size {
-  const height = Math.min(container.height - diameter - NAME_TAG_HEIGHT - 8, 640);
-  return {
-    width: Math.min(container.width - MARKER_WIDTH - 8, Math.max(height * 0.62, 220)),
-    height,
-  };
-}
-
 /** Grows to fill its parent. */
 export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps): ReactNode {
   const colors = useColors();
-  const [container, setContainer] = useState<Size>({ width: 320, height: MIN_HEIGHT });
-  const diameter = container.height < 440 ? 46 : 52;
-  const rail = getRailSize(container, diameter);
-  const center = { x: container.width / 2, y: (container.height - NAME_TAG_HEIGHT) / 2 + 2 };
+  const [container, setContainer] = useState<Size>({ width: 320, height: MIN_SEAT_MAP_HEIGHT });
+  const { center, rail, diameter, markerWidth } = getSeatMapLayout(container);
   const bettingLine = {
     width: rail.width - 2 * BETTING_LINE_INSET,
     height: rail.height - 2 * BETTING_LINE_INSET,
@@ -57,7 +44,8 @@ export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps
     const { x, y } = getSeatPoint(rail, table.maxSeats, seatNo);
     return {
       position: 'absolute',
-      left: center.x + x - MARKER_WIDTH / 2,
+      width: markerWidth,
+      left: center.x + x - markerWidth / 2,
       top: center.y + y - diameter / 2,
     };
   }
@@ -75,7 +63,7 @@ export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps
           x={center.x - bettingLine.width / 2}
           y={center.y - bettingLine.height / 2}
           {...bettingLine}
-          rx={bettingLine.width / 2}
+          rx={Math.min(bettingLine.width, bettingLine.height) / 2}
           fill="none"
           stroke={colors.onTable}
           strokeOpacity={0.14}
@@ -116,7 +104,12 @@ export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  summary: { alignItems: 'center', paddingBottom: NAME_TAG_HEIGHT },
+  map: {
+    flexGrow: 1,
+    minHeight: MIN_SEAT_MAP_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  summary: { alignItems: 'center', paddingBottom: NAME_TAG_OVERHANG },
   capacity: { ...typography.title, fontSize: 24, opacity: 0.75 },
 });

@@ -13,8 +13,9 @@ import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-import { MARKER_WIDTH, NameTag, TagText } from './NameTag';
+import { NameTag, TagText } from './NameTag';
 
+const SEAT_NUMBER_OVERHANG = 9;
 const SEAT_CHANGE_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
 export interface SeatMarkerProps {
@@ -131,7 +132,7 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
           <ActivityIndicator aria-hidden color={colors.success} />
         </View>
       )}
-      <View style={[styles.seatNumber, { left: (MARKER_WIDTH - diameter) / 2 - 6 }]}>
+      <View style={[styles.seatNumber, { marginLeft: -diameter / 2 - SEAT_NUMBER_OVERHANG }]}>
         <TagText>{seatNo}</TagText>
       </View>
     </>
@@ -157,8 +158,8 @@ export function SeatMarker(props: SeatMarkerProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  marker: { width: MARKER_WIDTH, alignItems: 'center' },
-  content: { alignItems: 'center' },
+  marker: { alignItems: 'center' },
+  content: { alignSelf: 'stretch', alignItems: 'center' },
   opaque: { opacity: 1 },
   circle: {
     borderRadius: radii.pill,
@@ -180,6 +181,7 @@ const useStyles = createThemedStyles((colors) => ({
   seatNumber: {
     position: 'absolute',
     top: -4,
+    left: '50%',
     minWidth: 20,
     height: 20,
     borderRadius: radii.pill,

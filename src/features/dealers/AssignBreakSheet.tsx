@@ -3,12 +3,12 @@ import type { DealerShift } from '@floorcall/domain/dealers/types';
 import type { ReactNode } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { Sheet, useClose } from '../../components/Sheet';
+import { useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 
-import { DealerPicker } from './DealerPicker';
+import { DealerPickerSheet } from './DealerPickerSheet';
 
 export function AssignBreakSheet({ route }: RouteProps<'AssignBreak'>): ReactNode {
   const closeSheet = useClose();
@@ -22,16 +22,13 @@ export function AssignBreakSheet({ route }: RouteProps<'AssignBreak'>): ReactNod
   }
 
   return (
-    <Sheet
+    <DealerPickerSheet
       title="Fill the break"
       subtitle="This dealer takes a table at the next push."
       header={<Notice message={startBreak.errorMessage} />}
-    >
-      <DealerPicker
-        isCandidate={(shift) => !shift.tableId && !shift.breakStep}
-        pendingUserId={startBreak.pendingInput?.dealerUserId}
-        onPick={pickDealer}
-      />
-    </Sheet>
+      isCandidate={(shift) => !shift.tableId && !shift.breakStep}
+      pendingUserId={startBreak.pendingInput?.dealerUserId}
+      onPick={pickDealer}
+    />
   );
 }

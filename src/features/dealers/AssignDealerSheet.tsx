@@ -17,7 +17,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 import { useGrantBreak } from '../floorRequests/useGrantBreak';
 
-import { DealerPicker } from './DealerPicker';
+import { DealerPickerSheet } from './DealerPickerSheet';
 import { useDealerAssignment } from './useDealerAssignment';
 
 /** The unresolved request for a break by the table's current dealer. */
@@ -49,10 +49,21 @@ function RunningTableSheet({ table }: { table: Table }): ReactNode {
   }
 
   return (
-    <Sheet
+    <DealerPickerSheet
       title={`Dealer for ${table.label}`}
       subtitle={`${formatGame(table)} · ${currentShift ? `${getDealerName(currentShift)} is dealing` : 'No dealer'}`}
-      header={<Notice message={assignment.errorMessage ?? unassignDealer.errorMessage} />}
+      header={
+        <>
+          {breakRequest && currentShift && (
+            <Notice
+              tone="info"
+              icon="cafe"
+              message={`${getGivenName(getDealerName(currentShift))} asked for a break. It starts when you pick a dealer.`}
+            />
+          )}
+          <Notice message={assignment.errorMessage ?? unassignDealer.errorMessage} />
+        </>
+      }
       footer={
         currentShift && (
           <Button
@@ -63,20 +74,10 @@ function RunningTableSheet({ table }: { table: Table }): ReactNode {
           />
         )
       }
-    >
-      {breakRequest && currentShift && (
-        <Notice
-          tone="info"
-          icon="cafe"
-          message={`${getGivenName(getDealerName(currentShift))} asked for a break. It starts when you pick a dealer.`}
-        />
-      )}
-      <DealerPicker
-        isCandidate={(shift) => shift.tableId !== table.id}
-        pendingUserId={assignment.pendingInput?.dealerUserId}
-        onPick={pickDealer}
-      />
-    </Sheet>
+      isCandidate={(shift) => shift.tableId !== table.id}
+      pendingUserId={assignment.pendingInput?.dealerUserId}
+      onPick={pickDealer}
+    />
   );
 }
 

@@ -9,11 +9,12 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { EmptyState } from '../../components/EmptyState';
-import { ListGroup } from '../../components/ListGroup';
+
 import { ListRow } from '../../components/ListRow';
 import { LiveText } from '../../components/LiveText';
 import { Notice } from '../../components/Notice';
-import { Sheet, useClose } from '../../components/Sheet';
+import { PickerSheet } from '../../components/PickerSheet';
+import { useClose } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
@@ -37,42 +38,41 @@ function OnDutySheet({ shift }: { shift: DealerShift }): ReactNode {
   }
 
   return (
-    <Sheet
+    <PickerSheet
       title={`Table for ${getDealerName(shift)}`}
       subtitle={<LiveText getText={(now) => formatShiftStatus(shift, currentTable, now)} />}
       header={<Notice message={assignment.errorMessage} />}
-    >
-      {candidates.length === 0 ? (
+      options={candidates}
+      searchLabel="Table or dealer"
+      getSearchNames={(candidate) => [candidate.table.label, candidate.shift?.displayName]}
+      emptyState={
         <EmptyState
           picture="grid-outline"
           tone="textSecondary"
           title="No table available"
           message="Open a table from the floor, and it appears here."
         />
-      ) : (
-        <ListGroup>
-          {candidates.map(({ table, shift: tableShift }) => (
-            <ListRow
-              key={table.id}
-              leading={<StepTile table={table} />}
-              title={formatGame(table)}
-              subtitle={
-                tableShift ? (
-                  `Replaces ${getDealerName(tableShift)}`
-                ) : (
-                  <Text variant="captionStrong" color="warning">
-                    No dealer
-                  </Text>
-                )
-              }
-              isLoading={table.id === pendingTableId}
-              isDisabled={assignment.isDisabled}
-              onPress={() => pickTable(table)}
-            />
-          ))}
-        </ListGroup>
+      }
+      renderOption={({ table, shift: tableShift }) => (
+        <ListRow
+          key={table.id}
+          leading={<StepTile table={table} />}
+          title={formatGame(table)}
+          subtitle={
+            tableShift ? (
+              `Replaces ${getDealerName(tableShift)}`
+            ) : (
+              <Text variant="captionStrong" color="warning">
+                No dealer
+              </Text>
+            )
+          }
+          isLoading={table.id === pendingTableId}
+          isDisabled={assignment.isDisabled}
+          onPress={() => pickTable(table)}
+        />
       )}
-    </Sheet>
+    />
   );
 }
 

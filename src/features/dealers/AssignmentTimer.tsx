@@ -23,14 +23,20 @@ function formatProgress(
     : `This ${period} is ${formatDuration(-remainingMs)} over`;
 }
 
+interface AssignmentTimerProps {
+  shift: DealerShift;
+  /** Drops the card, which leaves a short window more room for the seat map. */
+  isCompact?: boolean;
+}
+
 /** The time left at the dealer's table or rotation break, and where they go next. */
-export function AssignmentTimer({ shift }: { shift: DealerShift }): ReactNode {
+export function AssignmentTimer({ shift, isCompact }: AssignmentTimerProps): ReactNode {
   const progress = useAssignmentProgress(shift.since);
   const nextStep = formatNextStep(shift);
-  return (
-    <Card tone={progress.isOverdue ? 'warning' : undefined} style={styles.card}>
+  const content = (
+    <>
       <View style={styles.row}>
-        <Text variant="headline" isTabular>
+        <Text variant={isCompact ? 'bodyStrong' : 'headline'} isTabular>
           {formatProgress(progress, shift.isOnBreak)}
         </Text>
         {nextStep && (
@@ -43,12 +49,19 @@ export function AssignmentTimer({ shift }: { shift: DealerShift }): ReactNode {
         ratio={progress.elapsedFraction}
         tone={progress.isOverdue ? 'warning' : 'accent'}
       />
+    </>
+  );
+  if (isCompact) return <View style={styles.compact}>{content}</View>;
+  return (
+    <Card tone={progress.isOverdue ? 'warning' : undefined} style={styles.card}>
+      {content}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, gap: spacing.sm },
+  compact: { gap: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,7 +60,7 @@ export function DealerHomeScreen(): ReactNode {
     >
       {shift && <KeepAwake />}
       <ScreenScrollView>
-        {shift && table && <AssignmentTimer shift={shift} />}
+        {shift && table && <AssignmentTimer shift={shift} isCompact={isCompact} />}
         {shift && !isCompact && <OwnRequestList tableId={shift.tableId} />}
         <DutyContent duty={duty} />
       </ScreenScrollView>

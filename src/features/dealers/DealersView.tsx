@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
-import { FloorContent } from '../../components/LoadStates';
-import { Screen } from '../../components/Screen';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
+import { FloorScreen } from '../tables/FloorScreen';
 
 import { RosterList } from './RosterList';
 
@@ -24,11 +22,12 @@ export function DealersView({ switcher }: { switcher: ReactNode }): ReactNode {
     />
   );
   return (
-    <Screen header={<VenueHeader title="Floor" actions={hasTables && createButton} />}>
-      {switcher}
-      <FloorContent>
-        <RosterList />
-      </FloorContent>
-    </Screen>
+    <FloorScreen
+      switcher={switcher}
+      searchLabel="Dealer, table or rotation"
+      action={hasTables && createButton}
+    >
+      {(query) => <RosterList query={query} />}
+    </FloorScreen>
   );
 }

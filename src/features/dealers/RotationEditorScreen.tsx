@@ -4,6 +4,8 @@ import type { Rotation } from '@floorcall/domain/dealers/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -51,6 +53,7 @@ export function RotationEditorScreen({ route }: RouteProps<'RotationEditor'>): R
     control: form.control,
     name: 'steps',
   });
+  const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   function finishEditing(message: string): void {
@@ -78,6 +81,7 @@ export function RotationEditorScreen({ route }: RouteProps<'RotationEditor'>): R
 
   return (
     <FormScreen
+      scrollViewRef={scrollViewRef}
       header={
         <BackHeader
           title={rotationId ? 'Edit rotation' : 'New rotation'}
@@ -119,6 +123,7 @@ export function RotationEditorScreen({ route }: RouteProps<'RotationEditor'>): R
         onChange={stepsField.onChange}
       />
       <RotationStepList
+        scrollViewRef={scrollViewRef}
         rotationId={rotationId}
         steps={stepsField.value}
         onChange={stepsField.onChange}

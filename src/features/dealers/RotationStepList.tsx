@@ -7,7 +7,7 @@ import { getDealerName } from '@floorcall/domain/dealers/rules';
 import type { RotationStep } from '@floorcall/domain/dealers/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -25,6 +25,11 @@ export interface RotationStepsProps {
   onChange: (steps: RotationStep[]) => void;
 }
 
+interface RotationStepListProps extends RotationStepsProps {
+  /** Scrolls while a step is dragged past the screen's edge. */
+  scrollViewRef: SortableGridProps<RotationSlot>['scrollableRef'];
+}
+
 function formatOccupant({ shift, isSkipped }: RotationSlot): string {
   if (isSkipped) return 'Closed';
   return shift ? getDealerName(shift) : 'No dealer';
@@ -34,7 +39,8 @@ export function RotationStepList({
   rotationId = '',
   steps,
   onChange,
-}: RotationStepsProps): ReactNode {
+  scrollViewRef,
+}: RotationStepListProps): ReactNode {
   const tables = useFloorStore((floor) => floor.tables);
   const shifts = useFloorStore((floor) => floor.shifts);
   const slots = getRotationSlots({ id: rotationId, steps }, tables, [...shifts.values()]);
@@ -107,6 +113,7 @@ export function RotationStepList({
         renderItem={renderSlot}
         rowGap={spacing.sm}
         customHandle
+        scrollableRef={scrollViewRef}
         overDrag="vertical"
         activeItemScale={1.02}
         dragActivationDelay={0}

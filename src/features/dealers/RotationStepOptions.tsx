@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
+import { SearchField } from '../../components/SearchField';
+import { useOptionSearch } from '../../hooks/useOptionSearch';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
 
@@ -28,6 +30,10 @@ export function RotationStepOptions({
   const availableTables = sortTables(tables.values())
     .filter((table) => !usedIds.has(table.id))
     .sort((first, second) => Number(isTableRunning(second)) - Number(isTableRunning(first)));
+  const { isSearchable, query, setQuery, visibleOptions } = useOptionSearch(
+    availableTables,
+    (table) => [table.label],
+  );
   const isFull = steps.length >= MAX_ROTATION_STEPS;
 
   function renderOption(step: RotationStep, label: string): ReactNode {
@@ -54,10 +60,11 @@ export function RotationStepOptions({
           : 'A table can be in one rotation.'
       }
     >
+      {isSearchable && <SearchField label="Find a table" value={query} onChange={setQuery} />}
       <View style={styles.options}>
         <ChipRow>
           {renderOption(createBreakStep(steps), 'Break')}
-          {availableTables.map((table) =>
+          {visibleOptions.map((table) =>
             renderOption(
               { type: 'table', id: table.id },
               isTableRunning(table) ? table.label : `${table.label} (closed)`,

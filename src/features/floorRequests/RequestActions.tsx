@@ -19,19 +19,20 @@ import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
 import { useIdentity } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
+import { useUndoUnseating } from '../seating/useUndoUnseating';
 
 /** Unseats the player whom the request names and resolves it. Absent once that player has left the seat. */
 function FreeSeatButton({ request }: { request: FloorRequest }): ReactNode {
   const { id: requestId, venueId, guestId, seatNo, tableLabel } = request;
   const guest = useFloorStore((floor) => (guestId ? floor.guests.get(guestId) : undefined));
   const resolveRequest = useCommand('resolveFloorRequest');
-  const restoreSeat = useCommand('restoreSeat');
+  const undoUnseating = useUndoUnseating();
 
-  async function freeSeat({ id }: Guest): Promise<void> {
+  async function freeSeat(seatedGuest: Guest): Promise<void> {
     if (!(await resolveRequest.execute({ venueId, requestId, shouldFreeSeat: true }))) return;
     showToast({
       message: `${tableLabel} seat ${seatNo} is open`,
-      action: { label: 'Undo', onPress: () => restoreSeat.execute({ venueId, guestId: id }) },
+      action: { label: 'Undo', onPress: () => undoUnseating(seatedGuest) },
     });
   }
 

@@ -2,7 +2,7 @@ import { requestFieldsSchema } from '@floorcall/domain/floorRequests/api';
 import { floorRequestErrorMessages } from '@floorcall/domain/floorRequests/errors';
 import { MAX_REQUEST_NOTE_LENGTH } from '@floorcall/domain/floorRequests/rules';
 import { FLOOR_REQUEST_LABELS } from '@floorcall/domain/floorRequests/types';
-import { getSeatNumbers } from '@floorcall/domain/tables/rules';
+
 import type { Table } from '@floorcall/domain/tables/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
@@ -28,14 +28,17 @@ interface SeatFieldProps {
 }
 
 function SeatField({ table, value, onChange }: SeatFieldProps): ReactNode {
-  const seats = useDealerSeats(table) ?? [];
+  const seats = [...(useDealerSeats(table) ?? [])].sort(
+    (first, second) => first.seatNo - second.seatNo,
+  );
+  if (seats.length === 0) return null;
   return (
     <Field label="Who is leaving? (optional)">
       <ChipRow isWrapped>
-        {getSeatNumbers(table).map((seatNo) => (
+        {seats.map(({ seatNo, firstName }) => (
           <Chip
             key={seatNo}
-            label={`${seatNo} · ${seats.find((seat) => seat.seatNo === seatNo)?.firstName ?? 'Open'}`}
+            label={`${seatNo} · ${firstName}`}
             isSelected={seatNo === value}
             onPress={() => onChange(seatNo === value ? undefined : seatNo)}
           />

@@ -32,6 +32,16 @@ function createDraw(table: Table): SeatDraw {
   return drawSeats(useFloorStore.getState(), table, Math.random);
 }
 
+/** `T3 closed · 2 moved · 1 on the list`, without a count of zero. */
+function formatOutcome(label: string, { assignments, waitlistedGuestIds }: SeatDraw): string {
+  const parts = [
+    `${label} closed`,
+    assignments.length > 0 && `${assignments.length} moved`,
+    waitlistedGuestIds.length > 0 && `${waitlistedGuestIds.length} on the list`,
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
 function TableDraw({ table, onApplied }: { table: Table; onApplied: () => void }): ReactNode {
   const [draw, setDraw] = useState(() => createDraw(table));
   const redistribute = useCommand('redistributeGuests', { errorDisplay: 'inline' });
@@ -49,9 +59,7 @@ function TableDraw({ table, onApplied }: { table: Table; onApplied: () => void }
     if (!(await redistribute.execute({ venueId: table.venueId, tableId: table.id, ...draw })))
       return;
     onApplied();
-    showToast({
-      message: `${label} closed · ${draw.assignments.length} moved, ${draw.waitlistedGuestIds.length} on the list`,
-    });
+    showToast({ message: formatOutcome(label, draw) });
   }
 
   return (

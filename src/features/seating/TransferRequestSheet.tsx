@@ -8,10 +8,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Sheet, useClose } from '../../components/Sheet';
+import { PickerSheet } from '../../components/PickerSheet';
+import { useClose } from '../../components/Sheet';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
@@ -49,7 +49,7 @@ function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }):
   }
 
   return (
-    <Sheet
+    <PickerSheet
       title={`Table change for ${guest.firstName}`}
       subtitle={`Offered before the list, unless ${table.label} would end up the shorter table`}
       header={<Notice message={createRequest.errorMessage ?? cancelRequest.errorMessage} />}
@@ -63,38 +63,39 @@ function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }):
           />
         )
       }
-    >
-      {targets.length === 0 ? (
+      options={targets}
+      searchLabel="Table label"
+      getSearchNames={(target) => [target.label]}
+      emptyState={
         <EmptyState
           picture="swap-horizontal"
           tone="info"
           title="No other table"
           message={`No other ${formatGame(table)} table takes players. For another game, add ${guest.firstName} to its waitlist.`}
         />
-      ) : (
-        <ListGroup>
-          <ListRow
-            leading={<TableDiagram maxSeats={table.maxSeats} width={OPTION_DIAGRAM_WIDTH} />}
-            title="Any table"
-            subtitle={`The first open ${formatGame(table)} seat`}
-            isSelected={request?.toTableId === null}
-            isLoading={createRequest.pendingInput?.toTableId === null}
-            isDisabled={createRequest.isDisabled}
-            onPress={() => requestTable(null)}
-          />
-          {targets.map((target) => (
-            <TableOptionRow
-              key={target.id}
-              table={target}
-              isSelected={request?.toTableId === target.id}
-              isLoading={createRequest.pendingInput?.toTableId === target.id}
-              isDisabled={createRequest.isDisabled}
-              onPress={() => requestTable(target)}
-            />
-          ))}
-        </ListGroup>
+      }
+      firstRow={
+        <ListRow
+          leading={<TableDiagram maxSeats={table.maxSeats} width={OPTION_DIAGRAM_WIDTH} />}
+          title="Any table"
+          subtitle={`The first open ${formatGame(table)} seat`}
+          isSelected={request?.toTableId === null}
+          isLoading={createRequest.pendingInput?.toTableId === null}
+          isDisabled={createRequest.isDisabled}
+          onPress={() => requestTable(null)}
+        />
+      }
+      renderOption={(target) => (
+        <TableOptionRow
+          key={target.id}
+          table={target}
+          isSelected={request?.toTableId === target.id}
+          isLoading={createRequest.pendingInput?.toTableId === target.id}
+          isDisabled={createRequest.isDisabled}
+          onPress={() => requestTable(target)}
+        />
       )}
-    </Sheet>
+    />
   );
 }
 

@@ -8,6 +8,8 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { getCheckOutConfirmation } from '../guests/guestStatus';
 
+import { useUndoUnseating } from './useUndoUnseating';
+
 type ActionName = 'startBreak' | 'endBreak' | 'unseat' | 'checkOut';
 
 interface SeatedGuestActions {
@@ -27,7 +29,7 @@ export function useSeatedGuestActions(guest: Guest): SeatedGuestActions {
   const endBreak = useCommand('endGuestBreak', INLINE_ERRORS);
   const unseatGuest = useCommand('unseatGuest', INLINE_ERRORS);
   const checkOutGuest = useCommand('checkOutGuest', INLINE_ERRORS);
-  const restoreSeat = useCommand('restoreSeat');
+  const undoUnseating = useUndoUnseating();
   const commands = [startBreak, endBreak, unseatGuest, checkOutGuest];
   const input = { venueId: guest.venueId, guestId: guest.id };
   const { firstName } = guest;
@@ -36,11 +38,6 @@ export function useSeatedGuestActions(guest: Guest): SeatedGuestActions {
   function reportSuccess(toast: Parameters<typeof showToast>[0]): void {
     closeSheet();
     showToast(toast);
-  }
-
-  async function undoUnseating(): Promise<void> {
-    if (await restoreSeat.execute(input))
-      showToast({ message: `${firstName} is back at ${seatText}` });
   }
 
   const tasks: Record<ActionName, () => Promise<void>> = {
@@ -55,7 +52,7 @@ export function useSeatedGuestActions(guest: Guest): SeatedGuestActions {
       if (!(await unseatGuest.execute(input))) return;
       reportSuccess({
         message: `${firstName} left ${seatText}`,
-        action: { label: 'Undo', onPress: undoUnseating },
+        action: { label: 'Undo', onPress: () => undoUnseating(guest) },
       });
     },
     async checkOut() {

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
-import { getTableGuests } from '@floorcall/domain/floor/selectors';
+import { getTableSeats } from '@floorcall/domain/floor/selectors';
 import { checkTableClosing } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { formatCount } from '@floorcall/domain/text/format';
@@ -12,28 +12,23 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
-import { useServices } from '../../services/services';
 import type { Confirmation } from '../../stores/confirmationStore';
 import { useFloorStore } from '../../stores/floorStore';
 
+import { BreakTableRow } from './BreakTableRow';
 import { useRunningTableSubject } from './useTable';
 
-type DepartureCommandName = 'unseatGuest' | 'checkOutGuest';
-
 function getConfirmation(
-  commandName: DepartureCommandName,
-  { label }: Table,
+  label: string,
   playerCount: number,
+  shouldCheckOut: boolean,
 ): Confirmation {
-  const players = formatCount(playerCount, 'player');
-  const isCheckOut = commandName === 'checkOutGuest';
   return {
-    title: `${isCheckOut ? 'Check out' : 'Unseat'} ${players}?`,
-    message: isCheckOut
+    title: `${shouldCheckOut ? 'Check out' : 'Unseat'} ${formatCount(playerCount, 'player')}?`,
+    message: shouldCheckOut
       ? `Their visits end, they leave every waitlist, and ${label} closes.`
       : `They stay checked in, and ${label} closes.`,
     confirmLabel: `Close ${label}`,
@@ -41,70 +36,48 @@ function getConfirmation(
   };
 }
 
-interface CloseTableOptionsProps extends Pick<RouteProps<'CloseTable'>, 'navigation'> {
-  table: Table;
-}
-
-function CloseTableOptions({ table, navigation }: CloseTableOptionsProps): ReactNode {
-  const { api } = useServices();
+function CloseTableOptions({ table, onClosed }: { table: Table; onClosed: () => void }): ReactNode {
   const confirm = useConfirm();
-  const closeTable = useCommand('closeTable', { errorDisplay: 'inline' });
-  const guests = useFloorStore(useShallow((floor) => getTableGuests(floor, table)));
-  const refusal = checkTableClosing(table, guests.length);
+  const endGame = useCommand('endGame', { errorDisplay: 'inline' });
+  const guestIds = useFloorStore(
+    useShallow((floor) => getTableSeats(floor, table).map((seat) => seat.guestId)),
+  );
+  const refusal = checkTableClosing(table, guestIds.length);
+  const isDisabled = endGame.isDisabled || endGame.isPending;
   const { id: tableId, venueId, label } = table;
 
-  async function emptyAndCloseTable(commandName: DepartureCommandName): Promise<void> {
-    closeTable.clearError();
-    for (const { id: guestId } of guests) {
-      // A colleague may have moved the guest to another table in the meantime.
-      const seat = useFloorStore.getState().guests.get(guestId)?.seat;
-      if (seat?.tableId === tableId) await api.executeCommand(commandName, { venueId, guestId });
-    }
-    if (!(await closeTable.execute({ venueId, tableId }))) return;
-    navigation.popTo('Home');
+  async function confirmEnding(shouldCheckOut: boolean): Promise<void> {
+    if (!(await confirm(getConfirmation(label, guestIds.length, shouldCheckOut)))) return;
+    if (!(await endGame.execute({ venueId, tableId, guestIds, shouldCheckOut }))) return;
+    onClosed();
     showToast({ message: `${label} closed` });
   }
 
-  const endGame = useAction(emptyAndCloseTable, { errorDisplay: 'inline' });
-  const isDisabled = closeTable.isDisabled || endGame.isPending;
-
-  function getRowProps(commandName: DepartureCommandName): Partial<ListRowProps> {
+  function getRowProps({ shouldCheckOut }: { shouldCheckOut: boolean }): Partial<ListRowProps> {
     return {
       hasChevron: false,
       isDisabled,
-      isLoading: endGame.pendingInput === commandName,
-      onPress: async () => {
-        if (await confirm(getConfirmation(commandName, table, guests.length)))
-          await endGame.execute(commandName);
-      },
+      isLoading: endGame.pendingInput?.shouldCheckOut === shouldCheckOut,
+      onPress: () => confirmEnding(shouldCheckOut),
     };
   }
 
   return (
-    <Sheet
-      title={`Close ${label}`}
-      header={<Notice message={endGame.errorMessage ?? closeTable.errorMessage} />}
-    >
+    <Sheet title={`Close ${label}`} header={<Notice message={endGame.errorMessage} />}>
       <Notice tone="warning" message={refusal && getErrorMessage(refusal)} />
       <ListGroup>
-        <ListRow
-          leading={<IconTile icon="shuffle" tone="danger" />}
-          title="Break table"
-          subtitle="Draw players for open seats, then close"
-          isDisabled={isDisabled}
-          onPress={() => navigation.replace('BreakTable', { tableId })}
-        />
+        <BreakTableRow tableId={tableId} isDisabled={isDisabled} />
         <ListRow
           leading={<IconTile icon="person-remove-outline" />}
           title="Unseat everyone"
           subtitle="The game ends, and they stay in the room"
-          {...getRowProps('unseatGuest')}
+          {...getRowProps({ shouldCheckOut: false })}
         />
         <ListRow
           leading={<IconTile icon="log-out-outline" tone="danger" />}
           title="Check out everyone"
           subtitle="The game ends, and they go home"
-          {...getRowProps('checkOutGuest')}
+          {...getRowProps({ shouldCheckOut: true })}
         />
       </ListGroup>
     </Sheet>
@@ -114,5 +87,5 @@ function CloseTableOptions({ table, navigation }: CloseTableOptionsProps): React
 /** Says why a table with players cannot close, and offers the ways to empty it. */
 export function CloseTableSheet({ route, navigation }: RouteProps<'CloseTable'>): ReactNode {
   const table = useRunningTableSubject(route.params.tableId);
-  return table && <CloseTableOptions table={table} navigation={navigation} />;
+  return table && <CloseTableOptions table={table} onClosed={() => navigation.popTo('Home')} />;
 }

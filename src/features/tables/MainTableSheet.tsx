@@ -15,8 +15,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { PickerSheet } from '../../components/PickerSheet';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Sheet, useClose } from '../../components/Sheet';
+import { useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
@@ -75,9 +76,9 @@ function MainTablePicker({ table }: { table: Table }): ReactNode {
   }
 
   return (
-    <Sheet
+    <PickerSheet
       title={`Must-move from ${label}`}
-      subtitle="Players move to the main table in the order they sat down"
+      subtitle="Pick the main table. Players move there in the order they sat down."
       header={<Notice message={setMainTable.errorMessage} />}
       footer={
         table.mainTableId !== null && (
@@ -90,33 +91,30 @@ function MainTablePicker({ table }: { table: Table }): ReactNode {
           />
         )
       }
-    >
-      {candidates.length === 0 ? (
+      options={candidates}
+      searchLabel="Table label"
+      getSearchNames={(candidate) => [candidate.label]}
+      renderOption={(candidate) => (
+        <TableOptionRow
+          key={candidate.id}
+          table={candidate}
+          isSelected={candidate.id === table.mainTableId}
+          isLoading={setMainTable.pendingInput?.mainTableId === candidate.id}
+          isDisabled={setMainTable.isDisabled}
+          onPress={() => selectMainTable(candidate)}
+        />
+      )}
+      emptyState={
         <EmptyState
           picture="git-merge-outline"
           tone="info"
           title="No main table to feed"
           message={`Open another ${formatGame(table)} table first.`}
         />
-      ) : (
-        <>
-          <SectionLabel label="Main table" />
-          <ListGroup>
-            {candidates.map((candidate) => (
-              <TableOptionRow
-                key={candidate.id}
-                table={candidate}
-                isSelected={candidate.id === table.mainTableId}
-                isLoading={setMainTable.pendingInput?.mainTableId === candidate.id}
-                isDisabled={setMainTable.isDisabled}
-                onPress={() => selectMainTable(candidate)}
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      }
+    >
       {table.mainTableId !== null && <MustMoveQueue mainTableId={table.mainTableId} />}
-    </Sheet>
+    </PickerSheet>
   );
 }
 

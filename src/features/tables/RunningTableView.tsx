@@ -5,7 +5,7 @@ import { formatClockTime, formatDuration } from '@floorcall/domain/time/format';
 import type { EpochMs } from '@floorcall/domain/time/types';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -26,6 +26,9 @@ import { spacing } from '../../theme/layout';
 import { TableAgenda } from './TableAgenda';
 import { TableSeatMap } from './TableSeatMap';
 import { useIsNarrow } from './useIsNarrow';
+
+/** A long agenda scrolls, instead of shrinking the map below this part of the window. */
+const MIN_MAP_HEIGHT_RATIO = 0.53;
 
 function OpenTimeText({ openedAt }: { openedAt: EpochMs }): ReactNode {
   const prefix = useIsNarrow() ? 'Since' : 'Open since';
@@ -75,6 +78,7 @@ export function RunningTableView({ table }: { table: Table }): ReactNode {
   const navigation = useNavigation();
   const isDisabled = !useIsWritable();
   const isNarrow = useIsNarrow();
+  const windowHeight = useWindowDimensions().height;
   const tableId = table.id;
 
   return (
@@ -107,20 +111,22 @@ export function RunningTableView({ table }: { table: Table }): ReactNode {
       }
     >
       <ScreenScrollView>
-        <TableSeatMap
-          table={table}
-          getSeatProps={(seatNo, seat) =>
-            seat
-              ? {
-                  isDisabled,
-                  onPress: () => navigation.navigate('SeatedGuest', { guestId: seat.guestId }),
-                }
-              : {
-                  isDisabled: isDisabled || table.status === 'breaking',
-                  onPress: () => navigation.navigate('SeatGuest', { tableId, seatNo }),
-                }
-          }
-        />
+        <View style={[styles.map, { minHeight: windowHeight * MIN_MAP_HEIGHT_RATIO }]}>
+          <TableSeatMap
+            table={table}
+            getSeatProps={(seatNo, seat) =>
+              seat
+                ? {
+                    isDisabled,
+                    onPress: () => navigation.navigate('SeatedGuest', { guestId: seat.guestId }),
+                  }
+                : {
+                    isDisabled: isDisabled || table.status === 'breaking',
+                    onPress: () => navigation.navigate('SeatGuest', { tableId, seatNo }),
+                  }
+            }
+          />
+        </View>
         <TableAgenda table={table} />
       </ScreenScrollView>
     </Screen>
@@ -128,5 +134,6 @@ export function RunningTableView({ table }: { table: Table }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  map: { flexGrow: 1 },
   footerButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 
+import { BreakTableRow } from './BreakTableRow';
 import { useMainTable, useRunningTableSubject } from './useTable';
 
 type Navigation = RouteProps<'TableActions'>['navigation'];
@@ -64,13 +65,7 @@ function TableActions({ table, navigation }: { table: Table; navigation: Navigat
           isDisabled={isDisabled}
           onPress={toggleBreaking}
         />
-        <ListRow
-          leading={<IconTile icon="shuffle" tone="danger" />}
-          title="Break table"
-          subtitle="Draw players for open seats, then close"
-          isDisabled={isDisabled}
-          onPress={() => navigation.replace('BreakTable', { tableId })}
-        />
+        <BreakTableRow tableId={tableId} isDisabled={isDisabled} />
       </ListGroup>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { getSortedTables } from '@floorcall/domain/floor/selectors';
 import { tableFieldsSchema } from '@floorcall/domain/tables/api';
-import { isTableRunning, suggestTableLabel } from '@floorcall/domain/tables/rules';
+import { getRecentGames } from '@floorcall/domain/tables/games';
+import { getLabelKey, isTableRunning, suggestTableLabel } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
@@ -19,16 +20,17 @@ import { useVenue } from '../../stores/sessionStore';
 import { GameStakesFields } from './GameStakesFields';
 import { MaxSeatsRow, TableLabelField, type TableFields } from './TableFormFields';
 
-function getDefaultFields(table: Table | undefined): TableFields {
-  if (table)
-    return {
-      label: table.label,
-      game: table.game,
-      stakesLabel: table.stakesLabel,
-      maxSeats: table.maxSeats,
-    };
-  const label = suggestTableLabel(getSortedTables(useFloorStore.getState()));
-  return { label, game: 'holdem', stakesLabel: '', maxSeats: 9 };
+function getTableFields({ label, game, stakesLabel, maxSeats }: Table): TableFields {
+  return { label, game, stakesLabel, maxSeats };
+}
+
+/** The first free label, with the last game of the closed table that has it, or else the venue's latest game. */
+function suggestTableFields(): TableFields {
+  const tables = getSortedTables(useFloorStore.getState());
+  const label = suggestTableLabel(tables);
+  const closedTable = tables.find(({ labelKey }) => labelKey === getLabelKey(label));
+  if (closedTable) return getTableFields(closedTable);
+  return { label, game: 'holdem', stakesLabel: '', ...getRecentGames(tables)[0], maxSeats: 9 };
 }
 
 function getTitle(table: Table | undefined): string {
@@ -50,7 +52,7 @@ export function TableFormSheet({ route }: RouteProps<'TableForm'>): ReactNode {
   const { errorMessage, buttonProps } = isEditing ? updateTable : openTable;
   const form = useForm<TableFields>({
     resolver: yupResolver(tableFieldsSchema),
-    defaultValues: getDefaultFields(table),
+    defaultValues: table ? getTableFields(table) : suggestTableFields(),
   });
 
   const submitForm = form.handleSubmit(async (fields) => {

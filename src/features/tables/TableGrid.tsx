@@ -1,9 +1,6 @@
+import { searchTables } from '@floorcall/domain/floor/search';
 import { countFloor, getSortedTables } from '@floorcall/domain/floor/selectors';
-import {
-  filterTables,
-  MIN_TABLES_FOR_FILTERS,
-  NO_TABLE_FILTER,
-} from '@floorcall/domain/tables/filters';
+import { filterTables, NO_TABLE_FILTER, type TableFilter } from '@floorcall/domain/tables/filters';
 import type { Table } from '@floorcall/domain/tables/types';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -19,6 +16,7 @@ import { NextUpCard } from '../seating/NextUpCard';
 
 import { TableFilterChips } from './TableFilterChips';
 import { TableTile } from './TableTile';
+import { useIsLargeRoom } from './useTable';
 
 const MIN_TILE_WIDTH = 190;
 const TILE_MARGIN = 5;
@@ -39,44 +37,68 @@ function renderTile({ item }: { item: Table }): ReactElement {
   );
 }
 
-/** The totals, the next suggestion and a tile per table. */
-export function TableGrid(): ReactNode {
+/** A search covers every table, whichever filter is selected. */
+function useMatchingTables(query: string, filter: TableFilter): readonly Table[] {
+  const tables = useFloorStore(getSortedTables);
+  const shifts = useFloorStore((floor) => floor.shifts);
+  const filteredTables = useFloorStore(useShallow((floor) => filterTables(floor, tables, filter)));
+  return query === '' ? filteredTables : searchTables(tables, shifts.values(), query);
+}
+
+/** The totals, the next suggestion and a tile per table; during a search, only the tiles that match. */
+export function TableGrid({ query }: { query: string }): ReactNode {
   const columnCount = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
   const tables = useFloorStore(getSortedTables);
   const [selectedFilter, setSelectedFilter] = useState(NO_TABLE_FILTER);
-  const hasFilters = tables.length >= MIN_TABLES_FOR_FILTERS;
+  const hasFilters = useIsLargeRoom();
   const filter = hasFilters ? selectedFilter : NO_TABLE_FILTER;
-  const visibleTables = useFloorStore(useShallow((floor) => filterTables(floor, tables, filter)));
+  const visibleTables = useMatchingTables(query, filter);
+  const isSearching = query !== '';
 
   return (
     <View style={scrollStyles.view}>
       <FlashList
+        // A new search starts at the top.
+        key={query}
         data={visibleTables}
         numColumns={columnCount}
         keyExtractor={(table) => table.id}
         renderItem={renderTile}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          <View style={styles.header}>
-            <FloorTotals />
-            <NextUpCard />
-            {hasFilters && (
-              <TableFilterChips tables={tables} filter={filter} onChange={setSelectedFilter} />
-            )}
-          </View>
+          isSearching ? null : (
+            <View style={styles.header}>
+              <FloorTotals />
+              <NextUpCard />
+              {hasFilters && (
+                <TableFilterChips tables={tables} filter={filter} onChange={setSelectedFilter} />
+              )}
+            </View>
+          )
         }
         ListEmptyComponent={
-          <EmptyState
-            picture="funnel-outline"
-            tone="textSecondary"
-            title="No tables match"
-            message="No running table fits these filters."
-            action={{
-              label: 'Show all tables',
-              variant: 'secondary',
-              onPress: () => setSelectedFilter(NO_TABLE_FILTER),
-            }}
-          />
+          isSearching ? (
+            <EmptyState
+              picture="search-outline"
+              tone="textSecondary"
+              title="No matches"
+              message={`No table or dealer at a table matches “${query}”.`}
+            />
+          ) : (
+            <EmptyState
+              picture="funnel-outline"
+              tone="textSecondary"
+              title="No tables match"
+              message="No running table fits these filters."
+              action={{
+                label: 'Show all tables',
+                variant: 'secondary',
+                onPress: () => setSelectedFilter(NO_TABLE_FILTER),
+              }}
+            />
+          )
         }
         contentContainerStyle={styles.grid}
       />

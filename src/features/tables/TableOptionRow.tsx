@@ -1,4 +1,5 @@
 import { getTableSeats } from '@floorcall/domain/floor/selectors';
+import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -16,17 +17,19 @@ interface TableOptionRowProps extends Pick<
   'isSelected' | 'isLoading' | 'isDisabled' | 'onPress'
 > {
   table: Table;
+  /** For a list that mixes games. */
+  showsGame?: boolean;
 }
 
 /** A table to choose from a list, with its live occupancy. */
-export function TableOptionRow({ table, ...rowProps }: TableOptionRowProps): ReactNode {
+export function TableOptionRow({ table, showsGame, ...rowProps }: TableOptionRowProps): ReactNode {
   const seats = useFloorStore(useShallow((floor) => getTableSeats(floor, table)));
   return (
     <ListRow
       leading={
         <TableDiagram maxSeats={table.maxSeats} seats={seats} width={OPTION_DIAGRAM_WIDTH} />
       }
-      title={table.label}
+      title={showsGame ? `${table.label} · ${formatGame(table)}` : table.label}
       subtitle={`${seats.length}/${table.maxSeats} · ${describeTableStatus(table, seats.length).label}`}
       {...rowProps}
     />

@@ -3,16 +3,15 @@ import type { ReactNode } from 'react';
 
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
-import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
-import { FloorContent } from '../../components/LoadStates';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
 import { radii } from '../../theme/layout';
 
+import { FloorScreen } from './FloorScreen';
 import { TableGrid } from './TableGrid';
 
 const SKELETON_TILE_HEIGHT = 160;
@@ -49,19 +48,16 @@ export function TablesView({ switcher }: { switcher: ReactNode }): ReactNode {
   } as const;
 
   return (
-    <Screen
+    <FloorScreen
       isWide
-      header={
-        <VenueHeader
-          title="Floor"
-          actions={hasTables && <IconButton variant="primary" {...openAction} />}
-        />
-      }
+      switcher={switcher}
+      searchLabel="Table or dealer"
+      action={hasTables && <IconButton variant="primary" {...openAction} />}
+      skeleton={<FloorSkeleton />}
     >
-      {switcher}
-      <FloorContent skeleton={<FloorSkeleton />}>
-        {hasTables ? (
-          <TableGrid />
+      {(query) =>
+        hasTables ? (
+          <TableGrid query={query} />
         ) : (
           <ScreenScrollView>
             <EmptyState
@@ -71,8 +67,8 @@ export function TablesView({ switcher }: { switcher: ReactNode }): ReactNode {
               action={openAction}
             />
           </ScreenScrollView>
-        )}
-      </FloorContent>
-    </Screen>
+        )
+      }
+    </FloorScreen>
   );
 }

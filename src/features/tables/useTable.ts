@@ -1,5 +1,6 @@
 import { getDealerName, getGivenName } from '@floorcall/domain/dealers/rules';
 import { findDealerShift } from '@floorcall/domain/floor/selectors';
+import { MIN_TABLES_FOR_FILTERS } from '@floorcall/domain/tables/filters';
 import { isTableRunning } from '@floorcall/domain/tables/rules';
 import type { Table } from '@floorcall/domain/tables/types';
 
@@ -9,6 +10,11 @@ import { useFloorStore } from '../../stores/floorStore';
 /** Undefined without `tableId`, and once the table has been removed. */
 export function useTable(tableId: string | null | undefined): Table | undefined {
   return useFloorStore((floor) => (tableId ? floor.tables.get(tableId) : undefined));
+}
+
+/** True if the room has enough tables to need filters and a search. */
+export function useIsLargeRoom(): boolean {
+  return useFloorStore((floor) => floor.tables.size >= MIN_TABLES_FOR_FILTERS);
 }
 
 export function useMainTable(table: Table): Table | undefined {

@@ -70,6 +70,18 @@ describe('Dealer Home', () => {
     expect(await screen.findByText(/Seat 7 · After this hand/)).toBeOnTheScreen();
   });
 
+  it('offers only occupied seats for a player change', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { dealer, tableId } = await openStaffedTable(room);
+    await room.seatNewGuest(tableId, 7);
+    await launchApp(dealer);
+
+    await pressControl('Player change');
+
+    await screen.findByRole('radio', { name: '7 · Ana' });
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+
   it('shows who is on the way', async () => {
     const room = await createRoom(remoteAccounts);
     const { venueId } = room;

@@ -134,6 +134,19 @@ describe('Table Detail', () => {
     expect(await findButton(/^Ana Ruiz, member .*, Checked in$/)).toBeOnTheScreen();
   });
 
+  it('keeps the table open when someone sits down during the confirmation', async () => {
+    const room = await createRoomWithPlayer();
+    await openTableDetail(room);
+    await pressControl('Close table');
+    await pressControl(/^Check out everyone/);
+    await screen.findByText('Check out 1 player?');
+    await room.seatNewGuest(room.tableId, 2);
+
+    await pressControl('Close T1');
+
+    expect(await screen.findByText(/^Someone just sat down at T1/)).toBeOnTheScreen();
+  });
+
   it('offers a new draw when a drawn seat was just taken', async () => {
     const room = await createRoomWithPlayer();
     const otherTableId = await room.openTable({ maxSeats: 2 });

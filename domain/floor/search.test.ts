@@ -1,4 +1,12 @@
-import { matchesFloorSearch } from './search';
+import { matchesFloorSearch, searchFloorItems } from './search';
+
+describe('searchFloorItems', () => {
+  it('lists a whole-word match before the matches by prefix', () => {
+    const labels = ['T10', 'T2', 'T11', 'T1'];
+
+    expect(searchFloorItems(labels, (label) => [label], 't1')).toEqual(['T1', 'T10', 'T11']);
+  });
+});
 
 describe('matchesFloorSearch', () => {
   it.each(['14', 't14', 'T 14', 't1'])('finds the label T14 by %j', (query) => {

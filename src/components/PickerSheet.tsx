@@ -1,6 +1,7 @@
+import type { SearchNames } from '@floorcall/domain/floor/search';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { useOptionSearch, type GetSearchNames } from '../hooks/useOptionSearch';
+import { useOptionSearch } from '../hooks/useOptionSearch';
 
 import { EmptyState } from './EmptyState';
 import { ListGroup } from './ListGroup';
@@ -11,7 +12,7 @@ import { Text } from './Text';
 interface PickerSheetProps<Option> extends ComponentProps<typeof Sheet> {
   options: readonly Option[];
   searchLabel: string;
-  getSearchNames: GetSearchNames<Option>;
+  getSearchNames: (option: Option) => SearchNames;
   /** Returns a row with a key. */
   renderOption: (option: Option) => ReactElement;
   /** A row above the options, which a search hides. */

@@ -1,10 +1,8 @@
-import { matchesFloorSearch } from '@floorcall/domain/floor/search';
+import { searchFloorItems, type SearchNames } from '@floorcall/domain/floor/search';
 import { useState } from 'react';
 
 /** This many options are quicker to scan than to search, and cheap to mount at once. */
 export const MAX_VISIBLE_OPTIONS = 12;
-
-export type GetSearchNames<Option> = (option: Option) => (string | null | undefined)[];
 
 interface OptionSearch<Option> {
   /** False while every option is visible without a search. */
@@ -19,10 +17,10 @@ interface OptionSearch<Option> {
 /** Narrows a choice among hundreds of tables or dealers to the first few that match a search. */
 export function useOptionSearch<Option>(
   options: readonly Option[],
-  getSearchNames: GetSearchNames<Option>,
+  getSearchNames: (option: Option) => SearchNames,
 ): OptionSearch<Option> {
   const [query, setQuery] = useState('');
-  const matches = options.filter((option) => matchesFloorSearch(getSearchNames(option), query));
+  const matches = searchFloorItems(options, getSearchNames, query);
   const visibleOptions = matches.slice(0, MAX_VISIBLE_OPTIONS);
   return {
     isSearchable: options.length > MAX_VISIBLE_OPTIONS || query !== '',

@@ -104,6 +104,7 @@ test('dialogs of a dealer', async ({ backend, openDevice }) => {
   await tapButtons(page, 'Close');
   await openTab(page, 'Floor');
   await openTab(page, 'Dealers');
+  await captureWithText(page, 'Set up a rotation', 'dealers/dealers-without-rotation');
   await tapButtons(page, /Dana Wolfe/, /End shift/);
   await captureWithText(page, 'End Dana Wolfe’s shift?', 'dealers/end-shift');
   await tapButtons(page, 'Cancel', /Move to another table/);

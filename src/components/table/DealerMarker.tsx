@@ -32,7 +32,7 @@ export function DealerMarker({
           D
         </Text>
       </View>
-      <NameTag>
+      <NameTag isWide={!name}>
         <TagText color={name ? undefined : 'warning'}>{name ?? 'No dealer'}</TagText>
       </NameTag>
     </View>

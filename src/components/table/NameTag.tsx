@@ -8,9 +8,16 @@ import { Text } from '../Text';
 /** The map has no room for larger text; each marker's spoken label says the same. */
 const MAX_TAG_FONT_SCALE = 1.1;
 
+interface NameTagProps {
+  children: ReactNode;
+  /** Lets the tag extend past its marker, for more than a first name. */
+  isWide?: boolean;
+}
+
 /** The label under a marker on the seat map. */
-export function NameTag({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().nameTag}>{children}</View>;
+export function NameTag({ children, isWide }: NameTagProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.nameTag, isWide && styles.wideTag]}>{children}</View>;
 }
 
 export function TagText({ children, color }: { children: ReactNode; color?: Tone }): ReactNode {
@@ -31,7 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
   nameTag: {
     maxWidth: '100%',
     marginTop: -5,
-    paddingHorizontal: 7,
+    paddingHorizontal: 6,
     paddingVertical: 2,
     flexDirection: 'row',
     gap: 3,
@@ -40,5 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wideTag: { maxWidth: '125%', marginHorizontal: -8 },
   text: { flexShrink: 1 },
 }));

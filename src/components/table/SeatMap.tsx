@@ -5,8 +5,9 @@ import type { Table } from '@floorcall/domain/tables/types';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
-import Svg, { Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
+import { COLORS_BY_SCHEME } from '../../theme/colors';
 import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useTheme';
 import { Text } from '../Text';
@@ -15,10 +16,12 @@ import { DealerMarker } from './DealerMarker';
 import { getSeatPoint, type Size } from './seatGeometry';
 import { getSeatMapLayout, MIN_SEAT_MAP_HEIGHT, NAME_TAG_OVERHANG } from './seatMapLayout';
 import { SeatMarker, type SeatMarkerProps } from './SeatMarker';
-import { TableSurface } from './TableSurface';
+import { FeltLine, TableSurface } from './TableSurface';
 
 const RAIL_WIDTH = 18;
 const BETTING_LINE_INSET = 48;
+/** Gold in both themes, since the felt and the rail are dark in both. */
+const TRIM_COLOR = COLORS_BY_SCHEME.dark.accent;
 
 export type GetSeatProps = (seatNo: number, seat: Seat | undefined) => Partial<SeatMarkerProps>;
 
@@ -34,11 +37,7 @@ interface SeatMapProps {
 export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps): ReactNode {
   const colors = useColors();
   const [container, setContainer] = useState<Size>({ width: 320, height: MIN_SEAT_MAP_HEIGHT });
-  const { center, rail, diameter, markerWidth } = getSeatMapLayout(container);
-  const bettingLine = {
-    width: rail.width - 2 * BETTING_LINE_INSET,
-    height: rail.height - 2 * BETTING_LINE_INSET,
-  };
+  const { center, rail, diameter, markerWidth } = getSeatMapLayout(container, table.maxSeats);
 
   function getMarkerStyle(seatNo: number): ViewStyle {
     const { x, y } = getSeatPoint(rail, table.maxSeats, seatNo);
@@ -59,18 +58,22 @@ export function SeatMap({ table, seats, dealerName, getSeatProps }: SeatMapProps
     >
       <Svg aria-hidden {...container} style={StyleSheet.absoluteFill}>
         <TableSurface center={center} rail={rail} railWidth={RAIL_WIDTH} />
-        <Rect
-          x={center.x - bettingLine.width / 2}
-          y={center.y - bettingLine.height / 2}
-          {...bettingLine}
-          rx={Math.min(bettingLine.width, bettingLine.height) / 2}
-          fill="none"
-          stroke={colors.onTable}
-          strokeOpacity={0.14}
-          strokeWidth={1.5}
+        <FeltLine
+          center={center}
+          rail={rail}
+          inset={RAIL_WIDTH / 2}
+          color={TRIM_COLOR}
+          opacity={0.45}
+        />
+        <FeltLine
+          center={center}
+          rail={rail}
+          inset={BETTING_LINE_INSET}
+          color={colors.onTable}
+          opacity={0.14}
         />
       </Svg>
-      <View style={[styles.summary, { width: bettingLine.width }]}>
+      <View style={[styles.summary, { width: rail.width - 2 * BETTING_LINE_INSET }]}>
         <Text variant="hero" color="onTable" maxFontSizeMultiplier={1.1}>
           {seats.length}
           <Text color="onTable" style={styles.capacity}>

@@ -49,7 +49,7 @@ function BreakMarker({ seat, diameter }: { seat: Seat; diameter: number }): Reac
       >
         <Icon name={isOverdue ? 'alert' : 'cafe'} size={20} color={tone} />
       </View>
-      <NameTag>
+      <NameTag isWide>
         <TagText>{seat.firstName}</TagText>
         <View>
           <TagText color={tone}>{minutes}m</TagText>

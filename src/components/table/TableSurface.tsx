@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, RadialGradient, Rect, Stop, type RectProps } from 'react-native-svg';
 
 import { useColors } from '../../theme/useTheme';
 
@@ -11,6 +11,11 @@ interface TableSurfaceProps {
   rail: Size;
   railWidth: number;
   isClosed?: boolean;
+}
+
+function getOvalProps(center: Point, { width, height }: Size): RectProps {
+  const rx = Math.min(width, height) / 2;
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height, rx };
 }
 
 /** The felt and its rail, for use inside an Svg. */
@@ -26,14 +31,32 @@ export function TableSurface({ center, rail, railWidth, isClosed }: TableSurface
         </RadialGradient>
       </Defs>
       <Rect
-        x={center.x - rail.width / 2}
-        y={center.y - rail.height / 2}
-        {...rail}
-        rx={Math.min(rail.width, rail.height) / 2}
+        {...getOvalProps(center, rail)}
         fill={isClosed ? colors.surfaceRaised : `url(#${gradientId})`}
         stroke={isClosed ? colors.border : colors.tableBorder}
         strokeWidth={railWidth}
       />
     </>
+  );
+}
+
+interface FeltLineProps extends Pick<TableSurfaceProps, 'center' | 'rail'> {
+  /** The distance from the middle of the rail. */
+  inset: number;
+  color: string;
+  opacity: number;
+}
+
+/** A thin line that follows the rail, for use inside an Svg. */
+export function FeltLine({ center, rail, inset, color, opacity }: FeltLineProps): ReactNode {
+  const size = { width: rail.width - 2 * inset, height: rail.height - 2 * inset };
+  return (
+    <Rect
+      {...getOvalProps(center, size)}
+      fill="none"
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={1.25}
+    />
   );
 }

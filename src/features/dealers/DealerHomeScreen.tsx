@@ -8,6 +8,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { OwnRequestList } from '../floorRequests/OwnRequestList';
 import { RequestButtons } from '../floorRequests/RequestButtons';
 import { useOwnRequestAlerts } from '../floorRequests/useOwnRequestAlerts';
+import { formatTableTitle } from '../tables/tableTitle';
 
 import { AssignmentTimer } from './AssignmentTimer';
 import { DealerSeatMap, DealerTableSkeleton } from './DealerSeatMap';
@@ -52,7 +53,7 @@ export function DealerHomeScreen(): ReactNode {
     <Screen
       header={
         <VenueHeader
-          title={table ? `Table ${table.label}` : 'Dealer'}
+          title={table ? formatTableTitle(table) : 'Dealer'}
           actions={<DutySwitch duty={duty} />}
         />
       }

@@ -4,19 +4,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+
 import { ScreenScrollView, scrollStyles } from '../../components/Screen';
-import { useFloorStore } from '../../stores/floorStore';
-import { spacing } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/layout';
 import { useIsLargeRoom } from '../tables/useTable';
 
 import { RosterGroupChips } from './RosterGroupChips';
+import { NO_DEALERS_TEXTS, RosterPrompt } from './RosterPrompt';
 import { useRosterItems } from './useRosterItems';
 
-const CLOCK_ON_HINT = 'Dealers appear here when they clock on from their own phones.';
-
 const EMPTY_TEXTS: Record<RosterGroup, { title: string; message: string }> = {
-  all: { title: 'No dealers on duty', message: CLOCK_ON_HINT },
+  all: NO_DEALERS_TEXTS,
   unstaffed: { title: 'Every table is staffed', message: 'A table without a dealer appears here.' },
   waiting: { title: 'Nobody is waiting', message: 'A dealer who needs a table appears here.' },
   onBreak: { title: 'Nobody is on break', message: 'A dealer appears here during their break.' },
@@ -39,10 +37,8 @@ export function RosterList({ query }: { query: string }): ReactNode {
   const hasGroups = useIsLargeRoom() && query === '';
   const group = hasGroups ? selectedGroup : 'all';
   const items = useRosterItems({ group, query });
-  const hasDealers = useFloorStore((floor) => floor.shifts.size > 0);
-
   return (
-    <>
+    <View style={styles.column}>
       {hasGroups && <RosterGroupChips value={group} onChange={setSelectedGroup} />}
       {items.length === 0 ? (
         <ScreenScrollView>
@@ -57,13 +53,7 @@ export function RosterList({ query }: { query: string }): ReactNode {
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.type}
             renderItem={({ item }) => item.element}
-            ListHeaderComponent={
-              hasDealers ? null : (
-                <View style={styles.header}>
-                  <Notice tone="info" {...EMPTY_TEXTS.all} />
-                </View>
-              )
-            }
+            ListHeaderComponent={query === '' ? <RosterPrompt /> : null}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
@@ -71,8 +61,16 @@ export function RosterList({ query }: { query: string }): ReactNode {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+  },
+});

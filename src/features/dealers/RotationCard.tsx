@@ -43,12 +43,11 @@ function RotationTitle({
       onPress={() => navigation.navigate('RotationEditor', { rotationId: rotation.id })}
       style={styles.title}
     >
-      <View style={styles.captionRow}>
-        <Text variant="label" color="textSecondary" numberOfLines={3} style={styles.caption}>
-          {rotation.name} · {caption}
-        </Text>
+      <Text variant="label" color="textSecondary" numberOfLines={3}>
+        {rotation.name} · {caption}
+        {'\u00a0'}
         <Icon name="create-outline" size={13} color="textSecondary" />
-      </View>
+      </Text>
       <Text variant="display" color={progress?.isOverdue ? 'warning' : 'textPrimary'} isTabular>
         {countdown}
       </Text>
@@ -105,6 +104,4 @@ export function RotationCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  captionRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  caption: { flexShrink: 1 },
 });

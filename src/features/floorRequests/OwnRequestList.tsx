@@ -17,6 +17,7 @@ import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsNarrow } from '../tables/useIsNarrow';
 
 import { REQUEST_ICONS } from './requestIcons';
 import { useOwnRequests } from './useOwnRequests';
@@ -40,6 +41,7 @@ function OwnRequestRow({
   isAtTable: boolean;
 }): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const withdrawRequest = useCommand('withdrawFloorRequest');
   const { id: requestId, venueId, type, note, seatNo } = request;
   const title = isAtTable ? FLOOR_REQUEST_LABELS[type] : formatRequestTitle(request);
@@ -52,7 +54,7 @@ function OwnRequestRow({
 
   return (
     <ListRow
-      leading={<IconTile {...REQUEST_ICONS[type]} />}
+      leading={!isNarrow && <IconTile {...REQUEST_ICONS[type]} />}
       title={title}
       subtitle={
         <>

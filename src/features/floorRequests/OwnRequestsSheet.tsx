@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Sheet } from '../../components/Sheet';
 import { useSheetSubject } from '../../hooks/useSheetSubject';
 import { useDealerDuty } from '../dealers/useDealerDuty';
+import { formatTableTitle } from '../tables/tableTitle';
 
 import { OwnRequestList } from './OwnRequestList';
 import { RequestTiles } from './RequestButtons';
@@ -16,7 +17,7 @@ export function OwnRequestsSheet(): ReactNode {
   return (
     <Sheet
       title="Requests"
-      subtitle={`Table ${subject.label}`}
+      subtitle={formatTableTitle(subject)}
       footer={<RequestTiles tableId={subject.id} />}
     >
       <OwnRequestList tableId={subject.id} />

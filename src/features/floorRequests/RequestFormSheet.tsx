@@ -2,7 +2,6 @@ import { requestFieldsSchema } from '@floorcall/domain/floorRequests/api';
 import { floorRequestErrorMessages } from '@floorcall/domain/floorRequests/errors';
 import { MAX_REQUEST_NOTE_LENGTH } from '@floorcall/domain/floorRequests/rules';
 import { FLOOR_REQUEST_LABELS } from '@floorcall/domain/floorRequests/types';
-
 import type { Table } from '@floorcall/domain/tables/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
@@ -20,6 +19,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
 import { useDealerDuty } from '../dealers/useDealerDuty';
 import { useDealerSeats } from '../dealers/useDealerSeats';
+import { formatTableTitle } from '../tables/tableTitle';
 
 interface SeatFieldProps {
   table: Table;
@@ -71,7 +71,7 @@ export function RequestFormSheet({ route }: RouteProps<'RequestForm'>): ReactNod
   return (
     <Sheet
       title={FLOOR_REQUEST_LABELS[type]}
-      subtitle={table && `Table ${table.label}`}
+      subtitle={table && formatTableTitle(table)}
       footer={
         <>
           <Notice
@@ -99,6 +99,8 @@ export function RequestFormSheet({ route }: RouteProps<'RequestForm'>): ReactNod
         lengthLimit={MAX_REQUEST_NOTE_LENGTH}
         autoFocus={type !== 'playerChange'}
         autoCapitalize="sentences"
+        multiline
+        submitBehavior="blurAndSubmit"
         enterKeyHint="send"
         onSubmitEditing={() => void submitForm()}
       />

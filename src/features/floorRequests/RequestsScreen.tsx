@@ -7,19 +7,14 @@ import { VenueHeader } from '../../components/Headers';
 import { FloorContent } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+
 import type { WorkspaceTabParams } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 
 import { RequestCard } from './RequestCard';
+import { RequestsSkeleton } from './RequestsSkeleton';
 import { ResolvedRequestList } from './ResolvedRequestList';
-
-const SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={124} />
-    <SkeletonBlock height={124} />
-  </Skeleton>
-);
+import { subscribeToNewRequests } from './subscribeToNewRequests';
 
 export function RequestsScreen({
   navigation,
@@ -31,7 +26,8 @@ export function RequestsScreen({
     { value: 'resolved', label: 'Resolved today' },
   ] as const;
 
-  // An alert or a notification that opens this tab must land on the open requests.
+  // An alert or a notification must lead to the open requests, from another tab and from this one.
+  useEffect(() => subscribeToNewRequests(() => setView('open')), []);
   useEffect(() => navigation.addListener('blur', () => setView('open')), [navigation]);
 
   return (
@@ -40,7 +36,7 @@ export function RequestsScreen({
       {view === 'resolved' ? (
         <ResolvedRequestList />
       ) : (
-        <FloorContent skeleton={SKELETON}>
+        <FloorContent skeleton={<RequestsSkeleton />}>
           <ScreenScrollView>
             {requests.map((request) => (
               <RequestCard key={request.id} request={request} />

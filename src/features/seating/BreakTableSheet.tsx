@@ -65,7 +65,7 @@ function TableDraw({ table, onApplied }: { table: Table; onApplied: () => void }
   return (
     <Sheet
       title={`Break ${label}`}
-      subtitle="A random draw · nobody has moved yet"
+      subtitle="Random draw · nobody has moved"
       footer={
         isOutdated ? (
           <>

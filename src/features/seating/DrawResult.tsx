@@ -16,14 +16,16 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFloorStore } from '../../stores/floorStore';
+import { useIsNarrow } from '../tables/useIsNarrow';
 import { useTable } from '../tables/useTable';
 
 function DrawnGuestRow({ guestId, outcome }: { guestId: string; outcome: ReactNode }): ReactNode {
   const guest = useFloorStore((floor) => floor.guests.get(guestId));
+  const isNarrow = useIsNarrow();
   const name = guest ? getFullName(guest) : 'Player';
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={!isNarrow && <Avatar name={name} />}
       title={name}
       subtitle={guest?.seat ? `From seat ${guest.seat.seatNo}` : undefined}
       trailing={outcome}

@@ -3,6 +3,7 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { checkTransferTarget } from '@floorcall/domain/seating/transfers';
 import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -23,6 +24,7 @@ import { useTable } from '../tables/useTable';
 import { useSeatedGuestSubject } from './useSeatedGuestSubject';
 
 function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }): ReactNode {
+  const navigation = useNavigation();
   const closeSheet = useClose();
   const createRequest = useCommand('createTransferRequest', { errorDisplay: 'inline' });
   const cancelRequest = useCommand('cancelTransferRequest', { errorDisplay: 'inline' });
@@ -72,6 +74,13 @@ function TransferTargetPicker({ guest, table }: { guest: Guest; table: Table }):
           tone="info"
           title="No other table"
           message={`No other ${formatGame(table)} table takes players. For another game, add ${guest.firstName} to its waitlist.`}
+          action={{
+            label: 'Add to waitlist',
+            variant: 'secondary',
+            isDisabled: createRequest.isDisabled,
+            onPress: () =>
+              navigation.dispatch(StackActions.replace('AddToWaitlist', { guestId: guest.id })),
+          }}
         />
       }
       firstRow={

@@ -15,6 +15,8 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useHasPermission } from '../../stores/sessionStore';
 
+import { formatTableTitle } from './tableTitle';
+
 export function ClosedTableView({ table }: { table: Table }): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useClose();
@@ -37,7 +39,7 @@ export function ClosedTableView({ table }: { table: Table }): ReactNode {
 
   return (
     <Screen
-      header={<BackHeader title={`Table ${label}`} subtitle="Closed" />}
+      header={<BackHeader title={formatTableTitle(table)} subtitle="Closed" />}
       footer={
         <ButtonRow>
           {canRemove && (

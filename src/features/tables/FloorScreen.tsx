@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { VenueHeader } from '../../components/Headers';
@@ -18,7 +19,7 @@ interface FloorScreenProps {
   /** The header's main button. */
   action: ReactNode;
   skeleton?: ReactNode;
-  isWide?: boolean;
+
   /** `query` is empty unless the user is searching. */
   children: (query: string) => ReactNode;
 }
@@ -29,12 +30,14 @@ export function FloorScreen({
   searchLabel,
   action,
   skeleton,
-  isWide,
+
   children,
 }: FloorScreenProps): ReactNode {
   const isLargeRoom = useIsLargeRoom();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
+  // The search field's keyboard would cover the sheet that a result opens.
+  useFocusEffect(useCallback(() => () => Keyboard.dismiss(), []));
   const actions = (
     <>
       {isLargeRoom && query === null && (
@@ -45,7 +48,7 @@ export function FloorScreen({
   );
 
   return (
-    <Screen isWide={isWide} header={<VenueHeader title="Floor" actions={actions} />}>
+    <Screen isWide header={<VenueHeader title="Floor" actions={actions} />}>
       {query === null ? (
         switcher
       ) : (

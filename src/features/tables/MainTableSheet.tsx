@@ -5,6 +5,7 @@ import { formatSeat, getRequiredSeat } from '@floorcall/domain/seating/rules';
 import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
 import { formatClockTime } from '@floorcall/domain/time/format';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -53,6 +54,7 @@ function MustMoveQueue({ mainTableId }: { mainTableId: string }): ReactNode {
 }
 
 function MainTablePicker({ table }: { table: Table }): ReactNode {
+  const navigation = useNavigation();
   const closeSheet = useClose();
   const setMainTable = useCommand('setMainTable', { errorDisplay: 'inline' });
   const candidates = useFloorStore(
@@ -110,6 +112,12 @@ function MainTablePicker({ table }: { table: Table }): ReactNode {
           tone="info"
           title="No main table to feed"
           message={`Open another ${formatGame(table)} table first.`}
+          action={{
+            label: 'Open a table',
+            variant: 'secondary',
+            isDisabled: setMainTable.isDisabled,
+            onPress: () => navigation.navigate('TableForm'),
+          }}
         />
       }
     >

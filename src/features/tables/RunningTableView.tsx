@@ -25,6 +25,7 @@ import { spacing } from '../../theme/layout';
 
 import { TableAgenda } from './TableAgenda';
 import { TableSeatMap } from './TableSeatMap';
+import { formatTableTitle } from './tableTitle';
 import { useIsNarrow } from './useIsNarrow';
 
 /** A long agenda scrolls, instead of shrinking the map below this part of the window. */
@@ -85,7 +86,7 @@ export function RunningTableView({ table }: { table: Table }): ReactNode {
     <Screen
       header={
         <BackHeader
-          title={`Table ${table.label}`}
+          title={formatTableTitle(table)}
           subtitle={table.openedAt !== null && <OpenTimeText openedAt={table.openedAt} />}
           actions={
             <IconButton

@@ -12,6 +12,7 @@ import { useCommand } from '../../hooks/useCommand';
 import type { RouteProps } from '../../navigation/routes';
 
 import { BreakTableRow } from './BreakTableRow';
+import { formatTableTitle } from './tableTitle';
 import { useMainTable, useRunningTableSubject } from './useTable';
 
 type Navigation = RouteProps<'TableActions'>['navigation'];
@@ -33,7 +34,10 @@ function TableActions({ table, navigation }: { table: Table; navigation: Navigat
   }
 
   return (
-    <Sheet title={`Table ${label}`} subtitle={`${formatGame(table)} · ${table.maxSeats} seats`}>
+    <Sheet
+      title={formatTableTitle(table)}
+      subtitle={`${formatGame(table)} · ${table.maxSeats} seats`}
+    >
       <Notice message={changeStatus.errorMessage} />
       <ListGroup>
         <ListRow

@@ -84,7 +84,7 @@ export function TableGrid({ query }: { query: string }): ReactNode {
               picture="search-outline"
               tone="textSecondary"
               title="No matches"
-              message={`No table or dealer at a table matches “${query}”.`}
+              message={`No table’s label or dealer matches “${query}”.`}
             />
           ) : (
             <EmptyState

@@ -20,6 +20,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
@@ -43,9 +44,11 @@ function DealerLine({ shift }: { shift: DealerShift }): ReactNode {
       <Text
         variant={isOverdue ? 'captionStrong' : 'caption'}
         color={isOverdue ? 'warning' : 'textSecondary'}
+        style={styles.elapsedTime}
       >
         · {elapsedText}
       </Text>
+      {isOverdue && <Icon name="alarm-outline" size={14} color="warning" />}
     </View>
   );
 }
@@ -129,6 +132,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  dealerLine: { flexDirection: 'row', gap: spacing.xs },
+  dealerLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  elapsedTime: { flexShrink: 0 },
   dealerName: { flexShrink: 1 },
 });

@@ -1,40 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ScreenScrollView } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { TableDiagram } from '../../components/table/TableDiagram';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useFloorStore } from '../../stores/floorStore';
-import { radii } from '../../theme/layout';
 
 import { FloorScreen } from './FloorScreen';
 import { TableGrid } from './TableGrid';
-
-const SKELETON_TILE_HEIGHT = 160;
-
-function FloorSkeleton(): ReactNode {
-  return (
-    <ScreenScrollView>
-      <Skeleton>
-        <ButtonRow>
-          {[0, 1, 2, 3].map((index) => (
-            <SkeletonBlock key={index} width="70%" height={44} radius={radii.icon} />
-          ))}
-        </ButtonRow>
-        {[0, 1, 2].map((rowIndex) => (
-          <ButtonRow key={rowIndex}>
-            <SkeletonBlock height={SKELETON_TILE_HEIGHT} />
-            <SkeletonBlock height={SKELETON_TILE_HEIGHT} />
-          </ButtonRow>
-        ))}
-      </Skeleton>
-    </ScreenScrollView>
-  );
-}
+import { TableGridSkeleton } from './TableGridSkeleton';
 
 export function TablesView({ switcher }: { switcher: ReactNode }): ReactNode {
   const navigation = useNavigation();
@@ -49,11 +25,10 @@ export function TablesView({ switcher }: { switcher: ReactNode }): ReactNode {
 
   return (
     <FloorScreen
-      isWide
       switcher={switcher}
       searchLabel="Table or dealer"
       action={hasTables && <IconButton variant="primary" {...openAction} />}
-      skeleton={<FloorSkeleton />}
+      skeleton={<TableGridSkeleton />}
     >
       {(query) =>
         hasTables ? (

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createStaffedRotation, openStaffedTable } from '../../support/dealers';
+import { addDealerOnDuty, createStaffedRotation, openStaffedTable } from '../../support/dealers';
 import { launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, type Room } from '../../support/room';
 
@@ -35,6 +35,17 @@ describe('the Dealers view', () => {
     await pressControl('Save rotation');
 
     expect(await screen.findByRole('button', { name: 'Push now, Rotation A' })).toBeOnTheScreen();
+  });
+
+  it('offers a first rotation once two dealers are on duty', async () => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await addDealerOnDuty(room, { displayName: 'Ivan Petrov' });
+    await openDealersView(room);
+
+    await pressControl(/Set up a rotation/);
+
+    expect(await screen.findByRole('button', { name: 'Save rotation' })).toBeOnTheScreen();
   });
 
   it('pushes a rotation after one confirmation that lists the moves', async () => {

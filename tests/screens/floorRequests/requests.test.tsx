@@ -78,6 +78,18 @@ describe('floor requests', () => {
     expect(await screen.findByText('Chip runner · T1')).toBeOnTheScreen();
   });
 
+  it('leaves today’s list for a new request', async () => {
+    const { venueId, supervisor, dealer } = await createRequestRoom();
+    await launchApp(supervisor);
+    await openTab('Requests');
+    await screen.findByText('No open requests');
+    await pressControl('Resolved today', 'tab');
+
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+
+    expect(await screen.findByRole('button', { name: /^Acknowledge/ })).toBeOnTheScreen();
+  });
+
   it('disables the responses while offline', async () => {
     const { venueId, supervisor, dealer } = await createRequestRoom();
     await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });

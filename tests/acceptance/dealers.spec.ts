@@ -90,7 +90,8 @@ test('a long rotation scrolls while a step is dragged past the edge', async ({
   openDevice,
 }) => {
   const room = await createRoom(backend);
-  const tableIds = await Promise.all(Array.from({ length: 12 }, () => room.openTable()));
+  const tableIds: string[] = [];
+  for (let index = 0; index < 12; index += 1) tableIds.push(await room.openTable());
   await room.owner.executeCommand('saveRotation', {
     venueId: room.venueId,
     name: 'Rotation A',

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
-
 import { ScreenScrollView, scrollStyles } from '../../components/Screen';
 import { sizes, spacing } from '../../theme/layout';
 import { useIsLargeRoom } from '../tables/useTable';

@@ -7,7 +7,6 @@ import { VenueHeader } from '../../components/Headers';
 import { FloorContent } from '../../components/LoadStates';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-
 import type { WorkspaceTabParams } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
 

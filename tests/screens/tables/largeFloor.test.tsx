@@ -7,10 +7,11 @@ import { createRoom } from '../../support/room';
 /** T1 to T13 run Hold'em 1/2 and T14 runs Omaha, which is enough for filters and searches. */
 async function createLargeRoom() {
   const room = await createRoom(remoteAccounts);
-  const [firstTableId] = await Promise.all(Array.from({ length: 13 }, () => room.openTable()));
+  const firstTableId = await room.openTable();
+  for (let index = 0; index < 12; index += 1) await room.openTable();
   return {
     ...room,
-    firstTableId: String(firstTableId),
+    firstTableId,
     lastTableId: await room.openTable({ game: 'omaha' }),
     supervisor: await room.addStaff('supervisor'),
   };

@@ -15,6 +15,8 @@ import { Touchable } from '../Touchable';
 
 import { NameTag, TagText } from './NameTag';
 
+/** Separates a marker from the felt. */
+const RING_WIDTH = 2;
 const SEAT_NUMBER_OVERHANG = 9;
 const SEAT_CHANGE_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
@@ -67,12 +69,13 @@ function MarkerContent({
   onPress,
 }: SeatMarkerProps): ReactNode {
   const styles = useStyles();
+  const innerDiameter = diameter - 2 * RING_WIDTH;
   if (seat?.state === 'onBreak') return <BreakMarker seat={seat} diameter={diameter} />;
   if (seat) {
     return (
       <>
-        <View style={styles.avatarRing}>
-          <Avatar name={guestName ?? seat.firstName} size={diameter - 4} />
+        <View style={styles.ring}>
+          <Avatar name={guestName ?? seat.firstName} size={innerDiameter} />
         </View>
         <NameTag>
           <TagText>{seat.firstName}</TagText>
@@ -82,15 +85,17 @@ function MarkerContent({
   }
   return (
     <>
-      <View
-        style={[
-          styles.circle,
-          styles.emptyCircle,
-          isDisabled && styles.disabledCircle,
-          { width: diameter, height: diameter },
-        ]}
-      >
-        {onPress && !isDisabled && <Icon name="add" size={22} color="success" />}
+      <View style={styles.ring}>
+        <View
+          style={[
+            styles.circle,
+            styles.emptyCircle,
+            isDisabled && styles.disabledCircle,
+            { width: innerDiameter, height: innerDiameter },
+          ]}
+        >
+          {onPress && !isDisabled && <Icon name="add" size={22} color="success" />}
+        </View>
       </View>
       <NameTag>
         <TagText color={isDisabled ? 'textSecondary' : 'success'}>Open</TagText>
@@ -171,7 +176,7 @@ const useStyles = createThemedStyles((colors) => ({
   emptyCircle: { borderStyle: 'dashed', borderColor: colors.success },
   disabledCircle: { borderColor: colors.textSecondary },
   pendingCircle: { position: 'absolute', borderColor: colors.success },
-  avatarRing: { padding: 2, borderRadius: radii.pill, backgroundColor: colors.background },
+  ring: { padding: RING_WIDTH, borderRadius: radii.pill, backgroundColor: colors.background },
   selectionRing: {
     position: 'absolute',
     top: -4,

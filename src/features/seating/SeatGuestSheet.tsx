@@ -1,7 +1,8 @@
 import { getGivenName } from '@floorcall/domain/dealers/rules';
-import { formatSeat } from '@floorcall/domain/seating/rules';
+import { formatSeat, getSeatId } from '@floorcall/domain/seating/rules';
 import { formatGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -19,11 +20,17 @@ import { SeatCandidates } from './SeatCandidates';
 import { useSeatGuest, type Seating } from './useSeatGuest';
 
 function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): ReactNode {
+  const navigation = useNavigation();
   const closeSheet = useClose();
   const confirm = useConfirm();
   const seatGuest = useSeatGuest({ errorDisplay: 'inline' });
   const [query, setQuery] = useState('');
   const [isRegistering, setIsRegistering] = useState(false);
+  const [refusedGuestId, setRefusedGuestId] = useState<string | null>(null);
+  const isSeatTaken = useFloorStore((floor) =>
+    floor.seats.has(getSeatId({ tableId: table.id, seatNo })),
+  );
+  const needsAnotherSeat = isSeatTaken && refusedGuestId !== null;
   const title = `Seat ${seatNo} at ${table.label}`;
   const rowProps = {
     pendingGuestId: seatGuest.pendingInput?.guest.id,
@@ -31,7 +38,15 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
   };
 
   async function selectGuest(guest: Seating['guest']): Promise<void> {
+    setRefusedGuestId(null);
     if (await seatGuest.execute({ guest, table, seatNo })) closeSheet();
+    else setRefusedGuestId(guest.id);
+  }
+
+  function pickAnotherSeat(): void {
+    navigation.dispatch(
+      StackActions.replace('PickSeat', { guestId: refusedGuestId, tableId: table.id }),
+    );
   }
 
   /** A search can find a player by mistake, so taking one from their seat needs a second look. */
@@ -47,7 +62,7 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
     if (isConfirmed) await selectGuest(guest);
   }
 
-  if (isRegistering) {
+  if (isRegistering && !needsAnotherSeat) {
     return (
       <RegisterGuestSheet
         subtitle={`${title} · ${formatGame(table)}`}
@@ -73,13 +88,17 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
         </>
       }
       footer={
-        <Button
-          label="Register a new guest"
-          icon="person-add-outline"
-          variant="secondary"
-          isDisabled={seatGuest.isDisabled}
-          onPress={() => setIsRegistering(true)}
-        />
+        needsAnotherSeat ? (
+          <Button label="Pick another seat" onPress={pickAnotherSeat} />
+        ) : (
+          <Button
+            label="Register a new guest"
+            icon="person-add-outline"
+            variant="secondary"
+            isDisabled={seatGuest.isDisabled}
+            onPress={() => setIsRegistering(true)}
+          />
+        )
       }
     >
       {query.trim() === '' ? (

@@ -1,7 +1,7 @@
 import { getGivenName } from '@floorcall/domain/dealers/rules';
 import type { SeatingSuggestion } from '@floorcall/domain/seating/suggestions';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -31,6 +31,7 @@ export function SuggestionSummary({
 }: SuggestionSummaryProps): ReactNode {
   const details = useSuggestion(suggestion, { errorDisplay });
   const callEntry = useCommand('callWaitlistEntry', { errorDisplay });
+  const { fontScale } = useWindowDimensions();
   if (!details) return null;
   const { guestName, seatText, gameText, entry, moveText, seatButtonProps } = details;
 
@@ -42,7 +43,7 @@ export function SuggestionSummary({
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <View accessible style={styles.texts}>
+        <View accessible style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="label" color="success">
             {prefix ? `${prefix} · ${seatText}` : seatText}
           </Text>
@@ -78,7 +79,7 @@ export function SuggestionSummary({
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.md, gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1000, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1000 },
   buttons: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

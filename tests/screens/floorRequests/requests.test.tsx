@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@floorcall/domain/time/types';
 import { screen } from '@testing-library/react-native';
 
 import { getLocalAddress } from '../../../dev/emulatorConfig';
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
+import { findAtClockOffset } from '../../support/appClock';
 import { addDealerOnDuty, openStaffedTable } from '../../support/dealers';
 import {
   launchApp,
@@ -76,6 +78,19 @@ describe('floor requests', () => {
     await room.owner.executeCommand('resolveFloorRequest', { venueId, ...request });
 
     expect(await screen.findByText('Chip runner · T1')).toBeOnTheScreen();
+  });
+
+  it('marks a request that has had no answer for 2 minutes', async () => {
+    const { venueId, supervisor, dealer } = await createRequestRoom();
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+    await launchApp(supervisor);
+    await openTab('Requests');
+    await screen.findByText('Chip runner · T1');
+    expect(screen.queryByText('Unanswered')).toBeNull();
+
+    const marker = await findAtClockOffset(2 * MINUTE_MS, () => screen.getByText('Unanswered'));
+
+    expect(marker).toBeOnTheScreen();
   });
 
   it('leaves today’s list for a new request', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@floorcall/domain/time/types';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { useClockStore } from '../../../src/stores/clockStore';
+import { findAtClockOffset } from '../../support/appClock';
 import { fillField, launchApp, openTab, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, type Room } from '../../support/room';
 import { addWaitingGuest, HOLDEM, OMAHA } from '../../support/waitingGuests';
@@ -35,6 +35,21 @@ describe('Table Detail', () => {
     expect(await findButton('Seat 4, Theo Brandt')).toBeOnTheScreen();
   });
 
+  it('offers another seat for the same guest when theirs was just taken', async () => {
+    const room = await createRoomWithPlayer();
+    await addWaitingGuest(room, { firstName: 'Sofia' });
+    await openTableDetail(room);
+    await pressControl('Seat 4, open');
+    await room.seatNewGuest(room.tableId, 4);
+    await pressControl(/^Sofia Ruiz/);
+
+    await pressControl('Pick another seat');
+    await screen.findByRole('heading', { name: 'Seat Sofia Ruiz' });
+    await pressControl('Seat 5, open');
+
+    expect(await screen.findByText('Sofia seated at T1 seat 5')).toBeOnTheScreen();
+  });
+
   it('asks whether a guest keeps their entry for another game', async () => {
     const room = await createRoomWithPlayer();
     await addWaitingGuest(room, { firstName: 'Sofia' }, [HOLDEM, OMAHA]);
@@ -66,9 +81,11 @@ describe('Table Detail', () => {
     await pressControl(/^Mark on break/);
     await findButton('Seat 1, Ana Ruiz, on break');
 
-    act(() => useClockStore.setState({ offsetMs: 31 * MINUTE_MS }));
+    const seat = await findAtClockOffset(31 * MINUTE_MS, () =>
+      screen.getByRole('button', { name: 'Seat 1, Ana Ruiz, on break, overdue' }),
+    );
 
-    expect(await findButton('Seat 1, Ana Ruiz, on break, overdue')).toBeOnTheScreen();
+    expect(seat).toBeOnTheScreen();
   });
 
   it('swaps two players from the seat map', async () => {

@@ -66,6 +66,12 @@ describe('mergeSearchResults', () => {
     expect(mergeSearchResults([], new Map([[guest.id, checkedInGuest]]), 'lee')).toHaveLength(1);
   });
 
+  it('finds a guest of a saved floor, which has no prefixes', () => {
+    const floorGuests = new Map([[guest.id, { ...checkedInGuest, searchPrefixes: [] }]]);
+
+    expect(mergeSearchResults([], floorGuests, 'mar lee')).toHaveLength(1);
+  });
+
   it('puts the exact member number first', () => {
     const guests = [createGuest('Ana', 'Ruiz', '101'), createGuest('Zoe', 'Kim', '10')];
 

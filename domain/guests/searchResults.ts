@@ -1,7 +1,7 @@
 import { compareNaturally } from '../text/format';
 
 import { normalizeMemberNo } from './api';
-import { matchesGuestSearch } from './search';
+import { getSearchKeys, matchesGuestSearch } from './search';
 import type { Guest } from './types';
 
 /** The fields of a guest who is not checked in, seated or listed. */
@@ -26,6 +26,20 @@ export function sortGuests(guests: Iterable<Guest>): Guest[] {
   );
 }
 
+/**
+ * The stored prefixes rule out most of a large floor without normalizing its names on each keystroke.
+ * The guests of a FloorSnapshot have none.
+ */
+function filterGuests(guests: Guest[], query: string): Guest[] {
+  const searchKeys = getSearchKeys(query);
+  return guests
+    .filter(
+      ({ searchPrefixes }) =>
+        searchPrefixes.length === 0 || searchKeys.some((key) => searchPrefixes.includes(key)),
+    )
+    .filter((guest) => matchesGuestSearch(guest, query));
+}
+
 /** The fetched and the live guests that match `query`: an exact member number first, then by name. */
 export function mergeSearchResults(
   fetchedGuests: readonly Guest[],
@@ -36,9 +50,7 @@ export function mergeSearchResults(
   for (const guest of fetchedGuests)
     guestsById.set(guest.id, overlayFloorGuest(guest, floorGuests.get(guest.id)));
 
-  const matches = sortGuests(
-    [...guestsById.values()].filter((guest) => matchesGuestSearch(guest, query)),
-  );
+  const matches = sortGuests(filterGuests([...guestsById.values()], query));
   const memberNo = normalizeMemberNo(query).toLowerCase();
   const exactMatch = matches.find((guest) => guest.memberNo.toLowerCase() === memberNo);
   return exactMatch ? [exactMatch, ...matches.filter((guest) => guest !== exactMatch)] : matches;

@@ -9,7 +9,7 @@ export const guestErrorMessages = {
   matchesRestrictedGuest: ({ restriction }) =>
     `These details match a ${restriction} guest. Only a manager can enter them, on the guest form.`,
   restrictedGuestLocked:
-    'Only a manager can change a restricted guest’s name, phone or birth date. Ask a manager.',
+    'Only a manager can change a restricted guest’s name, phone, birth date or player app link. Ask a manager.',
   restrictionEndDateInPast: 'That date has passed. Choose today or later.',
   restrictionShortened: 'Only a manager can shorten a restriction. Keep or extend its end date.',
   memberNoInUse: ({ memberNo }) =>

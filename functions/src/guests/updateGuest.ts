@@ -1,12 +1,12 @@
 import type { CommandInput } from '@floorcall/domain/api';
-import { DomainError, throwIfRefused } from '@floorcall/domain/errors/DomainError';
-import { checkBirthDate, getActiveRestriction } from '@floorcall/domain/guests/rules';
+import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
+import { checkBirthDate } from '@floorcall/domain/guests/rules';
 import { getGuestIndexFields, isSameIdentity } from '@floorcall/domain/guests/search';
 import type { Guest } from '@floorcall/domain/guests/types';
-import { hasPermission } from '@floorcall/domain/memberships/permissions';
 
 import type { VenueCommand, VenueCommandContext } from '../pipeline/definitions';
 
+import { checkIdentityEditable } from './checkIdentityEditable';
 import { setPrivateNote } from './guestNotes';
 import { loadGuest } from './guestReads';
 import { saveGuest } from './guestWrites';
@@ -34,16 +34,6 @@ async function applyChanges(
     birthDate,
   };
   return { ...guest, ...profile, ...getGuestIndexFields(profile) };
-}
-
-/** Changing a restricted guest's identity would let the same person register again. */
-function checkIdentityEditable(
-  { membership, now, venue }: VenueCommandContext,
-  guest: Guest,
-): DomainError | null {
-  if (hasPermission(membership.role, 'manageVenue')) return null;
-  if (!getActiveRestriction(guest, venue.timeZone, now)) return null;
-  return new DomainError('restrictedGuestLocked', `guestId ${guest.id} is restricted`);
 }
 
 export const updateGuest: VenueCommand<'updateGuest'> = {

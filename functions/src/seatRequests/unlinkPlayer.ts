@@ -1,3 +1,6 @@
+import { throwIfRefused } from '@floorcall/domain/errors/DomainError';
+
+import { checkIdentityEditable } from '../guests/checkIdentityEditable';
 import { loadGuest } from '../guests/guestReads';
 import { saveGuest } from '../guests/guestWrites';
 import type { VenueCommand } from '../pipeline/definitions';
@@ -11,6 +14,7 @@ export const unlinkPlayer: VenueCommand<'unlinkPlayer'> = {
   async execute(context, { guestId }) {
     const guest = await loadGuest(context, guestId);
     if (!guest.playerAppUserId) return { activity: null };
+    throwIfRefused(checkIdentityEditable(context, guest));
 
     await unlinkSeatRequests(context, guest);
     saveGuest(context, { ...guest, playerAppUserId: null });

@@ -158,6 +158,18 @@ describe('unlinkPlayer', () => {
     return { room, player, guestId };
   }
 
+  it('refuses a supervisor while the guest is restricted', async () => {
+    const { room, guestId, requestId } = await createRoomWithRequest();
+    await acceptRequest(room, requestId, guestId);
+    const guest = { venueId: room.venueId, guestId };
+    await room.owner.executeCommand('restrictGuest', { ...guest, type: 'selfExcluded' });
+    const supervisor = await room.addStaff('supervisor');
+
+    await expect(supervisor.executeCommand('unlinkPlayer', guest)).rejects.toMatchObject({
+      code: 'restrictedGuestLocked',
+    });
+  });
+
   it('hides the guest’s entries from the player', async () => {
     const { room, player } = await createUnlinkedPlayer();
 

@@ -1,20 +1,19 @@
 import { SECOND_MS } from '@floorcall/domain/time/types';
-import { getDisplayPages } from '@floorcall/domain/waitlist/display';
+import { paginateDisplay } from '@floorcall/domain/waitlist/displayPages';
 import { findEstimatedMinutes } from '@floorcall/domain/waitlist/estimates';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { useNow } from '../../hooks/useNow';
 import { radii, spacing } from '../../theme/layout';
 import { createThemedStyles } from '../../theme/useTheme';
 
-import { countVisibleRows, DisplayColumnCard } from './DisplayColumnCard';
+import { countVisibleRows, DisplayPanelCard } from './DisplayPanelCard';
+import { DisplayEmptyState } from './DisplayPlaceholders';
 import { useWaitEstimates } from './useWaitEstimates';
 import { useWaitlists } from './useWaitlists';
 
 const PAGE_DURATION_MS = 8 * SECOND_MS;
-const MIN_COLUMN_WIDTH = 285;
 const MAX_DOT_COUNT = 12;
 
 function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCount: number }): ReactNode {
@@ -36,37 +35,34 @@ function PageDots({ pageIndex, pageCount }: { pageIndex: number; pageCount: numb
 }
 
 /** Fits as many lists and names as the screen holds, and turns through the rest by the clock. */
-export function DisplayPages({ scale }: { scale: number }): ReactNode {
+export function DisplayPages({
+  columnCount,
+  scale,
+}: {
+  columnCount: number;
+  scale: number;
+}): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const [columnHeight, setColumnHeight] = useState(window.height);
+  const [panelHeight, setPanelHeight] = useState(window.height);
   const lists = useWaitlists();
   const estimates = useWaitEstimates();
-  const columnCount = Math.max(1, Math.floor(window.width / (MIN_COLUMN_WIDTH * scale)));
-  const pages = getDisplayPages(lists, columnCount, countVisibleRows(columnHeight, scale));
+  const pages = paginateDisplay(lists, columnCount, countVisibleRows(panelHeight, scale));
   const pageIndex = useNow((now) => Math.floor(now / PAGE_DURATION_MS) % Math.max(1, pages.length));
-  const columns = pages[pageIndex];
+  const panels = pages[pageIndex];
 
-  if (!columns) {
-    return (
-      <EmptyState
-        picture="list-outline"
-        title="No games running"
-        message="Ask the floor staff to start a list."
-      />
-    );
-  }
+  if (!panels) return <DisplayEmptyState scale={scale} />;
   return (
     <View style={styles.board}>
       <View
-        style={styles.columns}
-        onLayout={(event) => setColumnHeight(event.nativeEvent.layout.height)}
+        style={styles.panels}
+        onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
       >
-        {columns.map((column) => (
-          <DisplayColumnCard
-            key={column.list.key}
-            column={column}
-            estimatedMinutes={findEstimatedMinutes(estimates, column.list)}
+        {panels.map((panel) => (
+          <DisplayPanelCard
+            key={panel.list.key}
+            panel={panel}
+            estimatedMinutes={findEstimatedMinutes(estimates, panel.list)}
             scale={scale}
           />
         ))}
@@ -78,7 +74,7 @@ export function DisplayPages({ scale }: { scale: number }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   board: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', gap: spacing.md, overflow: 'hidden' },
+  panels: { flex: 1, flexDirection: 'row', gap: spacing.md, overflow: 'hidden' },
   dots: {
     height: spacing.xl,
     flexDirection: 'row',

@@ -13,12 +13,14 @@ import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 
 import { DisplayPages } from './DisplayPages';
+import { DisplaySkeleton } from './DisplayPlaceholders';
 import { DisplayText } from './DisplayText';
 import { useLeaveDisplay } from './useDisplayMode';
 
 /** The board's sizes are given for a tablet whose shorter side is this long. */
 const REFERENCE_SIDE = 820;
 const MIN_SCALE = 0.7;
+const MIN_COLUMN_WIDTH = 285;
 const MIN_WIDTH_FOR_CLOCK = 480;
 
 /** The lobby board, for a tablet or a mirrored TV. */
@@ -29,6 +31,7 @@ export function WaitlistDisplayScreen(): ReactNode {
   const leaveDisplay = useLeaveDisplay();
   const { width, height } = useWindowDimensions();
   const scale = Math.max(MIN_SCALE, Math.min(width, height) / REFERENCE_SIDE);
+  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * scale)));
 
   const header = (
     <View style={[styles.header, { gap: spacing.md * scale }]}>
@@ -61,8 +64,8 @@ export function WaitlistDisplayScreen(): ReactNode {
 
   return (
     <Screen isWide header={header}>
-      <FloorContent>
-        <DisplayPages scale={scale} />
+      <FloorContent skeleton={<DisplaySkeleton columnCount={columnCount} scale={scale} />}>
+        <DisplayPages columnCount={columnCount} scale={scale} />
       </FloorContent>
     </Screen>
   );

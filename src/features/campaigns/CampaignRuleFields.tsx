@@ -9,7 +9,12 @@ import { StepperRow } from '../../components/StepperRow';
 
 import { EligibilityCard } from './EligibilityCard';
 
-const COMMON_WINDOW_DAYS = [7, 30, 90, 365];
+const COMMON_WINDOWS = [
+  { windowDays: 7, label: '7 days' },
+  { windowDays: 30, label: '30 days' },
+  { windowDays: 90, label: '90 days' },
+  { windowDays: 365, label: '1 year' },
+];
 
 interface CampaignRuleFieldsProps {
   rule: CampaignRule;
@@ -37,10 +42,10 @@ export function CampaignRuleFields({ rule, onChange }: CampaignRuleFieldsProps):
         />
       </ListGroup>
       <ChipRow>
-        {COMMON_WINDOW_DAYS.map((windowDays) => (
+        {COMMON_WINDOWS.map(({ windowDays, label }) => (
           <Chip
             key={windowDays}
-            label={`${windowDays} days`}
+            label={label}
             isSelected={windowDays === rule.windowDays}
             onPress={() => onChange({ ...rule, windowDays })}
           />

@@ -42,10 +42,10 @@ export function EligibleGuestsScreen({
             subtitle={
               <>
                 #{memberNo}
+                {hasPlayerApp && ' · '}
                 {hasPlayerApp && (
-                  <Text variant="caption" color="info">
-                    {' '}
-                    · Player app
+                  <Text variant="captionStrong" color="info">
+                    Player&nbsp;app
                   </Text>
                 )}
               </>

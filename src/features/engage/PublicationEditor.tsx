@@ -1,6 +1,7 @@
 import { getPublicationPhase } from '@floorcall/domain/engage/rules';
 import type { Publication } from '@floorcall/domain/engage/types';
 import type { ReactNode } from 'react';
+import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -15,26 +16,31 @@ import { useVenue } from '../../stores/sessionStore';
 
 import { PhaseBadge } from './PhaseBadge';
 import { PublicationActions, type PublicationRemoval } from './PublicationActions';
+import type { PublicationValues } from './PublicationFields';
 
-export interface SaveRequest {
-  shouldPublish: boolean;
-  /** Closes the editor. */
-  onSaved: () => void;
+interface SaveCommandState {
+  pendingInput: { shouldPublish?: boolean } | undefined;
+  isPending: boolean;
+  isDisabled: boolean;
+  errorMessage: string | null;
 }
 
-interface PublicationEditorProps {
+/** After a refused save it repeats the schedule's error, whose field cannot be focused into view. */
+function SaveNotice({ errorMessage }: Pick<SaveCommandState, 'errorMessage'>): ReactNode {
+  const { errors, isSubmitted } = useFormState<PublicationValues>();
+  const scheduleMessage = isSubmitted ? errors.endsAt?.message : undefined;
+  return <Notice message={scheduleMessage ?? errorMessage} />;
+}
+
+interface PublicationEditorProps<Values extends PublicationValues> {
   noun: 'Event' | 'Campaign';
   /** Undefined for one that has not been saved yet. */
   publication: Publication | undefined;
-  hasChanges: boolean;
+  form: UseFormReturn<Values, unknown, Values>;
   /** The state of the command that `onSave` sends. */
-  saving: {
-    pendingInput: { shouldPublish?: boolean } | undefined;
-    isPending: boolean;
-    isDisabled: boolean;
-    errorMessage: string | null;
-  };
-  onSave: (request: SaveRequest) => Promise<void>;
+  saving: SaveCommandState;
+  /** Resolves to null on failure. */
+  onSave: (values: Values, shouldPublish: boolean) => Promise<object | null>;
   removal: PublicationRemoval | undefined;
   onDuplicate: () => void;
   /** The form's fields. */
@@ -42,19 +48,20 @@ interface PublicationEditorProps {
 }
 
 /** The header, the save buttons and the actions around an event's or a campaign's fields. */
-export function PublicationEditor({
+export function PublicationEditor<Values extends PublicationValues>({
   noun,
   publication,
-  hasChanges,
+  form,
   saving,
   onSave,
   removal,
   onDuplicate,
   children,
-}: PublicationEditorProps): ReactNode {
+}: PublicationEditorProps<Values>): ReactNode {
   const venue = useVenue();
   const closeScreen = useClose();
-  const { allowLeaving } = useDiscardGuard(hasChanges);
+  const { isDirty } = useFormState({ control: form.control });
+  const { allowLeaving } = useDiscardGuard(isDirty);
   const phase = useNow((now) => (publication ? getPublicationPhase(publication, now) : 'draft'));
 
   function closeWithToast(message: string): void {
@@ -63,8 +70,10 @@ export function PublicationEditor({
     showToast({ message });
   }
 
-  function requestSave(shouldPublish: boolean, successMessage: string): Promise<void> {
-    return onSave({ shouldPublish, onSaved: () => closeWithToast(successMessage) });
+  function submitForm(shouldPublish: boolean, successMessage: string): Promise<void> {
+    return form.handleSubmit(async (values) => {
+      if (await onSave(values, shouldPublish)) closeWithToast(successMessage);
+    })();
   }
 
   const saveButtons =
@@ -75,14 +84,14 @@ export function PublicationEditor({
           variant="secondary"
           isLoading={saving.pendingInput?.shouldPublish === false}
           isDisabled={saving.isDisabled}
-          onPress={() => requestSave(false, 'Draft saved')}
+          onPress={() => submitForm(false, 'Draft saved')}
         />
         <Button
           label="Publish"
           icon="paper-plane"
           isLoading={saving.pendingInput?.shouldPublish === true}
           isDisabled={saving.isDisabled}
-          onPress={() => requestSave(true, `${noun} published`)}
+          onPress={() => submitForm(true, `${noun} published`)}
         />
       </ButtonRow>
     ) : (
@@ -90,31 +99,33 @@ export function PublicationEditor({
         label="Save and republish"
         icon="paper-plane"
         isLoading={saving.isPending}
-        isDisabled={saving.isDisabled || !hasChanges}
-        onPress={() => requestSave(true, `${noun} republished`)}
+        isDisabled={saving.isDisabled || !isDirty}
+        onPress={() => submitForm(true, `${noun} republished`)}
       />
     );
 
   return (
-    <FormScreen
-      header={
-        <BackHeader title={noun} subtitle={venue.name} actions={<PhaseBadge phase={phase} />} />
-      }
-      footer={
-        <>
-          <Notice message={saving.errorMessage} />
-          {saveButtons}
-        </>
-      }
-    >
-      {children}
-      {removal && (
-        <PublicationActions
-          removal={removal}
-          onRemoved={closeWithToast}
-          onDuplicate={onDuplicate}
-        />
-      )}
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        header={
+          <BackHeader title={noun} subtitle={venue.name} actions={<PhaseBadge phase={phase} />} />
+        }
+        footer={
+          <>
+            <SaveNotice errorMessage={saving.errorMessage} />
+            {saveButtons}
+          </>
+        }
+      >
+        {children}
+        {removal && (
+          <PublicationActions
+            removal={removal}
+            onRemoved={closeWithToast}
+            onDuplicate={onDuplicate}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
   );
 }

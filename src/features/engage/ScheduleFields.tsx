@@ -9,7 +9,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useVenue } from '../../stores/sessionStore';
 import { formatTimeZone } from '../venues/timeZones';
 
-export interface ScheduleFieldsProps {
+interface ScheduleFieldsProps {
   schedule: Schedule;
   errorMessage?: string;
   onChange: (schedule: Schedule) => void;

@@ -1,4 +1,3 @@
-import { MAX_TITLE_LENGTH } from '@floorcall/domain/engage/schemas';
 import {
   eventFieldsSchema,
   MAX_DESCRIPTION_LENGTH,
@@ -7,17 +6,21 @@ import {
 import type { VenueEvent } from '@floorcall/domain/events/types';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
-import { FormTextField } from '../../components/FormTextField';
 import { useCommand } from '../../hooks/useCommand';
 import { useVenue } from '../../stores/sessionStore';
-import { PublicationEditor, type SaveRequest } from '../engage/PublicationEditor';
-import { PublicationPreview } from '../engage/PublicationPreview';
-import { ScheduleFields } from '../engage/ScheduleFields';
-import { useScheduleField } from '../engage/useScheduleField';
+import { PublicationEditor } from '../engage/PublicationEditor';
+import { PublicationFields } from '../engage/PublicationFields';
 
 import { useEventRemoval } from './useEventRemoval';
+
+const DESCRIPTION_FIELD = {
+  name: 'description',
+  label: 'Description',
+  placeholder: 'The game, the format and how to take part',
+  lengthLimit: MAX_DESCRIPTION_LENGTH,
+} as const;
 
 interface EventFormProps {
   /** Undefined for a new event. */
@@ -31,54 +34,30 @@ export function EventForm({ event, defaultValues, onDuplicate }: EventFormProps)
   const createEvent = useCommand('createEvent', { errorDisplay: 'inline' });
   const updateEvent = useCommand('updateEvent', { errorDisplay: 'inline' });
   const removal = useEventRemoval(event);
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm<EventFields>({
     resolver: yupResolver(eventFieldsSchema),
     defaultValues,
     mode: 'onChange',
   });
-  const [title, description] = useWatch({ control, name: ['title', 'description'] });
-  const scheduleField = useScheduleField(control);
 
-  function saveEvent({ shouldPublish, onSaved }: SaveRequest): Promise<void> {
-    return handleSubmit(async (fields) => {
-      const input = { venueId, ...fields, shouldPublish };
-      const result = await (event
-        ? updateEvent.execute({ ...input, eventId: event.id })
-        : createEvent.execute(input));
-      if (result) onSaved();
-    })();
+  function saveEvent(fields: EventFields, shouldPublish: boolean): Promise<object | null> {
+    const input = { venueId, ...fields, shouldPublish };
+    return event
+      ? updateEvent.execute({ ...input, eventId: event.id })
+      : createEvent.execute(input);
   }
 
   return (
     <PublicationEditor
       noun="Event"
       publication={event}
-      hasChanges={formState.isDirty}
+      form={form}
       saving={event ? updateEvent : createEvent}
       onSave={saveEvent}
       removal={removal}
       onDuplicate={onDuplicate}
     >
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="e.g. Friday deepstack"
-        lengthLimit={MAX_TITLE_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('description')}
-      />
-      <FormTextField
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="The game, the format and how to take part"
-        lengthLimit={MAX_DESCRIPTION_LENGTH}
-        multiline
-      />
-      <ScheduleFields {...scheduleField} />
-      <PublicationPreview title={title} body={description} schedule={scheduleField.schedule} />
+      <PublicationFields titlePlaceholder="e.g. Friday deepstack" bodyField={DESCRIPTION_FIELD} />
     </PublicationEditor>
   );
 }

@@ -1,5 +1,7 @@
+import { getPublicationPhase } from '@floorcall/domain/engage/rules';
 import { formatShortSchedule } from '@floorcall/domain/engage/schedule';
 import type { VenueEvent } from '@floorcall/domain/events/types';
+import { preventBreaksInParts } from '@floorcall/domain/text/lineBreaks';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
@@ -7,6 +9,7 @@ import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useCommand } from '../../hooks/useCommand';
 import { usePagedDocuments } from '../../hooks/useFetch';
+import { useNow } from '../../hooks/useNow';
 import { createVenueQuery } from '../../services/database';
 import { getServerTime } from '../../stores/clockStore';
 import { useVenue } from '../../stores/sessionStore';
@@ -21,14 +24,15 @@ function EventRow({ event }: { event: VenueEvent }): ReactNode {
   const navigation = useNavigation();
   const venue = useVenue();
   const publishEvent = useCommand('publishEvent');
+  const phase = useNow((now) => getPublicationPhase(event, now));
   return (
     <PublicationRow
       publication={event}
-      subtitle={formatShortSchedule(event, venue.timeZone)}
+      subtitle={preventBreaksInParts(formatShortSchedule(event, venue.timeZone))}
       leading={
         <DateTile
           time={event.startsAt}
-          tone={event.status === 'published' ? 'accent' : 'textSecondary'}
+          tone={phase === 'scheduled' || phase === 'running' ? 'accent' : 'textSecondary'}
         />
       }
       publishing={{

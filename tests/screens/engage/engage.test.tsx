@@ -1,10 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createVenueQuery } from '../../../src/services/database';
 import { createCampaign, createEvent } from '../../support/engage';
 import { fillField, launchApp, openTab, pressControl, remoteAccounts } from '../../support/phone';
+import { pickDateTime } from '../../support/pickDateTime';
 import { createRoom, type Room } from '../../support/room';
 
 async function openEngage(room: Room, kind: 'Events' | 'Campaigns') {
@@ -12,20 +11,6 @@ async function openEngage(room: Room, kind: 'Events' | 'Campaigns') {
   await openTab('Manage');
   await pressControl('Engage', 'tab');
   await pressControl(kind, 'radio');
-}
-
-/** Answers the production picker as the phone does: a dialog on Android, a wheel on iOS. */
-async function pickDateTime(label: string, phoneDate: Date, expectedText: string) {
-  const changeEvent = { nativeEvent: { timestamp: phoneDate.getTime(), utcOffset: 0 } };
-  if (Platform.OS === 'android') {
-    jest
-      .mocked(DateTimePickerAndroid.open)
-      .mockImplementationOnce(({ onValueChange }) => onValueChange?.(changeEvent, phoneDate));
-  }
-  await pressControl(new RegExp(`^${label}, `));
-  if (Platform.OS === 'ios')
-    fireEvent(await screen.findByLabelText(label), 'valueChange', changeEvent, phoneDate);
-  await screen.findByRole('button', { name: `${label}, ${expectedText}` });
 }
 
 describe('events', () => {
@@ -52,6 +37,28 @@ describe('events', () => {
     await pickDateTime('End time', new Date(2099, 2, 14, 18, 0), '6:00 PM');
 
     expect(await screen.findByText('Choose an end after the start.')).toBeOnTheScreen();
+  });
+
+  it('repeats the schedule’s error beside the buttons when publishing is refused', async () => {
+    await openEngage(await createRoom(remoteAccounts), 'Events');
+    await pressControl('New event');
+    await fillField('Title', 'Deepstack');
+    await pickDateTime('End time', new Date(2099, 2, 14, 18, 0), '6:00 PM');
+
+    await pressControl('Publish');
+
+    await waitFor(() =>
+      expect(screen.getAllByText('Choose an end after the start.')).toHaveLength(2),
+    );
+  });
+
+  it('lists an event on the clock of the venue', async () => {
+    const room = await createRoom(remoteAccounts, { timeZone: 'Asia/Tokyo' });
+    await createEvent(room, { startsAt: '2099-03-14T20:00:00Z', endsAt: '2099-03-14T23:00:00Z' });
+
+    await openEngage(room, 'Events');
+
+    expect(await screen.findByText('Sun, Mar 15 · 5:00 AM')).toBeOnTheScreen();
   });
 
   it('lists a republished event under its new title', async () => {
@@ -113,6 +120,16 @@ describe('campaigns', () => {
     await pressControl('Decrease Visits, at least');
 
     expect(await screen.findByText('1 guest qualifies')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a changed rule', async () => {
+    await openEngage(await createRoom(remoteAccounts), 'Campaigns');
+    await pressControl('New campaign');
+    await pressControl('90 days', 'radio');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('publishes a draft from the list', async () => {

@@ -13,8 +13,8 @@ export function CutoffReviewCard({ guests }: { guests: readonly Guest[] }): Reac
       <View>
         <Text variant="headline">Still seated or listed at 6:00 AM</Text>
         <Text variant="caption" color="textSecondary">
-          Check-ins closed when the gaming day ended. “Still here” starts a new one. “Gone” clears
-          seats and waitlists.
+          Their check-ins closed with the gaming day. “Still here” checks them in again. “Gone”
+          frees their seats and takes them off every list.
         </Text>
       </View>
       <CutoffReviewButtons guests={guests} />

@@ -41,7 +41,7 @@ export function GuestDetails({ guest }: { guest: Guest }): ReactNode {
         {playerAppUserId !== null && (
           <ListRow
             title="Uses the player app"
-            subtitle="Their seat requests link to this record"
+            subtitle="Linked to this guest"
             leading={<IconTile icon="phone-portrait-outline" tone="info" />}
             action={<UnlinkPlayerButton guest={guest} />}
           />

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH, type GuestFields } from '@floorcall/domain/guests/api'
 import { parseGuestQuery } from '@floorcall/domain/guests/names';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
@@ -12,28 +12,17 @@ import { FetchedContent } from '../../components/LoadStates';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useClose } from '../../components/Sheet';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
 import { useCommand } from '../../hooks/useCommand';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useServerQuery } from '../../hooks/useFetch';
 import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
-import { sizes } from '../../theme/layout';
 
-import { DuplicateWarning } from './DuplicateWarning';
 import { GuestProfileFields } from './GuestProfileFields';
+import { GuestFormSkeleton } from './GuestSkeletons';
 import { getRefusalMessages, useGuestForm } from './useGuestForm';
 import { useLiveGuest } from './useLiveGuest';
-
-const FORM_SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={sizes.button} />
-    <SkeletonBlock height={sizes.button} />
-    <SkeletonBlock height={sizes.button} />
-    <SkeletonBlock height={2 * sizes.button} />
-  </Skeleton>
-);
 
 interface GuestEditorProps {
   /** Absent for a new guest. */
@@ -95,13 +84,8 @@ function GuestEditor({ guestId, initialFields }: GuestEditorProps): ReactNode {
       <GuestProfileFields
         form={form}
         memberNoMessage={memberNoMessage}
-        duplicateWarning={
-          <DuplicateWarning
-            form={form}
-            excludedGuestId={guestId}
-            onSelect={guestId ? undefined : (guest) => openProfile(guest.id)}
-          />
-        }
+        editedGuestId={guestId}
+        onSelectDuplicate={guestId ? undefined : (guest) => openProfile(guest.id)}
       />
       <FormTextField
         control={form.control}
@@ -117,15 +101,16 @@ function GuestEditor({ guestId, initialFields }: GuestEditorProps): ReactNode {
 }
 
 function ExistingGuestEditor({ guestId }: { guestId: string }): ReactNode {
-  const { guest, fallback } = useLiveGuest(guestId, FORM_SKELETON);
+  const { guest, fallback } = useLiveGuest(guestId, <GuestFormSkeleton />);
   const noteResult = useServerQuery('getGuestNote', { venueId: useVenue().id, guestId });
-  // The form keeps its first values, so it must not start from a cached note.
-  const note = noteResult.isFetchedAfterMount ? noteResult.data : undefined;
+  // The form must not start from a cached note, nor close when a later refetch fails.
+  const [note, setNote] = useState<typeof noteResult.data>();
+  if (!note && noteResult.isFetchedAfterMount && noteResult.isSuccess) setNote(noteResult.data);
   if (!guest || !note) {
     return (
       <Screen header={<BackHeader title="Edit guest" />}>
         {guest ? (
-          <FetchedContent result={{ ...noteResult, data: note }} skeleton={FORM_SKELETON}>
+          <FetchedContent result={{ ...noteResult, data: note }} skeleton={<GuestFormSkeleton />}>
             {() => null}
           </FetchedContent>
         ) : (

@@ -54,7 +54,13 @@ function useRegisterAction(initialQuery?: string): ButtonProps {
   };
 }
 
-export function RoomGuestsList({ query }: { query: string }): ReactNode {
+interface RoomGuestsListProps {
+  query: string;
+  /** Offered when the list is empty. */
+  onShowAll?: () => void;
+}
+
+export function RoomGuestsList({ query, onShowAll }: RoomGuestsListProps): ReactNode {
   return (
     <GroupedList
       {...ROW_PROPS}
@@ -64,7 +70,10 @@ export function RoomGuestsList({ query }: { query: string }): ReactNode {
           picture="people-outline"
           tone="textSecondary"
           title={query ? 'No match in the room' : 'Nobody is checked in'}
-          message="Find a guest under All and tap Check in."
+          message="Find them among all guests and tap Check in."
+          action={
+            onShowAll && { label: 'Search all guests', variant: 'secondary', onPress: onShowAll }
+          }
         />
       }
     />

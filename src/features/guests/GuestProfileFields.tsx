@@ -1,63 +1,35 @@
-import { addCalendarDays, getCalendarDate } from '@floorcall/domain/time/calendar';
+import type { GuestFields } from '@floorcall/domain/guests/api';
+import type { Guest } from '@floorcall/domain/guests/types';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
-import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { DateTimeFields } from '../../components/DateTimeFields';
 import { FormTextField } from '../../components/FormTextField';
-import { useNow } from '../../hooks/useNow';
-import { useVenue } from '../../stores/sessionStore';
+import type { TextFieldProps } from '../../components/TextField';
 
+import { BirthDateField } from './BirthDateField';
+import { DuplicateWarning } from './DuplicateWarning';
 import type { GuestForm } from './useGuestForm';
 
-/** The picker starts at a typical guest's age, so that few years have to be scrolled. */
-const INITIAL_AGE_DAYS = 35 * 365;
+interface ProfileFieldProps extends TextFieldProps {
+  form: GuestForm;
+  name: keyof GuestFields;
+  /** The field that the return key moves to. Without one, it closes the keyboard. */
+  nextName?: keyof GuestFields;
+}
 
 /** Autofill is off, since it would offer the staff member's own details. */
-const TEXT_PROPS = {
-  autoComplete: 'off',
-  autoCorrect: false,
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-} as const;
-
-function BirthDateField({ form }: { form: GuestForm }): ReactNode {
-  const { settings, timeZone } = useVenue();
-  const today = useNow((now) => getCalendarDate(now, timeZone));
-  const { field, fieldState } = useController({ control: form.control, name: 'birthDate' });
-
-  function changeBirthDate(birthDate: string | null): void {
-    field.onChange(birthDate);
-    void form.trigger('birthDate');
-  }
-
+function ProfileField({ form, nextName, ...props }: ProfileFieldProps): ReactNode {
   return (
-    <>
-      <DateTimeFields
-        fields={[
-          {
-            label: 'Birth date',
-            mode: 'date',
-            value: field.value ?? null,
-            initialValue: addCalendarDays(today, -INITIAL_AGE_DAYS),
-            maximumDate: today,
-            placeholder: 'Optional',
-            hint: `Guests must be ${settings.minimumAge} or older.`,
-            errorMessage: fieldState.error?.message,
-            onChange: changeBirthDate,
-          },
-        ]}
-      />
-      {Boolean(field.value) && (
-        <Button
-          label="Clear birth date"
-          variant="plain"
-          isCompact
-          onPress={() => changeBirthDate(null)}
-        />
-      )}
-    </>
+    <FormTextField
+      control={form.control}
+      autoCapitalize="words"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint={nextName ? 'next' : 'done'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() => nextName && form.setFocus(nextName)}
+      {...props}
+    />
   );
 }
 
@@ -65,58 +37,49 @@ interface GuestProfileFieldsProps {
   form: GuestForm;
   /** The server's refusal of the member number. */
   memberNoMessage: string | null;
-  /** Shown under the name and phone, which it is about. */
-  duplicateWarning: ReactNode;
+  /** The guest being edited, who is no duplicate of themselves. */
+  editedGuestId?: string;
+  onSelectDuplicate?: (guest: Guest) => unknown;
 }
 
 export function GuestProfileFields({
   form,
   memberNoMessage,
-  duplicateWarning,
+  editedGuestId,
+  onSelectDuplicate,
 }: GuestProfileFieldsProps): ReactNode {
   return (
     <>
       <ButtonRow>
-        <FormTextField
-          {...TEXT_PROPS}
-          control={form.control}
+        <ProfileField
+          form={form}
           name="firstName"
+          nextName="lastName"
           label="First name"
-          autoCapitalize="words"
-          onSubmitEditing={() => form.setFocus('lastName')}
+          autoFocus={!form.formState.defaultValues?.firstName}
         />
-        <FormTextField
-          {...TEXT_PROPS}
-          control={form.control}
-          name="lastName"
-          label="Last name"
-          autoCapitalize="words"
-          onSubmitEditing={() => form.setFocus('memberNo')}
-        />
+        <ProfileField form={form} name="lastName" nextName="memberNo" label="Last name" />
       </ButtonRow>
       <ButtonRow>
-        <FormTextField
-          {...TEXT_PROPS}
-          control={form.control}
+        <ProfileField
+          form={form}
           name="memberNo"
+          nextName="phone"
           label="Member number"
           placeholder="Automatic"
           autoCapitalize="characters"
           keyboardType="numbers-and-punctuation"
           errorMessage={memberNoMessage}
-          onSubmitEditing={() => form.setFocus('phone')}
         />
-        <FormTextField
-          control={form.control}
+        <ProfileField
+          form={form}
           name="phone"
           label="Phone"
           placeholder="Optional"
-          autoComplete="off"
           inputMode="tel"
-          enterKeyHint="done"
         />
       </ButtonRow>
-      {duplicateWarning}
+      <DuplicateWarning form={form} excludedGuestId={editedGuestId} onSelect={onSelectDuplicate} />
       <BirthDateField form={form} />
     </>
   );

@@ -5,7 +5,6 @@ import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { useClose } from '../../components/Sheet';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useFloorStore } from '../../stores/floorStore';
@@ -14,18 +13,11 @@ import { GuestPrivacyActions } from '../privacy/GuestPrivacyActions';
 
 import { GuestDetails, PrivateNote } from './GuestDetails';
 import { GuestFloorActions } from './GuestFloorActions';
+import { GuestProfileSkeleton } from './GuestSkeletons';
 import { GuestSummaryCard } from './GuestSummaryCard';
 import { RestrictionActions } from './RestrictionActions';
 import { useLiveGuest } from './useLiveGuest';
 import { RecentVisits } from './VisitHistory';
-
-const PROFILE_SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={170} />
-    <SkeletonBlock height={52} />
-    <SkeletonBlock height={124} />
-  </Skeleton>
-);
 
 export function GuestProfileScreen({ route }: RouteProps<'GuestProfile'>): ReactNode {
   const { guestId } = route.params;
@@ -33,7 +25,7 @@ export function GuestProfileScreen({ route }: RouteProps<'GuestProfile'>): React
   const closeScreen = useClose();
   const isDisabled = !useIsWritable();
   const canManageVenue = useHasPermission('manageVenue');
-  const { guest: liveGuest, fallback } = useLiveGuest(guestId, PROFILE_SKELETON);
+  const { guest: liveGuest, fallback } = useLiveGuest(guestId, <GuestProfileSkeleton />);
   // The floor's copy opens at once, and is all there is offline.
   const floorGuest = useFloorStore((floor) => floor.guests.get(guestId));
   const guest = liveGuest ?? floorGuest;

@@ -50,18 +50,19 @@ function GuestFilterChips({
   );
 }
 
-function FilteredGuests({ filter, query }: { filter: GuestFilter; query: string }): ReactNode {
-  if (filter === 'flagged') return <CutoffReviewList query={query} />;
-  if (filter === 'inRoom') return <RoomGuestsList query={query} />;
-  return query.trim() === '' ? <AllGuestsList /> : <GuestSearchList query={query} />;
-}
-
 export function GuestsScreen(): ReactNode {
   const navigation = useNavigation();
   const isDisabled = !useIsWritable();
   const canImport = useHasPermission('manageVenue');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<GuestFilter>('all');
+
+  function renderList(): ReactNode {
+    if (filter === 'flagged') return <CutoffReviewList query={query} />;
+    if (filter === 'inRoom')
+      return <RoomGuestsList query={query} onShowAll={() => setFilter('all')} />;
+    return query.trim() === '' ? <AllGuestsList /> : <GuestSearchList query={query} />;
+  }
 
   const actions = (
     <>
@@ -87,9 +88,7 @@ export function GuestsScreen(): ReactNode {
     <Screen header={<VenueHeader title="Guests" actions={actions} />}>
       <SearchField label="Name or member number" value={query} onChange={setQuery} />
       <GuestFilterChips filter={filter} onChange={setFilter} />
-      <FloorContent>
-        <FilteredGuests filter={filter} query={query} />
-      </FloorContent>
+      <FloorContent>{renderList()}</FloorContent>
     </Screen>
   );
 }

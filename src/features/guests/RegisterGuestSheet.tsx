@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useCommand } from '../../hooks/useCommand';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useVenue } from '../../stores/sessionStore';
 
-import { DuplicateWarning } from './DuplicateWarning';
 import { GuestProfileFields } from './GuestProfileFields';
 import { getRefusalMessages, useGuestForm } from './useGuestForm';
 
@@ -32,7 +32,7 @@ interface RegisterGuestSheetProps {
   children?: ReactNode;
 }
 
-/** Takes the place of a sheet's guest search, so that one tap registers and then seats or lists them. */
+/** Replaces a sheet's guest search, so that one tap registers and then seats or lists them. */
 export function RegisterGuestSheet({
   subtitle,
   initialQuery,
@@ -48,12 +48,18 @@ export function RegisterGuestSheet({
   const createGuest = useCommand('createGuest', { errorDisplay: 'inline' });
   const [createdGuest, setCreatedGuest] = useState<{ id: string; name: string } | null>(null);
   const { memberNoMessage, formMessage } = getRefusalMessages(createGuest.error);
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  function runFollowUp(guestId: string, fullName: string): unknown {
+    allowLeaving();
+    return onCreated(guestId, fullName);
+  }
 
   const submitForm = form.handleSubmit(async (fields) => {
     const result = await createGuest.execute({ venueId, ...fields });
     if (!result) return;
     setCreatedGuest({ id: result.guestId, name: getFullName(fields) });
-    await onCreated(result.guestId, getFullName(fields));
+    await runFollowUp(result.guestId, getFullName(fields));
   });
 
   return (
@@ -85,12 +91,7 @@ export function RegisterGuestSheet({
         <GuestProfileFields
           form={form}
           memberNoMessage={memberNoMessage}
-          duplicateWarning={
-            <DuplicateWarning
-              form={form}
-              onSelect={(guest) => onCreated(guest.id, getFullName(guest))}
-            />
-          }
+          onSelectDuplicate={(guest) => runFollowUp(guest.id, getFullName(guest))}
         />
       )}
       {children}

@@ -112,7 +112,7 @@ function RestrictionForm({ guest }: { guest: Guest }): ReactNode {
       {guest.isOnFloor && (
         <Notice
           tone="warning"
-          title={`${guest.firstName} will be checked out`}
+          title="They’ll be checked out"
           message={describeCheckOut(guest) ?? 'Their visit ends now.'}
         />
       )}

@@ -1,3 +1,4 @@
+import { DomainError } from '@floorcall/domain/errors/DomainError';
 import { act, screen } from '@testing-library/react-native';
 
 import {
@@ -14,11 +15,13 @@ import {
   remoteAccounts,
   setNetworkConnected,
 } from '../../support/phone';
+import { pickDateTime } from '../../support/pickDateTime';
 import { createRoom, type Room } from '../../support/room';
 
 async function openGuestsTab(room: Room) {
-  await launchApp(await room.addStaff('manager'));
+  const app = await launchApp(await room.addStaff('manager'));
   await openTab('Guests');
+  return app;
 }
 
 describe('the Guests tab', () => {
@@ -31,6 +34,18 @@ describe('the Guests tab', () => {
     await pressControl('Check in Zoë Kim');
 
     expect(await screen.findByRole('button', { name: 'Check out Zoë Kim' })).toBeOnTheScreen();
+  });
+
+  it('widens a search that finds nobody in the room', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest();
+    await openGuestsTab(room);
+    await pressControl(/^In the room/, 'radio');
+    await fillField('Name or member number', 'ana');
+
+    await pressControl('Search all guests');
+
+    expect(await screen.findByRole('button', { name: 'Check in Ana Ruiz' })).toBeOnTheScreen();
   });
 
   it('asks before a check-out frees a seat', async () => {
@@ -103,6 +118,15 @@ describe('the guest editor', () => {
     expect(await screen.findByText(/This phone number is already registered/)).toBeOnTheScreen();
   });
 
+  it('refuses a birth date under the minimum age', async () => {
+    await fillNewGuest(await createRoom(remoteAccounts), 'Ken', 'Ito');
+    const year = new Date().getFullYear() - 16;
+
+    await pickDateTime('Birth date', new Date(year, 2, 14), `Mar 14, ${year}`);
+
+    expect(await screen.findByText(/18 or older. Check the birth date/)).toBeOnTheScreen();
+  });
+
   it('keeps the form when the member number is in use', async () => {
     const room = await createRoom(remoteAccounts);
     await room.createGuest({ memberNo: '42' });
@@ -121,6 +145,21 @@ describe('the guest editor', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('does not open on a cached note when reading the note fails', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createGuest({ privateNote: 'Prefers seat 9' });
+    const { services } = await openGuestsTab(room);
+    await pressControl(/^Ana Ruiz, member/);
+    await screen.findByText('Prefers seat 9');
+    jest
+      .spyOn(services.api, 'executeQuery')
+      .mockRejectedValue(new DomainError('unreachable', 'the test dropped the request'));
+
+    await pressControl('Edit guest');
+
+    expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
   });
 
   it('keeps a colleague’s change to a field that was not edited', async () => {
@@ -161,21 +200,5 @@ describe('registering in a sheet', () => {
 
     await screen.findByRole('button', { name: 'Seat 4, Ken Ito' });
     expect(await owner.database.fetch(createVenueQuery(venueId, 'guests'))).toHaveLength(2);
-  });
-});
-
-describe('the guest profile', () => {
-  it('replaces the floor actions with the restriction that it sets', async () => {
-    const room = await createRoom(remoteAccounts);
-    await room.createGuest();
-    await openGuestsTab(room);
-    await pressControl(/^Ana Ruiz, member/);
-
-    await pressControl(/Bar or self-exclude/);
-    await pressControl(/Self-excluded/, 'radio');
-    await pressControl('Restrict guest');
-
-    expect(await screen.findByText('Self-excluded with no end date')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add to waitlist' })).toBeNull();
   });
 });

@@ -52,10 +52,6 @@ export function hasArrived(entry: Pick<WaitlistEntry, 'arrivalDeadlineAt'>): boo
   return entry.arrivalDeadlineAt === null;
 }
 
-export function isGuestInRoom(guest: Pick<Guest, 'openAttendance' | 'seat'>): boolean {
-  return guest.openAttendance !== null || guest.seat !== null;
-}
-
 /** The `arrivalDeadlineAt` of an entry that is added for `guest` now. */
 export function getArrivalDeadline(
   guest: Guest,

@@ -100,6 +100,16 @@ test('the last name of a list of 300 can be found and called', async ({ backend,
   await expect(getButton(page, /^300 Guest300 Ruiz.*Called/)).toBeVisible();
 });
 
+test('a long list offers another table without scrolling', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.openTable();
+  await fillList(backend, room.venueId, 30);
+
+  const page = await openWaitlist(openDevice, room);
+
+  await expect(getButton(page, 'Start this game')).toBeInViewport();
+});
+
 test.describe('the lobby board', () => {
   async function openBoard(openDevice, room) {
     const page = await openWaitlist(openDevice, room);
@@ -133,13 +143,13 @@ test.describe('the lobby board', () => {
     expect(await page.getByTestId('toast').count()).toBe(0);
   });
 
-  test('pages by itself through a long list', async ({ backend, openDevice }) => {
+  test('pages by itself through a long list, under its head', async ({ backend, openDevice }) => {
     const room = await createRoom(backend);
     await fillList(backend, room.venueId, 24);
     const page = await openBoard(openDevice, room);
 
-    await expect(page.getByText('Guest1 R.')).toBeVisible();
-    await expect(page.getByText('Guest1 R.')).toBeHidden();
     await expect(page.getByText('Guest24 R.')).toBeVisible();
+    await expect(page.getByText('Guest24 R.')).toBeHidden();
+    await expect(page.getByText('Guest1 R.')).toBeVisible();
   });
 });

@@ -5,6 +5,7 @@ import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
@@ -18,7 +19,7 @@ import { RegisterGuestSheet } from '../guests/RegisterGuestSheet';
 import { useAcceptRequest } from './useAcceptRequest';
 
 function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const acceptRequest = useAcceptRequest(request);
   const [query, setQuery] = useState(request.playerName ?? '');
   const [isRegistering, setIsRegistering] = useState(false);
@@ -26,7 +27,7 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
 
   async function confirmAndLink(guest: Guest): Promise<void> {
     const guestName = getFullName(guest);
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Link to ${guestName}?`,
       message: `This player’s account will stand for member #${guest.memberNo} from now on. Make sure it’s the same person: two people can share a name.`,
       confirmLabel: 'Link and accept',
@@ -51,7 +52,7 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
   return (
     <Sheet
       title={`Who is ${playerName}?`}
-      subtitle="This is their first request. Link it to a guest to accept it."
+      subtitle="Link their first request to a guest"
       isTall
       header={<SearchField label="Name or member number" value={query} onChange={setQuery} />}
       footer={
@@ -73,6 +74,14 @@ function LinkPlayerForm({ request }: { request: SeatRequest }): ReactNode {
         isDisabled={acceptRequest.isDisabled}
         onSelect={confirmAndLink}
       />
+      {query.trim() === '' && (
+        <EmptyState
+          picture="search-outline"
+          tone="textSecondary"
+          title="Find the guest"
+          message="Type their name or member number, or register them if they’re new here."
+        />
+      )}
     </Sheet>
   );
 }

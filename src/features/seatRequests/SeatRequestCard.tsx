@@ -3,6 +3,7 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { getPlayerName } from '@floorcall/domain/seatRequests/rules';
 import type { SeatRequest } from '@floorcall/domain/seatRequests/types';
 import { formatGame } from '@floorcall/domain/tables/games';
+import { preventBreaksInParts } from '@floorcall/domain/text/lineBreaks';
 import { formatDuration } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -36,7 +37,7 @@ function useLinkedGuest({ venueId, playerAppUserId }: SeatRequest): Guest | null
 
 export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNode {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const guest = useLinkedGuest(request);
   const acceptRequest = useAcceptRequest(request);
   const declineRequest = useCommand('declineSeatRequest', { errorDisplay: 'inline' });
@@ -48,7 +49,7 @@ export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNod
   }
 
   async function confirmAndDecline(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Decline this request?',
       message: `${name} is told that the request for ${formatGame(request)} was declined.`,
       confirmLabel: 'Decline request',
@@ -66,7 +67,9 @@ export function SeatRequestCard({ request }: { request: SeatRequest }): ReactNod
         title={name}
         subtitle={
           <LiveText
-            getText={(now) => `${formatGame(request)} · ${formatDuration(now - request.createdAt)}`}
+            getText={(now) =>
+              `${formatGame(request)} · ${preventBreaksInParts(formatDuration(now - request.createdAt))}`
+            }
           />
         }
         leading={<Avatar name={name} />}

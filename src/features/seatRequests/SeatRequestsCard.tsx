@@ -1,5 +1,6 @@
 import { sortSeatRequests } from '@floorcall/domain/seatRequests/rules';
 import { formatCount } from '@floorcall/domain/text/format';
+import { preventBreaksInParts } from '@floorcall/domain/text/lineBreaks';
 import { formatDuration } from '@floorcall/domain/time/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -23,7 +24,9 @@ export function SeatRequestsCard(): ReactNode {
         subtitle={
           <LiveText
             getText={(now) =>
-              `From the player app · oldest ${formatDuration(now - oldestRequest.createdAt)}`
+              preventBreaksInParts(
+                `From the player app · oldest ${formatDuration(now - oldestRequest.createdAt)}`,
+              )
             }
           />
         }

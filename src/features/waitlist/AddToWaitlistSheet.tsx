@@ -1,6 +1,7 @@
+import { isInRoom } from '@floorcall/domain/attendance/rules';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
-import { findGuestEntry, isGuestInRoom } from '@floorcall/domain/waitlist/rules';
+import { findGuestEntry } from '@floorcall/domain/waitlist/rules';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
@@ -13,11 +14,11 @@ import { useLiveGuest } from '../guests/useLiveGuest';
 import { FindGuestSheet } from './FindGuestSheet';
 import { JoinFields } from './JoinFields';
 import { useJoinForm } from './useJoinForm';
-import { useWaitlists } from './useWaitlists';
+import { useSelectedList, useWaitlists } from './useWaitlists';
 
 function ChooseListsSheet({ guest }: { guest: Guest }): ReactNode {
   const games = useWaitlists().filter((list) => !findGuestEntry(guest, list));
-  const form = useJoinForm(games[0]);
+  const form = useJoinForm(useSelectedList(games));
   const name = getFullName(guest);
   return (
     <Sheet
@@ -35,7 +36,7 @@ function ChooseListsSheet({ guest }: { guest: Guest }): ReactNode {
         </>
       }
     >
-      <JoinFields form={form} games={games} allowsCallIn={!isGuestInRoom(guest)} />
+      <JoinFields form={form} games={games} isWrapped allowsCallIn={!isInRoom(guest)} />
     </Sheet>
   );
 }

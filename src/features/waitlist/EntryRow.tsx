@@ -82,7 +82,13 @@ export const EntryRow = memo(function EntryRow({
       title={guest ? getFullName(guest) : 'Guest'}
       subtitle={<EntryStatus entry={entry} guest={guest} />}
       leading={
-        <Text variant="headline" color="textSecondary" isCentered isTabular style={styles.number}>
+        <Text
+          variant="headline"
+          color="textSecondary"
+          isCentered
+          isTabular
+          style={isDraggable ? styles.number : styles.matchNumber}
+        >
           {index + 1}
         </Text>
       }
@@ -99,6 +105,8 @@ export const EntryRow = memo(function EntryRow({
 
 const styles = StyleSheet.create({
   number: { minWidth: 20 },
+  // Search results mix numbers of one to three digits.
+  matchNumber: { minWidth: 40 },
   // The touch target reaches over the row's gap and the card's padding, which leaves room for the name.
   handleSlot: { marginHorizontal: -spacing.sm },
   handle: {

@@ -1,4 +1,6 @@
 import type { Guest } from '@floorcall/domain/guests/types';
+import { preventBreaksInParts } from '@floorcall/domain/text/lineBreaks';
+import type { EpochMs } from '@floorcall/domain/time/types';
 import { formatWait, getEntryNote } from '@floorcall/domain/waitlist/labels';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
@@ -17,16 +19,18 @@ interface EntryStatusProps {
 /** `26 min · Called, 7:12 left`, for use inside a Text. */
 export function EntryStatus({ entry, guest }: EntryStatusProps): ReactNode {
   const kind = useNow((now) => getEntryNote(entry, guest, now)?.kind ?? null);
-  const noteText = <LiveText getText={(now) => getEntryNote(entry, guest, now)?.text ?? ''} />;
+  function getNoteText(now: EpochMs): string {
+    return getEntryNote(entry, guest, now)?.text ?? '';
+  }
   return (
     <>
       <LiveText getText={(now) => formatWait(entry, now)} />
       {kind && ' · '}
       {kind === null || kind === 'detail' ? (
-        noteText
+        <LiveText getText={getNoteText} />
       ) : (
         <Text variant="captionStrong" color={TONES_BY_KIND[kind]} isTabular>
-          {noteText}
+          <LiveText getText={(now) => preventBreaksInParts(getNoteText(now))} />
         </Text>
       )}
     </>

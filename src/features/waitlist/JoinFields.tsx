@@ -36,10 +36,17 @@ interface JoinFieldsProps {
   games: readonly GameStakes[];
   /** False for a guest who is known to be in the room. */
   allowsCallIn?: boolean;
+  /** Shows every list at once, for a sheet that has no search results to leave room for. */
+  isWrapped?: boolean;
 }
 
 /** Which lists a guest joins, and whether they are in the room. */
-export function JoinFields({ form, games, allowsCallIn = true }: JoinFieldsProps): ReactNode {
+export function JoinFields({
+  form,
+  games,
+  allowsCallIn = true,
+  isWrapped,
+}: JoinFieldsProps): ReactNode {
   const { options, changeOptions } = form;
   const newGames = options.games.filter(
     (chosenGame) => !games.some((game) => isSameGame(game, chosenGame)),
@@ -59,7 +66,7 @@ export function JoinFields({ form, games, allowsCallIn = true }: JoinFieldsProps
     <>
       {(offeredGames.length > 0 || !options.hasNewList) && (
         <Field errorMessage={form.hasChosenList ? null : 'Choose at least one list.'}>
-          <ChipRow>
+          <ChipRow isWrapped={isWrapped}>
             <Chip
               label="New list"
               icon="add"

@@ -3,6 +3,7 @@ import { matchesWordPrefixes } from '@floorcall/domain/text/normalize';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
 
+import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { useFloorStore } from '../../stores/floorStore';
@@ -23,7 +24,14 @@ export function MatchingEntries({ entries, query, maxCount }: MatchingEntriesPro
     return guest && matchesWordPrefixes(`${getFullName(guest)} ${guest.memberNo}`, query);
   });
   if (matches.length === 0) {
-    return <Notice tone="info" message="Nobody on this list matches. Check the spelling." />;
+    return (
+      <EmptyState
+        picture="search-outline"
+        tone="textSecondary"
+        title="Nobody on this list matches"
+        message="Check the spelling, or look at another game’s list."
+      />
+    );
   }
   return (
     <>

@@ -51,6 +51,10 @@ export function WaitlistView({ list, addAction }: WaitlistViewProps): ReactNode 
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [query, setQuery] = useState('');
   const hiddenCount = list.entries.length - visibleCount;
+  const isLong = list.entries.length > PAGE_SIZE;
+  const startGameCard = canStartGame(list, settings) && <StartGameCard list={list} />;
+  // A short list with a running game is worked first. Under a long one the offer would be missed.
+  const isStartGameFirst = list.tableCount === 0 || isLong;
 
   function renderEntries(): ReactNode {
     if (list.entries.length === 0) {
@@ -58,13 +62,10 @@ export function WaitlistView({ list, addAction }: WaitlistViewProps): ReactNode 
         <EmptyState
           picture="checkmark-done-outline"
           title="Nobody is waiting"
-          message={`Guests who ask for ${formatGame(list)} line up here.`}
+          message={`Add the next guest who asks for a seat in ${formatGame(list)}.`}
           action={addAction}
         />
       );
-    }
-    if (query.trim() !== '') {
-      return <MatchingEntries entries={list.entries} query={query} maxCount={PAGE_SIZE} />;
     }
     return (
       <>
@@ -89,14 +90,20 @@ export function WaitlistView({ list, addAction }: WaitlistViewProps): ReactNode 
       style={scrollStyles.view}
       contentContainerStyle={scrollStyles.content}
     >
-      {(list.entries.length > PAGE_SIZE || query !== '') && (
+      {(isLong || query !== '') && (
         <SearchField label="Find a name on this list" value={query} onChange={setQuery} />
       )}
-      <SeatRequestsCard />
-      {list.tableCount === 0 && canStartGame(list, settings) && <StartGameCard list={list} />}
-      <WaitlistHeading list={list} />
-      {renderEntries()}
-      {list.tableCount > 0 && canStartGame(list, settings) && <StartGameCard list={list} />}
+      {query.trim() === '' ? (
+        <>
+          <SeatRequestsCard />
+          {isStartGameFirst && startGameCard}
+          <WaitlistHeading list={list} />
+          {renderEntries()}
+          {!isStartGameFirst && startGameCard}
+        </>
+      ) : (
+        <MatchingEntries entries={list.entries} query={query} maxCount={PAGE_SIZE} />
+      )}
     </Animated.ScrollView>
   );
 }

@@ -7,10 +7,10 @@ import { signOutUser } from '../../stores/signOut';
 
 /** Returns a function that asks, then turns this device into the lobby board. */
 export function useOpenDisplay(): () => Promise<void> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const venueId = useVenue().id;
   return async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Show the lobby board?',
       message:
         'This device will show the lists to the room, with first names and last initials. It stays awake and returns to the board after a restart. Leaving the board signs you out.',
@@ -25,11 +25,11 @@ export function useOpenDisplay(): () => Promise<void> {
 
 /** The board stands in public, so the only way out is signing out. */
 export function useLeaveDisplay(): () => Promise<unknown> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const services = useServices();
   const signOut = useAction(() => signOutUser(services));
   return async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Leave the lobby board?',
       message: 'This signs out of Floorcall on this device.',
       confirmLabel: 'Sign out',

@@ -1,6 +1,7 @@
 import { gameStakesSchema } from '@floorcall/domain/tables/api';
 import { formatGame, getDistinctGames } from '@floorcall/domain/tables/games';
 import type { GameStakes } from '@floorcall/domain/tables/types';
+import { getListEntries } from '@floorcall/domain/waitlist/rules';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -8,11 +9,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useCommand, type Command } from '../../hooks/useCommand';
+import { useFloorStore } from '../../stores/floorStore';
 import { useVenue } from '../../stores/sessionStore';
 
 import { selectList } from './useWaitlists';
 
-export interface JoinOptions {
+interface JoinOptions {
   games: GameStakes[];
   /** The guest also joins the list that `newListForm` describes. */
   hasNewList: boolean;
@@ -29,6 +31,13 @@ export interface JoinForm {
   hasChosenList: boolean;
   /** Adds the guest to the chosen lists, and closes the sheet. */
   addGuest: (guestId: string, name: string) => Promise<void>;
+}
+
+/** The number of a guest who was just appended, whether or not their entry has reached the store. */
+function getQueueNumber(game: GameStakes, guestId: string): number {
+  const entries = getListEntries(useFloorStore.getState().entries.values(), game);
+  const index = entries.findIndex((entry) => entry.guestId === guestId);
+  return (index === -1 ? entries.length : index) + 1;
 }
 
 /** With no `initialGame` there is no list to offer, so the form starts with a new one. */
@@ -54,7 +63,10 @@ export function useJoinForm(initialGame: GameStakes | undefined): JoinForm {
     if (!result || !firstGame) return;
     selectList(firstGame);
     closeSheet();
-    const lists = waitlistKeys.length > 1 ? `${waitlistKeys.length} lists` : formatGame(firstGame);
+    const lists =
+      waitlistKeys.length > 1
+        ? `${waitlistKeys.length} lists`
+        : `${formatGame(firstGame)} as number ${getQueueNumber(firstGame, guestId)}`;
     showToast({ message: `${name} added to ${lists}` });
   }
 

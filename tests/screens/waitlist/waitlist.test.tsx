@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { formatClockTime } from '@floorcall/domain/time/format';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import {
@@ -9,13 +10,13 @@ import {
   remoteAccounts,
   setNetworkConnected,
 } from '../../support/phone';
-import { createAccount, createRoom } from '../../support/room';
+import { createAccount, createRoom, type Room } from '../../support/room';
 import { listNewGuest, listNewGuests, requestSeat } from '../../support/waitlistCommands';
 
 // Under Jest a scroll view has no native tag, about which the sortable list's auto-scroll warns.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-async function openWaitlist(room) {
+async function openWaitlist(room: Room) {
   await launchApp(await room.addStaff('supervisor'));
   await openTab('Waitlist');
 }
@@ -38,6 +39,20 @@ describe('the Waitlist tab', () => {
 
     expect(await screen.findByRole('radio', { name: 'Hold’em 5/10 · 1' })).toBeOnTheScreen();
     expect(await screen.findByText('Not here yet')).toBeOnTheScreen();
+  });
+
+  it('gives the number of a guest whom it adds', async () => {
+    const room = await createRoom(remoteAccounts);
+    await listNewGuest(room, 'Ben');
+    await room.createGuest();
+    await openWaitlist(room);
+    await findButton('Call Ben Ruiz');
+
+    await pressControl('Add to waitlist');
+    await fillField('Name or member number', 'ana');
+    await pressControl(/^Ana Ruiz, member/);
+
+    expect(await screen.findByText('Ana Ruiz added to Hold’em 1/2 as number 2')).toBeOnTheScreen();
   });
 
   it('counts a call down', async () => {
@@ -149,9 +164,38 @@ describe('the Waitlist tab', () => {
   });
 });
 
-describe('the lobby board', () => {
-  async function openBoard() {
+describe('registering a walk-in', () => {
+  async function fillWalkIn() {
     const room = await createRoom(remoteAccounts);
+    await room.openTable();
+    await openWaitlist(room);
+    await pressControl('Add a guest');
+    await pressControl('Register a new guest');
+    await fillField('First name', 'Ken');
+    await fillField('Last name', 'Ito');
+  }
+
+  it('asks before a tap on the backdrop discards what was typed', async () => {
+    await fillWalkIn();
+
+    fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('closes without a question once the guest is registered', async () => {
+    await fillWalkIn();
+
+    await pressControl('Register and add');
+
+    expect(await screen.findByRole('button', { name: 'Seat Ken Ito' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Register and add')).not.toBeOnTheScreen());
+  });
+});
+
+describe('the lobby board', () => {
+  async function openBoard(venueFields = {}) {
+    const room = await createRoom(remoteAccounts, venueFields);
     await openWaitlist(room);
     await pressControl('Show the lobby board');
     await pressControl('Show the board');
@@ -166,6 +210,14 @@ describe('the lobby board', () => {
 
     expect(await screen.findByText('Marcus L.')).toBeOnTheScreen();
     expect(screen.queryByText(/Lee/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the clock of the venue', async () => {
+    await openBoard({ timeZone: 'Asia/Kolkata' });
+
+    await waitFor(() =>
+      expect(screen.getByText(formatClockTime(Date.now(), 'Asia/Kolkata'))).toBeOnTheScreen(),
+    );
   });
 
   it('is marked when it is stale', async () => {

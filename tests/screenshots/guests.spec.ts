@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@floorcall/domain/time/types';
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, openTab, test } from '../support/browser';
+import { createLinkedPlayer } from '../support/engage';
 import { createRoom } from '../support/room';
 import { captureScreen } from '../support/screenshots';
 
@@ -110,27 +111,37 @@ test('profile, visits and restriction', async ({ backend, openDevice }) => {
   await getButton(page, 'Restrict guest').tap();
   await page.getByText(/^Barred through/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guests/profile-barred');
+
+  await getButton(page, /^Lift the restriction/).tap();
+  await expect(getButton(page, 'Lift restriction')).toBeVisible();
+  await captureScreen(page, 'guests/lift-confirm');
 });
 
-test('editor that loads and fails, and an erased guest', async ({ backend, openDevice }) => {
-  const room = await createRoom(backend);
-  const guestId = await room.createGuest({ privateNote: 'Regular' });
+test('a guest who uses the player app, then is erased', async ({ backend, openDevice }) => {
+  const room = { ...(await createRoom(backend)), backend };
+  const guestId = await room.createGuest({ firstName: '恵子', lastName: '田中' });
+  await createLinkedPlayer(room, guestId);
   const page = await openDevice(await room.addStaff('supervisor'));
   await openTab(page, 'Guests');
-  await expect(getButton(page, 'Check in Ana Ruiz')).toBeEnabled();
-  let releaseRequests = () => {};
-  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
-  await page.route('**/executeQuery', (route) => release.then(() => route.abort()));
-  await getButton(page, /^Ana Ruiz, member/).tap();
-  await getButton(page, 'Edit guest').tap();
-  await captureScreen(page, 'guests/editor-loading');
+  await page.getByRole('radio', { name: /^In the room/ }).tap();
+  await expect(page.getByText('Nobody is checked in')).toBeVisible();
+  await captureScreen(page, 'guests/room-empty');
 
-  releaseRequests();
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'guests/editor-failed');
+  await page.getByRole('radio', { name: 'All' }).tap();
+  await getButton(page, /^恵子 田中, member/).tap();
+  await expect(page.getByText(/^Visits appear here/)).toBeVisible();
+  await captureScreen(page, 'guests/profile-linked');
 
-  await room.owner.executeCommand('eraseGuest', { venueId: room.venueId, guestId });
-  await expect(page.getByText('This record is gone').last()).toBeVisible();
+  await getButton(page, 'Unlink').tap();
+  await expect(getButton(page, 'Unlink account')).toBeVisible();
+  await captureScreen(page, 'guests/unlink-confirm');
+  await getButton(page, 'Cancel').tap();
+
+  const input = { venueId: room.venueId, guestId };
+  await room.owner.executeCommand('checkInGuest', input);
+  await room.owner.executeCommand('checkOutGuest', input);
+  await room.owner.executeCommand('eraseGuest', input);
+  await expect(page.getByText('This record is gone')).toBeVisible();
   await captureScreen(page, 'guests/erased');
 });
 
@@ -150,6 +161,7 @@ test('cutoff review', async ({ backend, openDevice }) => {
   await captureScreen(page, 'guests/flagged', { isMainScreen: true });
 
   await getButton(page, 'Marcus Lee is gone').tap();
+  await captureScreen(page, 'guests/gone-confirm');
   await getButton(page, 'Mark as gone').tap();
   await expect(page.getByRole('radio', { name: 'Flagged · 2' })).toBeVisible();
   await getButton(page, 'All still here').tap();

@@ -49,7 +49,14 @@ test('seat requests', async ({ evening, openDevice }) => {
   await expect(page.getByText('New player')).toBeVisible();
   await captureScreen(page, 'waitlist/seat-requests', { isMainScreen: true });
 
+  await getButton(page, 'Decline Hana Kim').tap();
+  await expect(getButton(page, 'Decline request')).toBeVisible();
+  await captureScreen(page, 'waitlist/decline-confirm');
+  await getButton(page, 'Cancel').tap();
+
   await getButton(page, 'Accept Hana Kim').tap();
+  await getButton(page, 'Clear search').tap();
+  await captureScreen(page, 'waitlist/link-player-empty');
   await page.getByLabel('Name or member number').fill('Hana');
   const candidate = getButton(page, /^Hana .*, member/).first();
   await expect(candidate).toBeVisible();
@@ -89,6 +96,20 @@ test('empty waitlist', async ({ backend, openDevice }) => {
   await captureScreen(page, 'waitlist/empty-list');
 });
 
+test('empty lobby board', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend, { name: 'The Grand Harborside Card Room & Lounge' });
+  const page = await openWaitlist(openDevice, await room.addStaff('supervisor'));
+  await getButton(page, 'Show the lobby board').tap();
+  await getButton(page, 'Show the board').tap();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByText('No games running')).toBeVisible();
+  await captureScreen(page, 'waitlist/board-empty');
+
+  await getButton(page, 'Leave the lobby board').tap();
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+  await captureScreen(page, 'waitlist/board-leave-confirm');
+});
+
 test('long names, starting a game and offline', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
   const guestId = await room.createGuest({
@@ -111,6 +132,9 @@ test('long names, starting a game and offline', async ({ backend, openDevice }) 
   await page.context().setOffline(true);
   await expect(getButton(page, 'Call Nia Clarke')).toBeDisabled();
   await captureScreen(page, 'waitlist/offline');
+  await getButton(page, /^1 Maximiliana/).tap();
+  await expect(getButton(page, 'Move down')).toBeDisabled();
+  await captureScreen(page, 'waitlist/entry-actions-offline');
 });
 
 test('a list of 300', async ({ backend, openDevice }) => {
@@ -119,4 +143,17 @@ test('a list of 300', async ({ backend, openDevice }) => {
   const page = await openWaitlist(openDevice, await room.addStaff('supervisor'));
   await expect(getButton(page, 'Call Guest1 Ruiz')).toBeEnabled();
   await captureScreen(page, 'waitlist/long-list');
+
+  await page.getByLabel('Find a name on this list').fill('nobody');
+  await expect(page.getByText(/^Nobody on this list/)).toBeVisible();
+  await captureScreen(page, 'waitlist/long-list-no-match');
+  await page.getByLabel('Find a name on this list').fill('guest29');
+  await getButton(page, 'Call Guest290 Ruiz').tap();
+  await expect(page.getByText(/^Called,/)).toBeVisible();
+  await captureScreen(page, 'waitlist/long-list-search');
+
+  await getButton(page, 'Show the lobby board').tap();
+  await getButton(page, 'Show the board').tap();
+  await expect(page.getByText('Guest290 R.')).toBeVisible();
+  await captureScreen(page, 'waitlist/board-long-list', { isMainScreen: true });
 });

@@ -5,6 +5,7 @@ import { selectPreviewRows } from '@floorcall/domain/guestImport/plan';
 import type { DateOrder, ImportRow } from '@floorcall/domain/guestImport/types';
 import type { GuestFields } from '@floorcall/domain/guests/api';
 import { getFullName } from '@floorcall/domain/guests/rules';
+import { preventBreaksInParts } from '@floorcall/domain/text/lineBreaks';
 import { formatCalendarDate } from '@floorcall/domain/time/format';
 import type { ReactNode } from 'react';
 
@@ -38,7 +39,7 @@ function PreviewRow({
   return 'fields' in parsedRow ? (
     <ListRow
       title={name}
-      subtitle={describeFields(parsedRow.fields)}
+      subtitle={preventBreaksInParts(describeFields(parsedRow.fields))}
       leading={<Avatar name={name} />}
     />
   ) : (

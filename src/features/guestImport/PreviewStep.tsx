@@ -14,6 +14,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { BackHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
+import { ErrorState } from '../../components/LoadStates';
 import { Notice } from '../../components/Notice';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
@@ -26,7 +27,7 @@ import type { ImportRun } from './useImportRun';
 
 function EncodingField({ file }: { file: GuestFile }): ReactNode {
   return (
-    <Field label="Text encoding. Change it if names look wrong.">
+    <Field label="Text encoding, if names look wrong">
       <ChipRow>
         {FILE_ENCODINGS.map((encoding) => (
           <Chip
@@ -124,7 +125,7 @@ export function PreviewStep({
         )
       }
     >
-      <Notice message={file.errorMessage} />
+      <Notice message={analysis && file.errorMessage} />
       <ScreenScrollView>
         <EncodingField file={file} />
         {analysis && (
@@ -135,13 +136,7 @@ export function PreviewStep({
         )}
         {!analysis && file.isLoading && <ListSkeleton />}
         {!analysis && !file.isLoading && (
-          <Button
-            label="Read the file again"
-            icon="refresh"
-            variant="secondary"
-            isDisabled={!isWritable}
-            onPress={() => file.chooseEncoding(file.encoding)}
-          />
+          <ErrorState error={file.error} onRetry={() => file.chooseEncoding(file.encoding)} />
         )}
       </ScreenScrollView>
     </Screen>

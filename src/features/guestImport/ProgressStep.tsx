@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { BackHeader } from '../../components/Headers';
+import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -26,6 +27,7 @@ export function ProgressStep({ run, progress, fileName }: ProgressStepProps): Re
   const doneCount = progress.chunks.slice(0, progress.reports.length).flat().length;
   const ratio = doneCount / progress.rows.length;
   const percent = Math.floor(ratio * 100);
+  const tone = run.isRunning ? 'success' : 'warning';
   // A locked phone suspends the app, and with it the import.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useDiscardGuard(true, {
@@ -59,15 +61,18 @@ export function ProgressStep({ run, progress, fileName }: ProgressStepProps): Re
         aria-valuenow={percent}
         style={styles.progress}
       >
+        <View style={styles.picture}>
+          <IconTile icon={run.isRunning ? 'cloud-upload-outline' : 'pause'} tone={tone} size={76} />
+        </View>
         <Text variant="hero" isCentered isTabular>{`${percent}%`}</Text>
-        <ProgressBar ratio={ratio} tone={run.isRunning ? 'success' : 'warning'} />
+        <ProgressBar ratio={ratio} tone={tone} />
         <Text variant="headline" isCentered isTabular>
           {`${formatNumber(doneCount)} of ${formatNumber(progress.rows.length)} rows`}
         </Text>
         <Text color="textSecondary" isCentered>
           {run.isRunning
             ? 'Keep Floorcall open until it finishes.'
-            : 'Nothing is lost, and no guest is added twice.'}
+            : 'Nothing is lost or added twice.'}
         </Text>
       </View>
     </Screen>
@@ -76,4 +81,5 @@ export function ProgressStep({ run, progress, fileName }: ProgressStepProps): Re
 
 const styles = StyleSheet.create({
   progress: { flex: 1, justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl },
+  picture: { alignItems: 'center', marginBottom: spacing.sm },
 });

@@ -33,7 +33,7 @@ function CountCard({
 }): ReactNode {
   return (
     <Card tone={count > 0 ? tone : undefined} style={styles.countCard}>
-      <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" isTabular numberOfLines={1}>
         {formatNumber(count)}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -127,5 +127,5 @@ export function ReportStep({
 }
 
 const styles = StyleSheet.create({
-  countCard: { gap: 0 },
+  countCard: { gap: 0, alignItems: 'center', paddingHorizontal: 0 },
 });

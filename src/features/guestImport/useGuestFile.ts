@@ -31,6 +31,7 @@ export interface GuestFile {
   /** Null until `source` has been read in `encoding`. */
   spreadsheet: Spreadsheet | null;
   isLoading: boolean;
+  error: unknown;
   errorMessage: string | null;
   chooseFile: () => unknown;
   /** Reads the same file again. */
@@ -76,6 +77,7 @@ export function useGuestFile(): GuestFile {
     encoding,
     spreadsheet,
     isLoading: load.isPending,
+    error: load.error,
     errorMessage: load.errorMessage,
     chooseFile: () => load.execute(async () => decodeFile(await pickSourceFile(files), 'utf-8')),
     chooseEncoding: (chosenEncoding) => load.execute(() => decodeFile(source, chosenEncoding)),

@@ -22,8 +22,8 @@ export function RestrictionActions({ guest }: { guest: Guest }): ReactNode {
 
   async function confirmLift(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Lift the restriction on ${getFullName(guest)}?`,
-      message: 'They can be checked in, listed and seated again. The log records who lifted it.',
+      title: 'Lift the restriction?',
+      message: `${getFullName(guest)} can be checked in, listed and seated again. The log records who lifted it.`,
       confirmLabel: 'Lift restriction',
     });
     const input = { venueId: guest.venueId, guestId: guest.id };

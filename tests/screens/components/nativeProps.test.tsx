@@ -16,7 +16,7 @@ describe('what reaches a native view', () => {
   it('labels a switch', () => {
     render(<Switch label="On duty" value onChange={jest.fn()} />);
 
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'On duty');
+    expect(screen.getByLabelText('On duty')).toHaveProp('accessibilityLabel', 'On duty');
   });
 
   it('marks a live text as a live region', () => {

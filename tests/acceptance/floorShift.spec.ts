@@ -59,6 +59,8 @@ async function staffRotation(supervisorPage: Page, dealerPage: Page, room: Room)
 async function advanceRotation(supervisorPage: Page, dealerPage: Page, expectedLabel: string) {
   await openTab(supervisorPage, 'Floor');
   await tapButtons(supervisorPage, 'Push now, Rotation A', 'Push 2 dealers');
+  // The dealer can learn of the move before the supervisor has the reply, whose toast would replace a later alert.
+  await expect(supervisorPage.getByRole('dialog')).toBeHidden();
   await expect(dealerPage.getByRole('heading', { name: `Table ${expectedLabel}` })).toBeVisible();
 }
 

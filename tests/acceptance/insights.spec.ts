@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { addCalendarDays, getBusinessDate, getZonedTime } from '@floorcall/domain/time/calendar';
+import { MINUTE_MS } from '@floorcall/domain/time/types';
 
 import { expect, getButton, openTab, test } from '../support/browser';
 import { createRoom } from '../support/room';
@@ -47,6 +48,40 @@ test('a manager steps back from Today to last night’s figures and register', a
   await expect(page.getByRole('img', { name: /^Attendance by hour: 1 check-in/ })).toBeVisible();
   await getButton(page, /^Attendance register/).tap();
   await expect(getButton(page, /^Ana Ruiz, 8:30 PM/)).toBeVisible();
+});
+
+test('today’s register shows a new check-in within a minute', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const guestId = await room.createGuest();
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+  await expect(page.getByText('No activity in this range')).toBeVisible();
+  await page.clock.install();
+  await getButton(page, /^Attendance register/).tap();
+  await expect(page.getByText('No check-ins on this day')).toBeVisible();
+
+  await room.owner.executeCommand('checkInGuest', { venueId: room.venueId, guestId });
+  await page.clock.fastForward(MINUTE_MS);
+
+  await expect(getButton(page, /^Ana Ruiz, Since/)).toBeVisible();
+});
+
+test('figures that could not be refreshed are marked as out of date', async ({
+  backend,
+  openDevice,
+}) => {
+  const room = await createRoom(backend);
+  await room.seatNewGuest(await room.openTable(), 1);
+  const page = await openDevice(await room.addStaff('manager'));
+  await openTab(page, 'Manage');
+  await expect(page.getByText('Daily attendance')).toBeVisible();
+  await openTab(page, 'Floor');
+  await page.route('**/executeQuery', (route) => route.abort());
+
+  await openTab(page, 'Manage');
+
+  await expect(page.getByText('This may be out of date')).toBeVisible();
+  await expect(page.getByText('Daily attendance')).toBeVisible();
 });
 
 test('touching a bar shows its day', async ({ backend, openDevice }) => {

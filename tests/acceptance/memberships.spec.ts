@@ -60,6 +60,19 @@ test('an invite opened on the wrong account is kept for the right one', async ({
   await expect(page.getByText('No games running')).toBeVisible();
 });
 
+test('an owner who hands over ownership stays on as a manager', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  await room.addStaff('manager', { displayName: 'Jordan Blake' });
+  const page = await openDevice(room.owner);
+  await openTeam(page, 'North Room');
+
+  await getButton(page, /^Jordan Blake/).tap();
+  await getButton(page, 'Hand over ownership').tap();
+  await getButton(page, 'Hand over').tap();
+
+  await expect(getButton(page, /^Alex Moreau, Manager/)).toBeVisible();
+});
+
 test('a cancelled invite leaves the team list', async ({ backend, openDevice }) => {
   const room = await createRoom(backend);
   await createRoomInvite(room, 'noor@example.com', 'dealer');

@@ -8,6 +8,7 @@ import { Fragment, type ReactNode } from 'react';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FetchedContent } from '../../components/LoadStates';
+import { RefetchErrorNotice } from '../../components/RefetchErrorNotice';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 
@@ -73,7 +74,12 @@ export function InsightsContent<Summary extends InsightsSummary>({
 
   return (
     <FetchedContent result={result} skeleton={<InsightsSkeleton />}>
-      {renderSummary}
+      {(summary) => (
+        <>
+          <RefetchErrorNotice error={result.error} />
+          {renderSummary(summary)}
+        </>
+      )}
     </FetchedContent>
   );
 }

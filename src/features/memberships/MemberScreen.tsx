@@ -9,11 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FetchedList } from '../../components/FetchedList';
 import { BackHeader } from '../../components/Headers';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { FetchedContent } from '../../components/LoadStates';
 import { Notice } from '../../components/Notice';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -127,7 +127,7 @@ export function MemberScreen({ navigation, route }: RouteProps<'Member'>): React
 
   return (
     <Screen header={<BackHeader title="Team member" subtitle={useOrganizationName()} />}>
-      <FetchedContent result={teamResult}>{renderMember}</FetchedContent>
+      <FetchedList result={teamResult}>{renderMember}</FetchedList>
     </Screen>
   );
 }

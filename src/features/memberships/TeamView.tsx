@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@floorcall/domain/errors/errorMessages';
 import { getTeamSections, type TeamSections } from '@floorcall/domain/memberships/team';
 import type { Team } from '@floorcall/domain/memberships/types';
 import { useNavigation } from '@react-navigation/native';
@@ -7,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { FetchedList } from '../../components/FetchedList';
 import { VenueHeader } from '../../components/Headers';
 import { IconButton } from '../../components/IconButton';
-import { FetchedContent } from '../../components/LoadStates';
-import { Notice } from '../../components/Notice';
+import { RefetchErrorNotice } from '../../components/RefetchErrorNotice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useIsWritable } from '../../hooks/useIsWritable';
@@ -84,11 +83,7 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
         footer={renderFooter(countEntries(sections), countEntries(allSections))}
         header={
           <View style={styles.filters}>
-            <Notice
-              tone="warning"
-              title="This list may be out of date"
-              message={teamResult.error && getErrorMessage(teamResult.error)}
-            />
+            <RefetchErrorNotice error={teamResult.error} />
             <SearchField label="Search the team" value={searchText} onChange={setSearchText} />
             {hasSeveralVenues && (
               <ChipRow>
@@ -117,7 +112,7 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
       }
     >
       {switcher}
-      <FetchedContent result={teamResult}>{renderTeam}</FetchedContent>
+      <FetchedList result={teamResult}>{renderTeam}</FetchedList>
     </Screen>
   );
 }

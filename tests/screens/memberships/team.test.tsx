@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addMember } from '../../../dev/backend/account';
 import { fillField, launchApp, openTab, pressControl, remoteAccounts } from '../../support/phone';
@@ -76,24 +76,40 @@ describe('a change of access', () => {
   });
 });
 
-describe('Team', () => {
-  it('mails a new invite with its code and link', async () => {
+describe('a new invite', () => {
+  async function createInviteAsManager() {
     const room = await createRoom(remoteAccounts);
     const { services } = await launchApp(await room.addStaff('manager'));
     await openTab('Manage');
-    fireEvent.press(await screen.findByText('Team'));
-
+    await pressControl('Team', 'tab');
     await pressControl('Invite someone');
     await fillField('Email', ' Noor@Example.com');
     await pressControl('Create invite');
+    return jest.mocked(services.files);
+  }
+
+  it('is mailed with its code and link', async () => {
+    const files = await createInviteAsManager();
+
     await pressControl('Send by email');
 
-    const [mail] = jest.mocked(services.files.composeMail).mock.lastCall;
+    const [mail] = files.composeMail.mock.lastCall;
     expect(mail).toMatchObject({
       recipient: 'noor@example.com',
       subject: 'Join Harbor Card Rooms on Floorcall',
     });
     const [, linkedCode] = mail.body.match(/floorcall:\/\/invite\/(\S+)/);
     expect(screen.getByTestId('invite-code')).toHaveTextContent(linkedCode);
+  });
+
+  it('goes to the share sheet on a phone without a mail account', async () => {
+    const files = await createInviteAsManager();
+    files.composeMail.mockResolvedValue(false);
+
+    await pressControl('Send by email');
+
+    await waitFor(() =>
+      expect(files.shareText).toHaveBeenCalledWith(expect.stringContaining('floorcall://invite/')),
+    );
   });
 });

@@ -3,9 +3,10 @@ import { formatCount } from '@floorcall/domain/text/format';
 import { getBusinessDate } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
+import { FetchedList } from '../../../components/FetchedList';
 import { BackHeader } from '../../../components/Headers';
 import { IconButton } from '../../../components/IconButton';
-import { FetchedContent } from '../../../components/LoadStates';
+import { RefetchErrorNotice } from '../../../components/RefetchErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { useServerQuery } from '../../../hooks/useFetch';
 import { useNow } from '../../../hooks/useNow';
@@ -60,9 +61,14 @@ export function AttendanceRegisterScreen({
         today={today}
         onChange={(date) => navigation.setParams({ businessDate: date })}
       />
-      <FetchedContent result={result}>
-        {({ records }) => <RegisterList records={records} />}
-      </FetchedContent>
+      <FetchedList result={result}>
+        {({ records }) => (
+          <>
+            <RefetchErrorNotice error={result.error} />
+            <RegisterList records={records} />
+          </>
+        )}
+      </FetchedList>
     </Screen>
   );
 }

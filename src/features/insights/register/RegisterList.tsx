@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { GroupedList } from '../../../components/PagedList';
+import { ScreenScrollView } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { useVenue } from '../../../stores/sessionStore';
 
@@ -32,11 +33,13 @@ export function RegisterList({ records }: { records: RegisterRecord[] }): ReactN
   const [query, setQuery] = useState('');
   if (records.length === 0) {
     return (
-      <EmptyState
-        picture="book-outline"
-        title="No check-ins on this day"
-        message="A day runs from 6 AM to 6 AM. Use the arrows to see another."
-      />
+      <ScreenScrollView>
+        <EmptyState
+          picture="book-outline"
+          title="No check-ins on this day"
+          message="A day runs from 6 AM to 6 AM. Use the arrows to see another."
+        />
+      </ScreenScrollView>
     );
   }
 

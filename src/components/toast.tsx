@@ -27,22 +27,37 @@ const ICONS_BY_TONE = {
 
 interface ToastContent {
   message: string;
+  /** `warning` marks an alert from someone else, such as a dealer's request. */
   tone?: keyof typeof ICONS_BY_TONE;
   /** Such as Undo. */
   action?: { label: string; onPress: () => unknown };
 }
 
-export function showToast(content: ToastContent): void {
-  const isBrief = !content.action && content.tone !== 'danger';
-  Toast.show({
-    type: 'message',
-    props: content,
-    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
-  });
+/** Until this time a plain confirmation waits, so that it does not replace an unread alert. */
+let alertReadAt = 0;
+let waitingToastTimer: ReturnType<typeof setTimeout> | undefined;
+
+function displayToast(content: ToastContent, visibilityTime: number): void {
+  Toast.show({ type: 'message', props: content, visibilityTime });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function showToast(content: ToastContent): void {
+  clearTimeout(waitingToastTimer);
+  const delayMs = alertReadAt - Date.now();
+  if (content.action || content.tone === 'danger') {
+    alertReadAt = content.tone === 'warning' ? Date.now() + SHORT_DURATION_MS : 0;
+    displayToast(content, LONG_DURATION_MS);
+  } else if (delayMs > 0) {
+    waitingToastTimer = setTimeout(() => displayToast(content, SHORT_DURATION_MS), delayMs);
+  } else {
+    displayToast(content, SHORT_DURATION_MS);
+  }
+}
+
 export function hideToast(): void {
+  clearTimeout(waitingToastTimer);
+  alertReadAt = 0;
   Toast.hide();
 }
 

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 
 import { Notice } from '../../../src/components/Notice';
-import { ToastHost } from '../../../src/components/toast';
+import { hideToast, showToast, ToastHost } from '../../../src/components/toast';
 import { MOTION_DURATION_MS } from '../../../src/theme/layout';
 
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
@@ -24,6 +24,34 @@ describe('Notice', () => {
     render(<Notice tone="info" message="You have an invite" />);
 
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+});
+
+describe('a confirmation that follows an alert', () => {
+  function getShownMessages() {
+    return jest.mocked(Toast.show).mock.calls.map(([{ props }]) => props.message as string);
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(Toast, 'show');
+    showToast({ message: 'Call floor', tone: 'warning', action: { label: 'View', onPress() {} } });
+    showToast({ message: 'Ana seated' });
+  });
+
+  afterEach(() => {
+    hideToast();
+    jest.useRealTimers();
+  });
+
+  it('leaves the alert on screen', () => {
+    expect(getShownMessages()).toEqual(['Call floor']);
+  });
+
+  it('shows once the alert could be read', () => {
+    jest.runOnlyPendingTimers();
+
+    expect(getShownMessages()).toEqual(['Call floor', 'Ana seated']);
   });
 });
 

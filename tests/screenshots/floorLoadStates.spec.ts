@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, openTab, test } from '../support/browser';
+import { expect, getButton, openTab, signIn, test } from '../support/browser';
 import { addDealerOnDuty, assignDealer } from '../support/dealers';
 import { captureWithText } from '../support/floorPages';
 import { createRoom } from '../support/room';
@@ -11,6 +11,15 @@ async function holdFirestoreReads(page: Page) {
   await page.route(/\/Listen\/channel/, async (route) => {
     if (route.request().method() !== 'POST') await route.continue();
   });
+}
+
+/** Points the page's next listeners on `collectionName` at a collection that the rules deny. */
+async function denyReads(page: Page, collectionName: string) {
+  await page.route(/\/Listen\/channel/, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replaceAll(collectionName, 'guestNotes'),
+    }),
+  );
 }
 
 async function captureLoading(page: Page, name: string) {
@@ -51,6 +60,30 @@ test('a dealer’s seat map that is loading', async ({ backend, openDevice }) =>
   await assignDealer(room, dealer, await room.openTable());
   await expect(getButton(page, 'Call floor')).toBeVisible();
   await captureLoading(page, 'dealers/home-loading');
+});
+
+test('a floor that is denied', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const page = await openDevice(room.owner);
+  await expect(getButton(page, /^North Room/)).toBeVisible();
+  await denyReads(page, 'dealerShifts');
+
+  await getButton(page, /^North Room/).tap();
+  await captureWithText(page, 'No access', 'tables/floor-no-access');
+  for (const tabName of ['Dealers', 'Waitlist', 'Requests']) {
+    await openTab(page, tabName);
+    await captureWithText(page, 'No access', `${tabName.toLowerCase()}/no-access`);
+  }
+});
+
+test('a Dealer Home that is denied', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const dealer = await addDealerOnDuty(room);
+  const page = await openDevice();
+  await denyReads(page, 'dealerShifts');
+
+  await signIn(page, dealer);
+  await captureWithText(page, 'No access', 'dealers/home-no-access');
 });
 
 test('a guest for whom no seat is open', async ({ backend, openDevice }) => {

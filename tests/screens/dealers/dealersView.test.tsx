@@ -71,4 +71,17 @@ describe('the Dealers view', () => {
     expect(await screen.findByText(/^Someone else just made this push/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Push 3 dealers' })).toBeNull();
   });
+
+  it('frees the table when staff end a forgotten shift', async () => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await openDealersView(room);
+
+    await pressControl(/Dana Wolfe/);
+    await pressControl(/End shift/);
+    await screen.findByText('End Dana Wolfe’s shift?');
+    await pressControl('End shift');
+
+    expect(await screen.findByRole('button', { name: 'Assign a dealer to T1' })).toBeOnTheScreen();
+  });
 });

@@ -115,3 +115,32 @@ describe('the table form', () => {
     expect(screen.getByText('Stud 4/8')).toBeOnTheScreen();
   });
 });
+
+describe('a table’s actions', () => {
+  it('make a table must-move to another of its game', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.openTable();
+    await room.openTable();
+    await launchApp(await room.addStaff('supervisor'));
+
+    await pressControl(/^Table T2/);
+    await pressControl('Table actions');
+    await pressControl(/Must-move/);
+    await pressControl(/T1/, 'radio');
+
+    expect(await screen.findByText('T2 is must-move to T1')).toBeOnTheScreen();
+  });
+
+  it('let a manager remove a closed table', async () => {
+    const room = await createRoom(remoteAccounts);
+    const tableId = await room.openTable();
+    await room.owner.executeCommand('closeTable', { venueId: room.venueId, tableId });
+    await launchApp(await room.addStaff('manager'));
+
+    await pressControl(/^Table T1/);
+    await pressControl('Remove table');
+    await pressControl('Remove T1');
+
+    expect(await screen.findByText('Open a table')).toBeOnTheScreen();
+  });
+});

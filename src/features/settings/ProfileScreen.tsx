@@ -41,8 +41,9 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactNode 
   const { allowLeaving } = useDiscardGuard(isDirty);
   const saveName = useAction(
     async ({ displayName }: { displayName: string }) => {
-      await auth.updateDisplayName(displayName);
+      // The profile is first: a new token restarts the listeners, which can then miss its creation.
       await userDocuments.saveProfile(identity, { displayName });
+      await auth.updateDisplayName(displayName);
       playHaptic('success');
       allowLeaving();
       closeScreen();

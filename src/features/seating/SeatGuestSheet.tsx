@@ -62,7 +62,9 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
     if (isConfirmed) await selectGuest(guest);
   }
 
-  if (isRegistering && !needsAnotherSeat) {
+  const anotherSeatButton = <Button label="Pick another seat" onPress={pickAnotherSeat} />;
+
+  if (isRegistering) {
     return (
       <RegisterGuestSheet
         subtitle={`${title} · ${formatGame(table)}`}
@@ -72,7 +74,9 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
         errorMessage={seatGuest.errorMessage}
         onCreated={(id, fullName) => selectFoundGuest({ id, firstName: getGivenName(fullName) })}
         onBack={() => setIsRegistering(false)}
-      />
+      >
+        {needsAnotherSeat && anotherSeatButton}
+      </RegisterGuestSheet>
     );
   }
 
@@ -89,7 +93,7 @@ function GuestPicker({ table, seatNo }: { table: Table; seatNo: number }): React
       }
       footer={
         needsAnotherSeat ? (
-          <Button label="Pick another seat" onPress={pickAnotherSeat} />
+          anotherSeatButton
         ) : (
           <Button
             label="Register a new guest"

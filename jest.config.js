@@ -41,7 +41,7 @@ function createScreenProject(displayName, { watchPlugins: _watchPlugins, ...pres
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '50%',
+  maxWorkers: '75%',
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,src,functions,dev,scripts}/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),

@@ -81,7 +81,10 @@ function isAvailable(index: Index): boolean {
 }
 
 runScript(async () => {
-  const testProjectIds = (await readFile(TEST_PROJECTS_PATH, 'utf8')).split('\n').filter(Boolean);
+  // The flag creates the file, which only function tests write.
+  const testProjectIds = (await readFile(TEST_PROJECTS_PATH, { encoding: 'utf8', flag: 'a+' }))
+    .split('\n')
+    .filter(Boolean);
   const usedIndexes = new Map<string, Index>();
   for (const projectId of new Set([PROJECT_ID, ...testProjectIds])) {
     for (const index of await fetchUsedIndexes(projectId))

@@ -9,8 +9,11 @@ import { runIsolated } from './runIsolated';
 
 type AfterCommitTask = (context: Context) => Promise<void>;
 
-/** Firestore retries an aborted transaction by itself, but not one whose precondition failed. */
-const MAX_PRECONDITION_ATTEMPTS = 5;
+/**
+ * Firestore retries an aborted transaction by itself, but not one whose precondition failed. Of
+ * simultaneous attempts only one commits, so this many commands at once all get their turn.
+ */
+const MAX_PRECONDITION_ATTEMPTS = 30;
 
 function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === status;

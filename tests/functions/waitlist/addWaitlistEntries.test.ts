@@ -139,6 +139,16 @@ describe('addWaitlistEntries', () => {
     });
   });
 
+  it('applies ten simultaneous additions to a list that is nearly full', async () => {
+    const room = await createTestRoom();
+    await fillList(room.backend, room.venueId, 280);
+    const guestIds = await Promise.all(Array.from({ length: 10 }, () => room.createGuest()));
+
+    const outcomes = await getOutcomes(guestIds.map((guestId) => listGuest(room, guestId)));
+
+    expect(outcomes).toEqual(Array(10).fill('applied'));
+  });
+
   it('rejects an empty choice of lists', async () => {
     const room = await createTestRoom();
 

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useServices } from '../../services/services';
+import { saveProfile } from '../../stores/saveProfile';
 import { useAccess, useIdentity } from '../../stores/sessionStore';
 
 import { PermissionCard } from './PermissionCard';
@@ -23,7 +24,7 @@ function VenueAlertSwitches({ venues }: { venues: Venue[] }): ReactNode {
   const { profile } = useAccess();
   const isWritable = useIsWritable();
   const saveMutedVenues = useAction((mutedVenueIds: string[]) =>
-    userDocuments.saveProfile(identity, { mutedVenueIds }),
+    saveProfile(userDocuments, identity, { mutedVenueIds }),
   );
   const mutedVenueIds = saveMutedVenues.pendingInput ?? profile.mutedVenueIds;
 

@@ -21,6 +21,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
+import { saveProfile } from '../../stores/saveProfile';
 import { useAccess, useIdentity } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 import { DisplayNameField } from '../auth/CredentialFields';
@@ -41,8 +42,7 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactNode 
   const { allowLeaving } = useDiscardGuard(isDirty);
   const saveName = useAction(
     async ({ displayName }: { displayName: string }) => {
-      // The profile is first: a new token restarts the listeners, which can then miss its creation.
-      await userDocuments.saveProfile(identity, { displayName });
+      await saveProfile(userDocuments, identity, { displayName });
       await auth.updateDisplayName(displayName);
       playHaptic('success');
       allowLeaving();

@@ -71,7 +71,10 @@ export function startAccessSync(services: Services, identity: Identity): () => v
     if (useSessionStore.getState().signOutReason) return;
 
     const access = {
-      profile: profileResult.documents.get(identity.userId) ?? createUser(identity),
+      profile:
+        profileResult.documents.get(identity.userId) ??
+        useSessionStore.getState().access?.profile ??
+        createUser(identity),
       memberships,
       organizations: sortByName(organizationResults),
       venues: sortByName(venueResults),

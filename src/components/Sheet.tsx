@@ -3,7 +3,12 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
@@ -54,7 +59,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeSheet = useClose();
-  const offset = useSharedValue(ENTRY_OFFSET);
+  const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offset]);
 

@@ -13,12 +13,13 @@ import type { Evening } from '../../dev/seed/evening';
 import { seedEvening } from '../../dev/seed/seedEvening';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 
-/** Warnings that come from the browser build of a library, or from a connection that a test cut. */
+/** Warnings that come from the browser build of a library, or from a setting or an outage that a test chose. */
 const IGNORED_WARNINGS = [
   /props\.pointerEvents is deprecated/,
   /Failed to load resource/,
   /@firebase\/firestore/,
   /useNativeDriver/,
+  /Reduced motion setting is enabled/,
   /^WebSocket connection to .*\/(hot|message)' failed/,
 ];
 

@@ -40,6 +40,7 @@ export const dealerCommandSchemas = {
     isReassignmentConfirmed: booleanSchema,
   }),
   unassignDealer: dealerInputSchema,
+  restoreDealerAssignment: tableInputSchema.shape({ dealerUserId: idSchema }),
   startDealerBreak: dealerInputSchema.shape({
     breakStep: createObjectSchema({ rotationId: idSchema, stepId: idSchema })
       .optional()

@@ -5,6 +5,8 @@ export const dealerErrorMessages = {
   dealerOffDuty: 'That dealer isn’t on duty here. Ask them to clock on, or pick another dealer.',
   dealerAtAnotherTable: ({ name, label }) =>
     `${name} is dealing ${label}. Confirm the move, or pick another dealer.`,
+  assignmentNotRestorable: ({ label }) =>
+    `It’s too late to undo that. Check who is dealing ${label}, and assign a dealer if it needs one.`,
   rotationNotFound: 'That rotation was deleted. Create a new one from Dealers.',
   rotationLimitReached: ({ limit }) =>
     `A venue can have up to ${limit} rotations. Delete one you no longer use.`,

@@ -4,7 +4,7 @@ import { countMinutes } from '../time/format';
 import { MINUTE_MS, type EpochMs } from '../time/types';
 import type { VenueSettings } from '../venues/types';
 
-import type { DealerShift, NextStepFields } from './types';
+import type { DealerAssignment, DealerShift, NextStepFields } from './types';
 
 export const NO_NEXT_STEP: NextStepFields = { nextTableLabel: null, isBreakNext: false };
 
@@ -34,6 +34,18 @@ export function checkReassignment(
     `dealerUserId ${shift.userId} is assigned to tableId ${currentTable.id}`,
     { name: getDealerName(shift), label: currentTable.label },
   );
+}
+
+/** The time since the end counts as dealt once the assignment is restored, so it must be short. */
+const RESTORE_TIMEOUT_MS = MINUTE_MS;
+
+export function isAssignmentRestorable(
+  { tableId, endedAt }: DealerAssignment,
+  table: Table,
+  now: EpochMs,
+): boolean {
+  const isRecent = endedAt !== null && now - endedAt <= RESTORE_TIMEOUT_MS;
+  return isRecent && tableId === table.id && table.dealerUserId === null;
 }
 
 export interface AssignmentProgress {

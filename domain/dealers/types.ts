@@ -21,6 +21,8 @@ export interface DealerShift {
   isBreakNext: boolean;
   /** Set while the dealer's break is a step of a rotation. */
   breakStep: BreakStepLocation | null;
+  /** What `restoreDealerAssignment` gives back. Absent until an assignment of this shift has ended. */
+  previousAssignment?: { id: string; consecutiveAssignmentCount: number };
 }
 
 export interface BreakStepLocation {

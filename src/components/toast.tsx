@@ -25,7 +25,7 @@ const ICONS_BY_TONE = {
   info: 'information-circle',
 } as const;
 
-interface ToastContent {
+export interface ToastContent {
   message: string;
   /** `warning` marks an alert from someone else, such as a dealer's request. */
   tone?: keyof typeof ICONS_BY_TONE;

@@ -146,6 +146,8 @@ export async function runDealerSteps(scenario: Scenario): Promise<void> {
   await owner.executeCommand('endDealerBreak', shift);
   await owner.executeCommand('assignDealer', { ...shift, tableId });
   await owner.executeCommand('unassignDealer', shift);
+  await owner.executeCommand('restoreDealerAssignment', { ...shift, tableId });
+  await owner.executeCommand('unassignDealer', shift);
   await dealer.executeCommand('endShift', { venueId });
   await dealer.executeCommand('startShift', { venueId });
   await owner.executeCommand('endDealerShift', shift);

@@ -2,6 +2,7 @@ import { advanceRotation } from './advanceRotation';
 import { assignDealer, unassignDealer } from './assignments';
 import { endDealerBreak, resumeShift, startDealerBreak } from './dealerBreaks';
 import { deleteRotation } from './deleteRotation';
+import { restoreDealerAssignment } from './restoreDealerAssignment';
 import { saveRotation } from './saveRotation';
 import { endDealerShift, endShift, startShift } from './shifts';
 
@@ -12,6 +13,7 @@ export const dealerCommands = {
   endDealerShift,
   assignDealer,
   unassignDealer,
+  restoreDealerAssignment,
   startDealerBreak,
   endDealerBreak,
   saveRotation,

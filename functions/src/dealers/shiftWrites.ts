@@ -47,7 +47,15 @@ export function endAssignment(
   if (!shift.tableId || !shift.assignmentId) return shift;
   writes.update(refs.tables.doc(shift.tableId), { dealerUserId: null });
   writes.update(refs.dealerAssignments.doc(shift.assignmentId), { endedAt: now });
-  return { ...shift, ...NO_NEXT_STEP, tableId: null, assignmentId: null, since: now };
+  const { assignmentId, consecutiveAssignmentCount } = shift;
+  return {
+    ...shift,
+    ...NO_NEXT_STEP,
+    tableId: null,
+    assignmentId: null,
+    since: now,
+    previousAssignment: { id: assignmentId, consecutiveAssignmentCount },
+  };
 }
 
 /** For a dealer who has no table. */

@@ -19,6 +19,7 @@ import { useGrantBreak } from '../floorRequests/useGrantBreak';
 
 import { DealerPickerSheet } from './DealerPickerSheet';
 import { useDealerAssignment } from './useDealerAssignment';
+import { useUndoUnassignment } from './useUndoUnassignment';
 
 /** The unresolved request for a break by the table's current dealer. */
 function findBreakRequest(floor: Floor, table: Table): FloorRequest | undefined {
@@ -35,6 +36,7 @@ function RunningTableSheet({ table }: { table: Table }): ReactNode {
   const unassignDealer = useCommand('unassignDealer', { errorDisplay: 'inline' });
   const breakRequest = useFloorStore((floor) => findBreakRequest(floor, table));
   const grantBreak = useGrantBreak();
+  const getUndoAction = useUndoUnassignment();
 
   async function pickDealer(shift: DealerShift): Promise<void> {
     if (!(await assignment.assignDealer(shift, table))) return;
@@ -42,10 +44,11 @@ function RunningTableSheet({ table }: { table: Table }): ReactNode {
     if (breakRequest && currentShift) await grantBreak(breakRequest, getDealerName(currentShift));
   }
 
-  async function removeDealer({ venueId, userId }: DealerShift): Promise<void> {
-    if (!(await unassignDealer.execute({ venueId, dealerUserId: userId }))) return;
+  async function removeDealer(shift: DealerShift): Promise<void> {
+    if (!(await unassignDealer.execute({ venueId: shift.venueId, dealerUserId: shift.userId })))
+      return;
     closeSheet();
-    showToast({ message: `${table.label} has no dealer` });
+    showToast({ message: `${table.label} has no dealer`, action: getUndoAction(shift, table) });
   }
 
   return (

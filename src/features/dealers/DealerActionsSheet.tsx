@@ -12,7 +12,7 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { LiveText } from '../../components/LiveText';
 import { Notice } from '../../components/Notice';
 import { Sheet, useClose } from '../../components/Sheet';
-import { showToast } from '../../components/toast';
+import { showToast, type ToastContent } from '../../components/toast';
 import { useCommand, type Command } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { RouteProps } from '../../navigation/routes';
@@ -20,6 +20,7 @@ import { useFloorStore } from '../../stores/floorStore';
 
 import { OffDutySheet } from './OffDutySheet';
 import { useShiftTable } from './useDealerAssignment';
+import { useUndoUnassignment } from './useUndoUnassignment';
 
 /** Any command whose input is a venue and a dealer. */
 type DealerCommand = Pick<Command<'unassignDealer'>, 'execute' | 'isPending' | 'isDisabled'>;
@@ -41,12 +42,15 @@ function ActionsSheet({
   const endBreak = useCommand('endDealerBreak', INLINE_ERRORS);
   const endShift = useCommand('endDealerShift', INLINE_ERRORS);
   const commands = [unassignDealer, startBreak, endBreak, endShift];
+  const getUndoAction = useUndoUnassignment();
   const name = getDealerName(shift);
 
-  async function runCommand(command: DealerCommand, successMessage: string): Promise<void> {
+  const undoAction = table && getUndoAction(shift, table);
+
+  async function runCommand(command: DealerCommand, successToast: ToastContent): Promise<void> {
     if (!(await command.execute({ venueId: shift.venueId, dealerUserId: shift.userId }))) return;
     closeSheet();
-    showToast({ message: successMessage });
+    showToast(successToast);
   }
 
   function getRowProps(
@@ -59,7 +63,7 @@ function ActionsSheet({
       hasChevron: false,
       isLoading: command.isPending,
       isDisabled: command.isDisabled,
-      onPress: () => runCommand(command, successMessage),
+      onPress: () => runCommand(command, { message: successMessage, action: undoAction }),
     };
   }
 
@@ -70,7 +74,7 @@ function ActionsSheet({
       confirmLabel: 'End shift',
       isDestructive: true,
     });
-    if (isConfirmed) await runCommand(endShift, `${name} is off duty`);
+    if (isConfirmed) await runCommand(endShift, { message: `${name} is off duty` });
   }
 
   return (

@@ -2,7 +2,7 @@ import type { Guest } from '@floorcall/domain/guests/types';
 import { formatSeat, getRequiredSeat } from '@floorcall/domain/seating/rules';
 
 import { useClose } from '../../components/Sheet';
-import { showToast } from '../../components/toast';
+import { showToast, type ToastContent } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -35,7 +35,7 @@ export function useSeatedGuestActions(guest: Guest): SeatedGuestActions {
   const { firstName } = guest;
   const seatText = formatSeat(getRequiredSeat(guest));
 
-  function reportSuccess(toast: Parameters<typeof showToast>[0]): void {
+  function reportSuccess(toast: ToastContent): void {
     closeSheet();
     showToast(toast);
   }

@@ -3,6 +3,7 @@ import type { Seat } from '@floorcall/domain/seating/types';
 
 import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
+import { saveGuest } from '../guests/guestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 
@@ -14,12 +15,15 @@ async function setSeatState(
   guestId: string,
   state: Seat['state'],
 ): Promise<Activity | null> {
-  const guestSeat = getRequiredSeat(await loadGuest(context, guestId));
+  const guest = await loadGuest(context, guestId);
+  const guestSeat = getRequiredSeat(guest);
   const seatRef = context.refs.getSeatRef(guestSeat);
   const seat = await context.reader.get(seatRef);
   if (seat?.state === state) return null;
 
   context.writes.update(seatRef, { state, since: context.now });
+  const breakStartedAt = state === 'onBreak' ? context.now : null;
+  saveGuest(context, { ...guest, seat: { ...guestSeat, breakStartedAt } });
   return createSeatActivity(
     state === 'onBreak' ? 'guestBreakStarted' : 'guestBreakEnded',
     guestId,

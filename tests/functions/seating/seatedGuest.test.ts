@@ -84,6 +84,29 @@ describe('unseatGuest and restoreSeat', () => {
       code: 'seatOccupied',
     });
   });
+
+  it('restores a break with its timer', async () => {
+    const { guestId, tableId, ...room } = await createRoomWithPlayer();
+    const since = room.backend.getTime();
+    await room.execute('startGuestBreak', { guestId });
+    room.backend.advanceTime(MINUTE_MS);
+    await room.execute('unseatGuest', { guestId });
+
+    await room.execute('restoreSeat', { guestId });
+
+    expect(await room.readSeat(tableId, 4)).toMatchObject({ state: 'onBreak', since });
+  });
+
+  it('restores no break that had ended', async () => {
+    const { guestId, tableId, ...room } = await createRoomWithPlayer();
+    await room.execute('startGuestBreak', { guestId });
+    await room.execute('endGuestBreak', { guestId });
+    await room.execute('unseatGuest', { guestId });
+
+    await room.execute('restoreSeat', { guestId });
+
+    expect(await room.readSeat(tableId, 4)).toMatchObject({ state: 'occupied' });
+  });
 });
 
 describe('guest breaks', () => {

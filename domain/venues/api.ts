@@ -36,10 +36,13 @@ const venueSettingsSchema = createObjectSchema({
   isListed: booleanSchema,
 });
 
+export const organizationFieldsSchema = createObjectSchema({
+  name: createTextSchema(MAX_NAME_LENGTH).required('Enter the organization’s name.'),
+});
+
 export const venueCommandSchemas = {
-  createOrganization: createObjectSchema({
-    name: createTextSchema(MAX_NAME_LENGTH).required('Enter the organization’s name.'),
-  }),
+  createOrganization: organizationFieldsSchema,
+  renameOrganization: organizationInputSchema.concat(organizationFieldsSchema),
   createVenue: organizationInputSchema.concat(venueFieldsSchema),
   updateVenue: venueInputSchema.concat(venueFieldsSchema),
   updateVenueSettings: venueInputSchema.shape({ settings: venueSettingsSchema.required() }),

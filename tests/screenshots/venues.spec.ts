@@ -15,6 +15,11 @@ test('Venue Summaries, the switcher and house settings', async ({ evening, openD
 
   await getButton(page, 'Close').tap();
   await getButton(page, 'Settings').tap();
+  await getButton(page, /^Rename organization/).tap();
+  await expect(getButton(page, 'Save name')).toBeVisible();
+  await captureScreen(page, 'venues/rename-organization');
+
+  await getButton(page, 'Back').tap();
   await getButton(page, /House settings/).tap();
   await expect(page.getByText('Minimum age', { exact: true })).toBeVisible();
   await captureScreen(page, 'venues/house-settings', { isMainScreen: true });

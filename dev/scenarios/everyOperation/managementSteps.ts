@@ -153,6 +153,7 @@ export async function runAccountSteps({ createAccount }: Scenario): Promise<void
   const { organizationId } = await founder.executeCommand('createOrganization', {
     name: 'Pop-up Rooms',
   });
+  await founder.executeCommand('renameOrganization', { organizationId, name: 'Annex Group' });
   const fields = { name: 'Annex', timeZone: 'Europe/London', addressText: '45 Canal Road' };
   const { venueId } = await founder.executeCommand('createVenue', { organizationId, ...fields });
   await founder.executeCommand('updateVenue', { venueId, ...fields, name: 'The Annex' });
@@ -168,6 +169,6 @@ export async function runAccountSteps({ createAccount }: Scenario): Promise<void
   await founder.executeCommand('deleteAccount', {});
   await successor.executeCommand('closeOrganization', {
     organizationId,
-    confirmationName: 'Pop-up Rooms',
+    confirmationName: 'Annex Group',
   });
 }

@@ -24,6 +24,15 @@ export function OrganizationsSection(): ReactNode {
         {ownedOrganizations.map((organization) => (
           <ReceivedPrivacyRequestsRow key={organization.id} organization={organization} />
         ))}
+        {ownedOrganizations.map(({ id, name }) => (
+          <ListRow
+            key={id}
+            title="Rename organization"
+            subtitle={name}
+            leading={<IconTile icon="create-outline" />}
+            onPress={() => navigation.navigate('RenameOrganization', { organizationId: id, name })}
+          />
+        ))}
         <ListRow
           title="Join with an invite code"
           leading={<IconTile icon="ticket-outline" />}

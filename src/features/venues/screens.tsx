@@ -4,6 +4,7 @@ import { SHEET_OPTIONS, Stack, type VenueAccess } from '../../navigation/stack';
 
 import { CreateOrganizationScreen } from './CreateOrganizationScreen';
 import { OrganizationVenuesScreen } from './OrganizationVenuesScreen';
+import { RenameOrganizationScreen } from './RenameOrganizationScreen';
 import { TimeZoneSheet } from './TimeZoneSheet';
 import { VenueFormScreen } from './VenueFormScreen';
 import { VenueSettingsScreen } from './VenueSettingsScreen';
@@ -19,6 +20,7 @@ interface VenueFormParams {
 
 export type VenueRouteParams = {
   CreateOrganization: undefined;
+  RenameOrganization: { organizationId: string; name: string };
   OrganizationVenues: { organizationId: string };
   VenueForm: VenueFormParams;
   TimeZonePicker: VenueFormParams;
@@ -30,6 +32,7 @@ export function renderOrganizationScreens(): ReactNode {
   return (
     <>
       <Stack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
+      <Stack.Screen name="RenameOrganization" component={RenameOrganizationScreen} />
       <Stack.Screen name="OrganizationVenues" component={OrganizationVenuesScreen} />
       <Stack.Screen name="VenueForm" component={VenueFormScreen} />
       <Stack.Screen name="TimeZonePicker" component={TimeZoneSheet} options={SHEET_OPTIONS} />

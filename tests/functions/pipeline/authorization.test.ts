@@ -29,7 +29,7 @@ const ALLOWED_CALLERS: [callers: string[], operationNames: string][] = [
     OWNER,
     'createVenue updateVenue deactivateVenue reactivateVenue transferOwnership closeOrganization',
   ],
-  [OWNER, 'listReceivedPrivacyRequests completePrivacyRequest'],
+  [OWNER, 'renameOrganization listReceivedPrivacyRequests completePrivacyRequest'],
   [
     ORGANIZATION_MANAGERS,
     'getTeam createInvite reissueInvite cancelInvite updateMembership revokeMembership',
@@ -67,7 +67,8 @@ const ALLOWED_CALLERS: [callers: string[], operationNames: string][] = [
     FLOOR_STAFF,
     'restoreWaitlistEntry startGame getWaitEstimates acceptSeatRequest declineSeatRequest',
   ],
-  [FLOOR_STAFF, 'assignDealer unassignDealer startDealerBreak endDealerBreak endDealerShift'],
+  [FLOOR_STAFF, 'assignDealer unassignDealer restoreDealerAssignment'],
+  [FLOOR_STAFF, 'startDealerBreak endDealerBreak endDealerShift'],
   [
     FLOOR_STAFF,
     'saveRotation deleteRotation advanceRotation acknowledgeFloorRequest resolveFloorRequest',

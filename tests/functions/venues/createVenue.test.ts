@@ -29,6 +29,18 @@ describe('createOrganization', () => {
   });
 });
 
+describe('renameOrganization', () => {
+  it('saves the name without surrounding spaces', async () => {
+    const { backend, owner, organizationId } = await createTestRoom();
+
+    await owner.executeCommand('renameOrganization', { organizationId, name: ' Summit Poker ' });
+
+    expect(await readDocument(backend.rootRefs.organizations.doc(organizationId))).toMatchObject({
+      name: 'Summit Poker',
+    });
+  });
+});
+
 describe('createVenue', () => {
   it('creates an active, unlisted venue with the default settings', async () => {
     const room = await createTestRoom();

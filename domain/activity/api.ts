@@ -1,4 +1,4 @@
-import { epochMsSchema, periodShape } from '../insights/api';
+import { businessDateSchema, epochMsSchema, periodShape } from '../insights/api';
 import type { CsvFile } from '../insights/types';
 import {
   createEnumSchema,
@@ -20,6 +20,7 @@ const filteredInputSchema = venueInputSchema.shape({
 
 export const activityQuerySchemas = {
   getActivityLog: filteredInputSchema.shape({
+    businessDate: businessDateSchema,
     cursor: createObjectSchema({ at: epochMsSchema, id: idSchema })
       .nullable()
       .optional()

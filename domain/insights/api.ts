@@ -22,7 +22,10 @@ export const MAX_REASON_LENGTH = 200;
 
 export const epochMsSchema = createIntegerSchema(0, Date.UTC(3000, 0));
 
-const businessDateSchema = calendarDateSchema.matches(/^2/, 'Choose a date from 2000 to 2999.');
+export const businessDateSchema = calendarDateSchema.matches(
+  /^2/,
+  'Choose a date from 2000 to 2999.',
+);
 
 /** The fields of a Period. `resolvePeriod` checks them against each other. */
 export const periodShape = {

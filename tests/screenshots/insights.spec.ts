@@ -70,6 +70,13 @@ test('insights of a venue', async ({ evening, openDevice }) => {
   await getButton(page, 'Export').tap();
   await expect(getButton(page, 'Export dealer hours')).toBeVisible();
   await captureScreen(page, 'insights/export');
+  await getButton(page, 'Close').tap();
+
+  await openTab(page, 'Floor');
+  await page.route('**/executeQuery', (route) => route.abort());
+  await openTab(page, 'Manage');
+  await expect(page.getByText('This may be out of date')).toBeVisible();
+  await captureScreen(page, 'insights/out-of-date');
 });
 
 test('all venues', async ({ evening, openDevice }) => {
@@ -157,6 +164,10 @@ test('activity log', async ({ evening, openDevice }) => {
   await expect(getButton(page, 'Last 30 days')).toBeVisible();
   await captureScreen(page, 'insights/log-export');
   await getButton(page, 'Close').tap();
+
+  await page.getByRole('checkbox', { name: 'Day', exact: true }).tap();
+  await expect(page.getByText(/ today · /).first()).toBeVisible();
+  await captureScreen(page, 'insights/log-day', { isMainScreen: true });
 
   await page.getByRole('checkbox', { name: 'Guest', exact: true }).tap();
   await expect(page.getByText(/^Find a guest to see/)).toBeVisible();

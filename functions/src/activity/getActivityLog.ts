@@ -1,5 +1,8 @@
 import type { ActivityLogEntry } from '@floorcall/domain/activity/types';
+import { getRangeEndingOn } from '@floorcall/domain/insights/periods';
 
+import { loadTimeRange, loadUnstoredDays } from '../insights/dayReads';
+import { whereInRange } from '../insights/historyReads';
 import type { VenueQuery } from '../pipeline/definitions';
 
 import { createLogQuery, describeEntries, matchesTable } from './activityReads';
@@ -8,10 +11,15 @@ const DEFAULT_PAGE_SIZE = 40;
 
 export const getActivityLog: VenueQuery<'getActivityLog'> = {
   permission: 'manageVenue',
-  async execute(context, { cursor, pageSize = DEFAULT_PAGE_SIZE, ...filter }) {
+  async execute(context, { businessDate, cursor, pageSize = DEFAULT_PAGE_SIZE, ...filter }) {
     // One entry more than a page shows whether another page follows.
     const limit = pageSize + 1;
-    const query = createLogQuery(context, filter).limit(limit);
+    let query = createLogQuery(context, filter).limit(limit);
+    if (businessDate) {
+      const range = getRangeEndingOn(businessDate, 1);
+      const timeRange = await loadTimeRange(context, await loadUnstoredDays(context), range);
+      query = whereInRange(query, 'at', timeRange);
+    }
     const entries: ActivityLogEntry[] = [];
     let position = cursor;
     do {

@@ -1,4 +1,7 @@
-import { MAX_RANGE_DAY_COUNT } from '@floorcall/domain/insights/periods';
+import { getRangeEndingOn, MAX_RANGE_DAY_COUNT } from '@floorcall/domain/insights/periods';
+import type { Period } from '@floorcall/domain/insights/types';
+import { formatCalendarDate } from '@floorcall/domain/time/format';
+import type { CalendarDate } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '../../components/IconTile';
@@ -9,15 +12,20 @@ import { Sheet } from '../../components/Sheet';
 import type { RouteProps } from '../../navigation/routes';
 import { useCsvExport } from '../insights/useCsvExport';
 
-const PERIODS = [
-  { dayCount: 1, label: 'Today' },
-  { dayCount: 7, label: 'Last 7 days' },
-  { dayCount: 30, label: 'Last 30 days' },
-  { dayCount: MAX_RANGE_DAY_COUNT, label: 'Last 12 months' },
-];
+/** The first option is the day on screen, or today if the log shows every day. */
+function getPeriodOptions(businessDate?: CalendarDate): { label: string; period: Period }[] {
+  return [
+    businessDate
+      ? { label: formatCalendarDate(businessDate), period: getRangeEndingOn(businessDate, 1) }
+      : { label: 'Today', period: { dayCount: 1 } },
+    { label: 'Last 7 days', period: { dayCount: 7 } },
+    { label: 'Last 30 days', period: { dayCount: 30 } },
+    { label: 'Last 12 months', period: { dayCount: MAX_RANGE_DAY_COUNT } },
+  ];
+}
 
 export function ActivityExportSheet({ route }: RouteProps<'ActivityExport'>): ReactNode {
-  const { filter } = route.params;
+  const { filter, businessDate } = route.params;
   const csvExport = useCsvExport({ errorDisplay: 'inline' });
   const isFiltered = Object.values(filter).some(Boolean);
   return (
@@ -27,16 +35,16 @@ export function ActivityExportSheet({ route }: RouteProps<'ActivityExport'>): Re
     >
       <Notice message={csvExport.errorMessage} />
       <ListGroup>
-        {PERIODS.map(({ dayCount, label }) => (
+        {getPeriodOptions(businessDate).map(({ label, period }) => (
           <ListRow
-            key={dayCount}
+            key={label}
             title={label}
             leading={<IconTile icon="calendar-outline" tone="info" />}
-            isLoading={csvExport.pendingInput?.period.dayCount === dayCount}
-            isDisabled={csvExport.isDisabled}
-            onPress={() =>
-              csvExport.execute({ report: 'activityLog', period: { dayCount }, filter })
+            isLoading={
+              csvExport.isPending && csvExport.pendingInput?.period.dayCount === period.dayCount
             }
+            isDisabled={csvExport.isDisabled}
+            onPress={() => csvExport.execute({ report: 'activityLog', period, filter })}
           />
         ))}
       </ListGroup>

@@ -1,4 +1,5 @@
 import type { ActivityCursor, ActivityItem } from '@floorcall/domain/activity/types';
+import { getBusinessDate } from '@floorcall/domain/time/calendar';
 import type { ReactNode } from 'react';
 
 import { Chip, ChipRow } from '../../components/Chip';
@@ -8,9 +9,11 @@ import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { usePagedFetch } from '../../hooks/useFetch';
+import { useNow } from '../../hooks/useNow';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { useVenue } from '../../stores/sessionStore';
+import { DayPicker } from '../insights/DayPicker';
 
 import { ActivityRow } from './ActivityRow';
 import { FILTER_FIELDS, FILTER_LABELS, getActivityFilter } from './filterChoices';
@@ -20,9 +23,11 @@ export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog
   const { api } = useServices();
   const { id: venueId, name, timeZone } = useVenue();
   const filter = getActivityFilter(choices);
+  const { businessDate } = choices;
+  const today = useNow((now) => getBusinessDate(now, timeZone));
   const result = usePagedFetch<ActivityItem, ActivityCursor>(
-    ['activityLog', venueId, filter],
-    (cursor) => api.executeQuery('getActivityLog', { venueId, cursor, ...filter }),
+    ['activityLog', venueId, businessDate, filter],
+    (cursor) => api.executeQuery('getActivityLog', { venueId, businessDate, cursor, ...filter }),
   );
 
   return (
@@ -35,13 +40,20 @@ export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog
             <IconButton
               icon="share-outline"
               label="Export the log"
-              onPress={() => navigation.navigate('ActivityExport', { filter })}
+              onPress={() => navigation.navigate('ActivityExport', { filter, businessDate })}
             />
           }
         />
       }
     >
       <ChipRow>
+        <Chip
+          label="Day"
+          icon={businessDate ? 'checkmark' : 'calendar-outline'}
+          isMultiSelect
+          isSelected={businessDate !== undefined}
+          onPress={() => navigation.setParams({ businessDate: businessDate ? undefined : today })}
+        />
         {FILTER_FIELDS.map((field) => (
           <Chip
             key={field}
@@ -53,6 +65,13 @@ export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog
           />
         ))}
       </ChipRow>
+      {businessDate && (
+        <DayPicker
+          date={businessDate}
+          today={today}
+          onChange={(date) => navigation.setParams({ businessDate: date })}
+        />
+      )}
       <PagedList
         result={result}
         getKey={(item) => item.id}

@@ -1,5 +1,6 @@
 import { ACTIVITY_KINDS } from '@floorcall/domain/activity/rules';
 import type { ActivityFilter } from '@floorcall/domain/activity/types';
+import type { CalendarDate } from '@floorcall/domain/time/types';
 
 export type FilterField = keyof ActivityFilter;
 
@@ -9,7 +10,10 @@ export interface FilterChoice {
   label: string;
 }
 
-export type FilterChoices = Partial<Record<FilterField, FilterChoice>>;
+export interface FilterChoices extends Partial<Record<FilterField, FilterChoice>> {
+  /** Without it, the log covers every day. */
+  businessDate?: CalendarDate;
+}
 
 export const FILTER_FIELDS: FilterField[] = ['kind', 'actorUserId', 'guestId', 'tableId'];
 

@@ -1,4 +1,5 @@
 import type { ActivityFilter } from '@floorcall/domain/activity/types';
+import type { CalendarDate } from '@floorcall/domain/time/types';
 import type { ReactNode } from 'react';
 
 import { SHEET_OPTIONS, Stack } from '../../navigation/stack';
@@ -12,7 +13,7 @@ export type ActivityRouteParams = {
   ActivityLog: FilterChoices;
   /** Returns to the log with `choices`, changed in `field`. */
   ActivityFilter: { field: FilterField; choices: FilterChoices };
-  ActivityExport: { filter: ActivityFilter };
+  ActivityExport: { filter: ActivityFilter; businessDate?: CalendarDate };
 };
 
 export function renderActivityScreens(): ReactNode {

@@ -11,25 +11,25 @@ import { useVenue } from '../../stores/sessionStore';
 
 import type { PeriodSelection } from './usePeriod';
 
-/** Leads to the activity log, and to the register of the selected period's last day. */
+/** Leads to the activity log and the register. For a chosen day or range, both open on its last day. */
 export function RecordLinks({ selection }: { selection: PeriodSelection }): ReactNode {
   const navigation = useNavigation();
   const { id: venueId, timeZone } = useVenue();
   const latestItem = useServerQuery('getActivityLog', { venueId, pageSize: 1 }).data?.items[0];
-  const isLatestItemToday =
-    latestItem && getBusinessDate(latestItem.at, timeZone) === selection.today;
   const businessDate = selection.period.endDate;
+  const isLatestItemShown =
+    latestItem && !businessDate && getBusinessDate(latestItem.at, timeZone) === selection.today;
   return (
     <ListGroup>
       <ListRow
         title="Activity log"
         subtitle={
-          isLatestItemToday
+          isLatestItemShown
             ? `${latestItem.sentence} · ${formatClockTime(latestItem.at, timeZone)}`
             : 'Who did what, and when'
         }
         leading={<IconTile icon="receipt-outline" tone="info" />}
-        onPress={() => navigation.navigate('ActivityLog', {})}
+        onPress={() => navigation.navigate('ActivityLog', { businessDate })}
       />
       <ListRow
         title="Attendance register"

@@ -115,6 +115,25 @@ describe('getActivityLog', () => {
       code: 'noAccess',
     });
   });
+
+  it('filters by business day, from 06:00 to 06:00', async () => {
+    const room = await createLog();
+    const arrivals = [
+      ['Early', '06', '05:59'],
+      ['First', '06', '06:00'],
+      ['Last', '07', '05:59'],
+      ['Late', '07', '06:00'],
+    ];
+    for (const [firstName, day, time] of arrivals) {
+      room.setClock(day, time);
+      await room.createGuest({ firstName });
+    }
+
+    expect(await room.readSentences({ businessDate: '2026-06-06' })).toEqual([
+      'Alex registered Last Ruiz',
+      'Alex registered First Ruiz',
+    ]);
+  });
 });
 
 describe('getActivityStaff', () => {

@@ -126,4 +126,27 @@ describe('the activity log', () => {
 
     expect(await screen.findByText('Alex registered Ana Ruiz')).toBeOnTheScreen();
   });
+
+  it('shows only the chosen day', async () => {
+    await openInsights();
+    await pressControl(/^Activity log/);
+    await pressControl('Day', 'checkbox');
+    await screen.findByText('Alex registered Ana Ruiz');
+
+    await pressControl('Previous day');
+
+    expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+  });
+
+  it('exports the chosen day', async () => {
+    const { services } = await openInsights();
+    await pressControl(/^Activity log/);
+    await pressControl('Day', 'checkbox');
+
+    await pressControl('Export the log');
+    await pressControl(/, \d{4}$/);
+
+    await waitFor(() => expect(services.files.shareFile).toHaveBeenCalled());
+    expect(services.files.shareFile.mock.lastCall[0].content).toContain('Alex registered Ana Ruiz');
+  });
 });

@@ -9,6 +9,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { BackHeader } from '../../components/Headers';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RouteProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { PendingInviteNotice } from '../memberships/PendingInviteNotice';
@@ -22,6 +23,7 @@ export function CreateAccountScreen({ route }: RouteProps<'CreateAccount'>): Rea
     resolver: yupResolver(newAccountSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
+  useDiscardGuard(form.formState.isDirty);
   const createAccount = useAction(
     async (fields: NewAccountFields) => userDocuments.saveProfile(await auth.createAccount(fields)),
     { errorDisplay: 'inline' },

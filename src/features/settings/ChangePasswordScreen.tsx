@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { useClose } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsWritable } from '../../hooks/useIsWritable';
 import { useServices } from '../../services/services';
 import { PasswordField } from '../auth/CredentialFields';
@@ -25,11 +26,13 @@ export function ChangePasswordScreen(): ReactNode {
     resolver: yupResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const changePassword = useAction(
     async ({ currentPassword, newPassword }: PasswordChangeFields) => {
       await auth.reauthenticateWithPassword(currentPassword);
       await auth.updatePassword(newPassword);
       playHaptic('success');
+      allowLeaving();
       closeScreen();
       showToast({ message: 'Password changed' });
     },

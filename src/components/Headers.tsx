@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFloorStore } from '../stores/floorStore';
 import { useVenue } from '../stores/sessionStore';
 import { sizes, spacing } from '../theme/layout';
 
@@ -97,13 +98,15 @@ export function HomeHeader({
 }
 
 /** The HomeHeader of the current venue, whose name opens the venue switcher. */
-export function VenueHeader(props: HeaderProps): ReactNode {
+export function VenueHeader({ title, actions }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   const venue = useVenue();
+  const isDenied = useFloorStore((floor) => floor.status === 'denied');
   return (
     <>
       <HomeHeader
-        {...props}
+        title={title}
+        actions={!isDenied && actions}
         scopeName={venue.name}
         onPressScope={() => navigation.navigate('VenueSwitcher')}
       />

@@ -1,7 +1,7 @@
 import type { ErrorMessages } from '../errors/types';
 
 export const membershipErrorMessages = {
-  roleNotAssignable: 'Only an owner can manage owners and managers.',
+  roleNotAssignable: 'Only an owner can manage owners and managers. Ask one to make this change.',
   venueNotAssignable: 'You can only change access to your own venues. Ask an owner.',
   inviteNotFound: 'That code doesn’t match an invite. Check it and try again.',
   inviteExpired: 'This invite has expired. Ask your manager to resend it.',

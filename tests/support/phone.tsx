@@ -67,6 +67,10 @@ export async function launchApp(
   return { client, services };
 }
 
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 /** Waits until the control exists and is enabled, then taps it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDealerOnDuty, createStaffedRotation, openStaffedTable } from '../../support/dealers';
-import { launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import { findButton, launchApp, pressControl, remoteAccounts } from '../../support/phone';
 import { createRoom, type Room } from '../../support/room';
 
 async function openDealersView(room: Room) {
@@ -83,5 +83,28 @@ describe('the Dealers view', () => {
     await pressControl('End shift');
 
     expect(await screen.findByRole('button', { name: 'Assign a dealer to T1' })).toBeOnTheScreen();
+  });
+
+  it.each([/^Take off T1/, /^Send on break/])('undoes %s', async (actionName) => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await openDealersView(room);
+    await pressControl(/Dana Wolfe/);
+    await pressControl(actionName);
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Dana Wolfe is back at T1')).toBeOnTheScreen();
+  });
+
+  it('shows a break of the rotation as a gap once its dealer has clocked off', async () => {
+    const room = await createRoom(remoteAccounts);
+    const { ivan } = await createStaffedRotation(room);
+    await openDealersView(room);
+    await screen.findByText('Ivan Petrov');
+
+    await ivan.executeCommand('endShift', { venueId: room.venueId });
+
+    expect(await findButton('Fill the break')).toBeOnTheScreen();
   });
 });

@@ -118,4 +118,16 @@ describe('floor requests', () => {
       await screen.findByRole('button', { name: /^Acknowledge/, disabled: true }),
     ).toBeOnTheScreen();
   });
+
+  it('lists the oldest request first', async () => {
+    const { venueId, supervisor, dealer } = await createRequestRoom();
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'chips' });
+    await dealer.executeCommand('createFloorRequest', { venueId, type: 'callFloor' });
+    await launchApp(supervisor);
+
+    await openTab('Requests');
+
+    const [firstHeading] = await screen.findAllByRole('heading', { name: / · T1$/ });
+    expect(firstHeading).toHaveTextContent('Chip runner · T1');
+  });
 });

@@ -48,6 +48,16 @@ describe('going back', () => {
 
     expect(await screen.findByText(/^No venue access/)).toBeOnTheScreen();
   });
+
+  it('asks before discarding a half-filled new account', async () => {
+    await launchApp(null);
+    await pressControl('Create an account');
+    await fillField('Full name', 'Robin Vale');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
 });
 
 if (Platform.OS === 'android') {

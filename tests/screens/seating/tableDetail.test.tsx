@@ -1,10 +1,19 @@
 import { MINUTE_MS } from '@floorcall/domain/time/types';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { findAtClockOffset } from '../../support/appClock';
-import { fillField, launchApp, openTab, pressControl, remoteAccounts } from '../../support/phone';
+import { addDealerOnDuty, openStaffedTable } from '../../support/dealers';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  openTab,
+  pressControl,
+  remoteAccounts,
+} from '../../support/phone';
 import { createRoom, type Room } from '../../support/room';
 import { addWaitingGuest, HOLDEM, OMAHA } from '../../support/waitingGuests';
+import { listNewGuest } from '../../support/waitlistCommands';
 
 /** T1, with Ana Ruiz in seat 1. */
 async function createRoomWithPlayer() {
@@ -16,10 +25,6 @@ async function createRoomWithPlayer() {
 async function openTableDetail(room: Room) {
   await launchApp(await room.addStaff('supervisor'));
   await pressControl(/^Table T1/);
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 describe('Table Detail', () => {
@@ -178,5 +183,38 @@ describe('Table Detail', () => {
     await pressControl('Draw again');
 
     expect(await screen.findByText('List no. 1')).toBeOnTheScreen();
+  });
+
+  it('seats a guest from the waitlist', async () => {
+    const room = await createRoomWithPlayer();
+    await listNewGuest(room, 'Theo Brandt');
+    await openTableDetail(room);
+
+    await pressControl('Seat 6, open');
+    await pressControl('Theo Brandt');
+
+    expect(await findButton('Seat 6, Theo Brandt')).toBeOnTheScreen();
+  });
+
+  it('offers no seat at a table that is breaking', async () => {
+    const { tableId, ...room } = await createRoomWithPlayer();
+    await room.owner.executeCommand('markTableBreaking', { venueId: room.venueId, tableId });
+
+    await openTableDetail(room);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: /^Seat 1,/ })).toBeEnabled());
+    expect(screen.getByRole('button', { name: /^Seat 2,/ })).toBeDisabled();
+  });
+
+  it('changes the dealer', async () => {
+    const room = await createRoom(remoteAccounts);
+    await openStaffedTable(room);
+    await addDealerOnDuty(room, { displayName: 'Ivan Petrov' });
+    await openTableDetail(room);
+
+    await pressControl('Change dealer');
+    await pressControl(/Ivan Petrov/);
+
+    expect(await screen.findByText('Ivan Petrov is dealing T1')).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { useAppearanceStore } from '../../../src/stores/appearanceStore';
 import {
   createClient,
   fillField,
+  findButton,
   launchApp,
   pressControl,
   remoteAccounts,
@@ -100,5 +101,28 @@ describe('Settings', () => {
     await pressControl('Delete for good');
 
     expect(await screen.findByText('That isn’t your password. Try again.')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a typed password', async () => {
+    await openSettings();
+    await pressControl('Robin Vale, edit profile');
+    await pressControl('Change password');
+    await fillField('New password', 'a new password');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('shows the new name of a renamed organization', async () => {
+    await launchApp((await createRoom(remoteAccounts)).owner);
+    await pressControl('Settings');
+
+    await pressControl(/^Rename organization/);
+    await fillField('Organization name', 'Summit Poker');
+    await pressControl('Save name');
+
+    const row = await findButton('Rename organization');
+    await waitFor(() => expect(row).toHaveTextContent(/Summit Poker/));
   });
 });

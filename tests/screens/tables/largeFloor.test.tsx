@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDealerOnDuty } from '../../support/dealers';
-import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  pressControl,
+  remoteAccounts,
+} from '../../support/phone';
 import { createRoom } from '../../support/room';
 
 /** T1 to T13 run Hold'em 1/2 and T14 runs Omaha, which is enough for filters and searches. */
@@ -15,10 +21,6 @@ async function createLargeRoom() {
     lastTableId: await room.openTable({ game: 'omaha' }),
     supervisor: await room.addStaff('supervisor'),
   };
-}
-
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
 }
 
 describe('a large room', () => {

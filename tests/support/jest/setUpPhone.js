@@ -1,8 +1,12 @@
 // Replaces the native modules with their libraries' own mocks. Firebase is not mocked.
 require('react-native-gesture-handler/jestSetup');
-require('react-native-reanimated').setUpTests();
 
 const { configure } = require('@testing-library/react-native');
+const reanimated = require('react-native-reanimated');
+
+reanimated.setUpTests();
+// Under Jest a scroll view has no native tag, about which a sortable list's auto-scroll warns.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 configure({ asyncUtilTimeout: 20_000 });

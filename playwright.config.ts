@@ -7,7 +7,7 @@ import { EXPO_ENVIRONMENT } from './scripts/processes';
 const appPort = getLocalAddress().ports.app;
 
 export default defineConfig({
-  workers: 1,
+  workers: '50%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     colorScheme: 'dark',
+    // On a busy machine a sheet can start to slide between Playwright's aim and its tap.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     launchOptions: getChromiumOptions(),
   },

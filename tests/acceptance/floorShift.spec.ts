@@ -10,9 +10,6 @@ import { listNewGuests } from '../support/waitlistCommands';
 /** With the walk-in, one more than a page of the list. */
 const LISTED_NAMES = Array.from({ length: 25 }, (_value, index) => `Guest${index + 1}`);
 
-// On a busy machine a sheet can start to slide between Playwright's aim and its tap.
-test.use({ reducedMotion: 'reduce' });
-
 async function openFirstTable(page: Page) {
   await tapButtons(page, 'Open a table');
   await page.getByLabel('Stakes').fill('$1/$2');

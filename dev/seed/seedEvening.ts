@@ -5,7 +5,7 @@ import { seedDealers } from './seedDealers';
 import { seedEngage } from './seedEngage';
 import { seedGuestDetails } from './seedGuestDetails';
 import { seedGuests } from './seedGuests';
-import { seedHistory } from './seedHistory';
+import { seedAmendments, seedHistory } from './seedHistory';
 import { seedOrganization } from './seedOrganization';
 import { seedPrivacy } from './seedPrivacy';
 import { seedTableLinks } from './seedTableLinks';
@@ -15,6 +15,7 @@ import { seedWaitlist } from './seedWaitlist';
 
 const LIVE_STEPS = [
   seedTables,
+  seedAmendments,
   seedGuestDetails,
   seedTeam,
   seedPrivacy,

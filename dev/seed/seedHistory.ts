@@ -2,7 +2,7 @@ import type { Game } from '@floorcall/domain/tables/types';
 import { addCalendarDays, getBusinessDate } from '@floorcall/domain/time/calendar';
 import { HOUR_MS } from '@floorcall/domain/time/types';
 
-import { setMinutesAgo, type Evening, type SeededVenue } from './evening';
+import type { Evening, SeededVenue } from './evening';
 import type { SyntheticTable } from './syntheticDay';
 import { writeHistory } from './writeHistory';
 
@@ -69,17 +69,20 @@ async function seedVenueHistory(
   );
 }
 
-/** Leaves a correction and a void in yesterday's register. */
-async function amendYesterday(evening: Evening): Promise<void> {
+/**
+ * Leaves a correction and a void in yesterday's register. It runs after `seedTables`, because an
+ * amendment recounts the stored day, which then includes the check-ins of the overnight players.
+ */
+export async function seedAmendments(evening: Evening): Promise<void> {
   const { manager } = evening.accounts;
   const { venueId, timeZone } = evening.northRoom;
   const businessDate = addCalendarDays(getBusinessDate(evening.now, timeZone), -1);
-  setMinutesAgo(evening, 6 * 60);
+
   const { records } = await manager.executeQuery('getAttendanceRegister', {
     venueId,
     businessDate,
   });
-  const [, correctedRecord, , voidedRecord] = records;
+  const [, correctedRecord, , voidedRecord] = records.filter((record) => !record.isFlagged);
   if (!correctedRecord || !voidedRecord)
     throw new Error(`businessDate ${businessDate} has too few records`);
   await manager.executeCommand('correctAttendance', {
@@ -101,5 +104,4 @@ export async function seedHistory(evening: Evening): Promise<void> {
     seedVenueHistory(evening, evening.northRoom, NORTH_ROOM_TABLES, 58),
     seedVenueHistory(evening, evening.riverside, RIVERSIDE_TABLES, 21),
   ]);
-  await amendYesterday(evening);
 }

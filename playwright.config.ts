@@ -7,7 +7,7 @@ import { EXPO_ENVIRONMENT } from './scripts/processes';
 const appPort = getLocalAddress().ports.app;
 
 export default defineConfig({
-  workers: '50%',
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

@@ -17,6 +17,13 @@ export function formatWait(entry: WaitlistEntry, now: EpochMs): string {
   return waitMs < MINUTE_MS ? 'Just added' : formatDuration(waitMs);
 }
 
+/** `Called, 7:12 left`, or `Call timed out` until the server returns the entry to the list. */
+export function formatCallStatus(callDeadline: EpochMs, now: EpochMs): string {
+  return now < callDeadline
+    ? `Called, ${formatStopwatch(callDeadline - now)} left`
+    : 'Call timed out';
+}
+
 function getEntryDetail(entry: WaitlistEntry, guest: Guest | undefined): string | null {
   if (guest?.seat) return `playing at ${guest.seat.tableLabel}`;
   const [otherEntry, ...furtherEntries] =
@@ -33,11 +40,7 @@ export function getEntryNote(
   now: EpochMs,
 ): EntryNote | null {
   const callDeadline = getCallDeadline(entry);
-  if (callDeadline !== null) {
-    const text =
-      now < callDeadline ? `Called, ${formatStopwatch(callDeadline - now)} left` : 'Call timed out';
-    return { kind: 'called', text };
-  }
+  if (callDeadline !== null) return { kind: 'called', text: formatCallStatus(callDeadline, now) };
   if (isArrivalOverdue(entry, now)) return { kind: 'overdue', text: 'Overdue' };
   if (!hasArrived(entry)) return { kind: 'notArrived', text: 'Not here yet' };
   const detail = getEntryDetail(entry, guest);

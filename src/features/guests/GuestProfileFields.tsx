@@ -48,6 +48,7 @@ export function GuestProfileFields({
   editedGuestId,
   onSelectDuplicate,
 }: GuestProfileFieldsProps): ReactNode {
+  const { firstName, lastName } = form.formState.defaultValues ?? {};
   return (
     <>
       <ButtonRow>
@@ -56,9 +57,15 @@ export function GuestProfileFields({
           name="firstName"
           nextName="lastName"
           label="First name"
-          autoFocus={!form.formState.defaultValues?.firstName}
+          autoFocus={!firstName}
         />
-        <ProfileField form={form} name="lastName" nextName="memberNo" label="Last name" />
+        <ProfileField
+          form={form}
+          name="lastName"
+          nextName="memberNo"
+          label="Last name"
+          autoFocus={Boolean(firstName) && !lastName}
+        />
       </ButtonRow>
       <ButtonRow>
         <ProfileField

@@ -56,7 +56,10 @@ export function GuestSummaryCard({ guest }: { guest: Guest }): ReactNode {
         </View>
       </View>
       <View style={styles.facts}>
-        <Fact label="Visits" value={formatNumber(guest.visitCount)} />
+        <Fact
+          label={guest.visitCount === 1 ? 'Visit' : 'Visits'}
+          value={formatNumber(guest.visitCount)}
+        />
         {openAttendance ? (
           <Fact label="Checked in" value={formatClockTime(openAttendance.checkInAt, timeZone)} />
         ) : (

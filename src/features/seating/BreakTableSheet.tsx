@@ -65,7 +65,7 @@ function TableDraw({ table, onApplied }: { table: Table; onApplied: () => void }
   return (
     <Sheet
       title={`Break ${label}`}
-      subtitle="Random draw · nobody has moved"
+      subtitle="Random draw · nobody has moved yet"
       footer={
         isOutdated ? (
           <>

@@ -1,4 +1,5 @@
-import { countMinutes, formatDuration, formatStopwatch } from '@floorcall/domain/time/format';
+import { countMinutes, formatDuration } from '@floorcall/domain/time/format';
+import { formatCallStatus } from '@floorcall/domain/waitlist/labels';
 import { getCallDeadline, hasArrived } from '@floorcall/domain/waitlist/rules';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ export function EntryWaitText({ entry }: { entry: WaitlistEntry }): ReactNode {
   if (callDeadline !== null) {
     return (
       <Text variant="captionStrong" color="info" isTabular>
-        <LiveText getText={(now) => `called, ${formatStopwatch(callDeadline - now)} left`} />
+        <LiveText getText={(now) => formatCallStatus(callDeadline, now).toLowerCase()} />
       </Text>
     );
   }

@@ -6,12 +6,17 @@ import { createRoom } from '../../support/room';
 import { openWaitlist } from './openWaitlist';
 
 describe('registering a walk-in', () => {
-  async function fillWalkIn() {
+  async function openRegistration(query = '') {
     const room = await createRoom(remoteAccounts);
     await room.openTable();
     await openWaitlist(room);
     await pressControl('Add a guest');
+    await fillField('Name or member number', query);
     await pressControl('Register a new guest');
+  }
+
+  async function fillWalkIn() {
+    await openRegistration();
     await fillField('First name', 'Ken');
     await fillField('Last name', 'Ito');
   }
@@ -33,9 +38,12 @@ describe('registering a walk-in', () => {
     await waitFor(() => expect(screen.queryByText('Register and add')).not.toBeOnTheScreen());
   });
 
-  it('starts in the first name', async () => {
-    await fillWalkIn();
+  it.each([
+    ['', 'First name'],
+    ['Ken', 'Last name'],
+  ])('starts after the search "%s" in %s', async (query, expectedLabel) => {
+    await openRegistration(query);
 
-    expect(screen.getByLabelText('First name')).toHaveProp('autoFocus', true);
+    expect(await screen.findByLabelText(expectedLabel)).toHaveProp('autoFocus', true);
   });
 });

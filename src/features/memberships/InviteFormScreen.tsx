@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@floorcall/domain/errors/DomainError';
 import { inviteFieldsSchema } from '@floorcall/domain/memberships/api';
+import { includesVenue } from '@floorcall/domain/memberships/team';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -16,6 +17,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useVenue } from '../../stores/sessionStore';
 
 import { RoleField, VenuesField } from './AccessFields';
+import { setShowsAllVenues } from './teamScopeStore';
 import { useReissueInvite } from './useReissueInvite';
 import { useOrganizationName } from './useTeam';
 
@@ -41,6 +43,7 @@ export function InviteFormScreen({ navigation }: RouteProps<'InviteForm'>): Reac
     const inviteCode =
       result && (result.inviteCode ?? (await reissue.requestCode(result.membershipId)));
     if (!inviteCode) return;
+    if (!includesVenue(fields, venue.id)) setShowsAllVenues(venue.id, true);
     allowLeaving();
     navigation.replace('InviteCode', { inviteCode, email: fields.email, role: fields.role });
   });

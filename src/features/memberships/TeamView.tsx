@@ -17,6 +17,7 @@ import { useVenue } from '../../stores/sessionStore';
 import { spacing } from '../../theme/layout';
 
 import { TeamList } from './TeamList';
+import { setShowsAllVenues, useShowsAllVenues } from './teamScopeStore';
 import { useManagedVenues, useTeam } from './useTeam';
 
 function countEntries({ invites, floorStaff, dealers }: TeamSections): number {
@@ -29,7 +30,7 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
   const teamResult = useTeam();
   const hasSeveralVenues = useManagedVenues().length > 1;
   const [searchText, setSearchText] = useState('');
-  const [showsAllVenues, setShowsAllVenues] = useState(false);
+  const showsAllVenues = useShowsAllVenues(venue.id);
   const inviteAction = {
     label: 'Invite someone',
     icon: 'person-add',
@@ -41,7 +42,7 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
     const widenAction = {
       label: 'Search all venues',
       variant: 'secondary',
-      onPress: () => setShowsAllVenues(true),
+      onPress: () => setShowsAllVenues(venue.id, true),
     } as const;
     return (
       <EmptyState
@@ -90,12 +91,12 @@ export function TeamView({ switcher }: { switcher: ReactNode }): ReactNode {
                 <Chip
                   label={`This venue · ${countEntries(venueSections)}`}
                   isSelected={!showsAllVenues}
-                  onPress={() => setShowsAllVenues(false)}
+                  onPress={() => setShowsAllVenues(venue.id, false)}
                 />
                 <Chip
                   label={`All venues · ${countEntries(allSections)}`}
                   isSelected={showsAllVenues}
-                  onPress={() => setShowsAllVenues(true)}
+                  onPress={() => setShowsAllVenues(venue.id, true)}
                 />
               </ChipRow>
             )}

@@ -112,4 +112,20 @@ describe('a new invite', () => {
       expect(files.shareText).toHaveBeenCalledWith(expect.stringContaining('floorcall://invite/')),
     );
   });
+
+  it('shows in the team list although it is for another venue', async () => {
+    const room = await createRoom(remoteAccounts);
+    await room.createVenue();
+    await launchApp(room.owner);
+    await pressControl(/^Invite staff/);
+    await pressControl('Invite someone');
+    await fillField('Email', 'noor@example.com');
+    await pressControl('Riverside', 'checkbox');
+    await pressControl('North Room', 'checkbox');
+    await pressControl('Create invite');
+
+    await pressControl('Done');
+
+    expect(await screen.findByLabelText(/^noor@example.com, /)).toBeOnTheScreen();
+  });
 });

@@ -73,8 +73,8 @@ const SENTENCES: Record<ActivityAction, (phrases: Phrases) => string> = {
   seatRequestDeclined: ({ actor, game }) => `${actor} declined a seat request for ${game}`,
 
   guestCheckedIn: ({ actor, guest }) => `${actor} checked in ${guest}`,
-  guestCheckedOut: ({ actor, guest, seat, details }) =>
-    `${actor} checked out ${guest}${details.tableLabel ? ` and freed ${seat}` : ''}`,
+  guestCheckedOut: ({ actor, guest, seat, details, itemCount }) =>
+    `${actor} checked out ${itemCount > 1 ? `${itemCount} guests` : guest}${details.tableLabel ? ` and freed ${seat}` : ''}`,
   attendanceClosedAtCutoff: ({ guest }) =>
     `${guest} was still checked in at the cutoff and was flagged`,
   cutoffReviewConfirmed: ({ actor, guest, itemCount }) =>

@@ -3,6 +3,7 @@ import { addDealerOnDuty, createStaffedRotation, openStaffedTable } from '../sup
 import { captureWithText, tapButtons } from '../support/floorPages';
 import { createRoom } from '../support/room';
 import { addWaitingGuest } from '../support/waitingGuests';
+import { listNewGuests } from '../support/waitlistCommands';
 
 const LONG_NAME = { firstName: 'Maximiliana', lastName: 'Featherstonehaugh-Villalobos' };
 
@@ -121,4 +122,16 @@ test('a dealer’s note that is too long', async ({ backend, openDevice }) => {
 
   await tapButtons(page, 'Send request');
   await captureWithText(page, /140 characters/, 'dealers/home-note-too-long');
+});
+
+test('closing the room', async ({ backend, openDevice }) => {
+  const room = await createRoom(backend);
+  const tableId = await room.openTable();
+  await listNewGuests(room, ['Ana', 'Ben', 'Cleo']);
+  await room.owner.executeCommand('closeTable', { venueId: room.venueId, tableId });
+  const page = await openDevice(await room.addStaff('supervisor'));
+  await captureWithText(page, 'Closing the room?', 'tables/floor-closing', { isMainScreen: true });
+
+  await tapButtons(page, /^Closing the room/);
+  await captureWithText(page, 'Check out 3 guests?', 'tables/closing-confirmation');
 });

@@ -29,6 +29,8 @@ export async function runGuestSteps({
   const attendance = (await backend.getVenueRefs(venueId).guests.doc(guestId).get()).data()
     ?.openAttendance;
   if (!attendance) throw new Error(`guestId ${guestId} has no openAttendance`);
+  await owner.executeCommand('checkOutGuests', { venueId, guestIds: [guestId] });
+  await owner.executeCommand('checkInGuest', guest);
   await owner.executeCommand('checkOutGuest', guest);
   const amendment = { venueId, attendanceId: attendance.id, reason: 'Wrong time' };
   const times = { checkInAt: attendance.checkInAt - MINUTE_MS, checkOutAt: attendance.checkInAt };

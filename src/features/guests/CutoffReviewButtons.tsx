@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
-import { MAX_GUESTS_PER_REVIEW, type CutoffResolution } from '@floorcall/domain/attendance/api';
+import { MAX_GUESTS_PER_COMMAND, type CutoffResolution } from '@floorcall/domain/attendance/api';
 import { getFullName } from '@floorcall/domain/guests/rules';
 import type { Guest } from '@floorcall/domain/guests/types';
 import { formatCount } from '@floorcall/domain/text/format';
@@ -24,7 +24,7 @@ export function CutoffReviewButtons({ guests }: { guests: readonly Guest[] }): R
 
   async function submitResolution(resolution: CutoffResolution): Promise<void> {
     let refusedCount = 0;
-    for (const chunk of splitIntoChunks(guests, MAX_GUESTS_PER_REVIEW)) {
+    for (const chunk of splitIntoChunks(guests, MAX_GUESTS_PER_COMMAND)) {
       const guestIds = chunk.map((guest) => guest.id);
       const result = await resolveCutoffReview.execute({ venueId, guestIds, resolution });
       if (!result) return;

@@ -12,6 +12,7 @@ import { scrollStyles } from '../../components/Screen';
 import { VenueCountersRow } from '../../components/VenueCountersRow';
 import { useFloorStore } from '../../stores/floorStore';
 import { spacing } from '../../theme/layout';
+import { ClosingCard } from '../guests/ClosingCard';
 import { NextUpCard } from '../seating/NextUpCard';
 
 import { TableFilterChips } from './TableFilterChips';
@@ -72,6 +73,7 @@ export function TableGrid({ query }: { query: string }): ReactNode {
             <View style={styles.header}>
               <FloorTotals />
               <NextUpCard />
+              <ClosingCard />
               {hasFilters && (
                 <TableFilterChips tables={tables} filter={filter} onChange={setSelectedFilter} />
               )}

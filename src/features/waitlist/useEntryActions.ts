@@ -3,7 +3,7 @@ import { formatGame } from '@floorcall/domain/tables/games';
 import type { WaitlistEntry } from '@floorcall/domain/waitlist/types';
 import { useShallow } from 'zustand/react/shallow';
 
-import { showToast } from '../../components/toast';
+import { showToast, type ToastContent } from '../../components/toast';
 import type { ActionOptions } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
 import { useFloorStore } from '../../stores/floorStore';
@@ -20,7 +20,7 @@ export interface EntryAction {
 export function useEntryCommand(
   commandName: 'callWaitlistEntry' | 'cancelWaitlistCall' | 'removeWaitlistEntry',
   entry: WaitlistEntry,
-  toast: Parameters<typeof showToast>[0],
+  toast: ToastContent,
   options?: ActionOptions,
 ): EntryAction {
   const command = useCommand(commandName, options);

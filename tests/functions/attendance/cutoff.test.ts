@@ -1,6 +1,6 @@
 import { SYSTEM_ACTOR_ID } from '@floorcall/domain/activity/types';
 import { splitIntoChunks } from '@floorcall/domain/arrays/splitIntoChunks';
-import { MAX_GUESTS_PER_REVIEW, type CutoffResolution } from '@floorcall/domain/attendance/api';
+import { MAX_GUESTS_PER_COMMAND, type CutoffResolution } from '@floorcall/domain/attendance/api';
 import { buildGuest } from '@floorcall/domain/guests/rules';
 
 import { admitGuest } from '../../../functions/src/attendance/attendanceWrites';
@@ -261,7 +261,7 @@ describe('a room of 2,000 guests', () => {
     async () => {
       const room = await createGuestRoom();
       const guestIds = Array.from({ length: GUEST_COUNT }, (_value, index) => `guest-${index}`);
-      const chunks = splitIntoChunks(guestIds, MAX_GUESTS_PER_REVIEW);
+      const chunks = splitIntoChunks(guestIds, MAX_GUESTS_PER_COMMAND);
       for (const chunk of chunks) await listGuestsInBulk(room, chunk);
 
       await runCutoffsAt(room, CUTOFF);

@@ -54,7 +54,7 @@ const ALLOWED_CALLERS: [callers: string[], operationNames: string][] = [
     FLOOR_STAFF,
     'seatGuest moveGuest swapGuests unseatGuest restoreSeat startGuestBreak endGuestBreak',
   ],
-  [FLOOR_STAFF, 'createTransferRequest cancelTransferRequest endGame unlinkPlayer'],
+  [FLOOR_STAFF, 'createTransferRequest cancelTransferRequest endGame unlinkPlayer checkOutGuests'],
   [
     FLOOR_STAFF,
     'createGuest updateGuest getGuestNote restrictGuest checkInGuest checkOutGuest resolveCutoffReview',

@@ -2,9 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { TableDiagram } from '../../../src/components/table/TableDiagram';
 import { openStaffedTable } from '../../support/dealers';
-import { fillField, launchApp, pressControl, remoteAccounts } from '../../support/phone';
+import {
+  fillField,
+  findButton,
+  launchApp,
+  pressControl,
+  remoteAccounts,
+} from '../../support/phone';
 import { createRoom } from '../../support/room';
 import { addWaitingGuest } from '../../support/waitingGuests';
+import { listNewGuest } from '../../support/waitlistCommands';
 
 // Each tile renders one diagram, so the diagram's calls count the tiles' renders.
 jest.mock('../../../src/components/table/TableDiagram', () => {
@@ -14,10 +21,6 @@ jest.mock('../../../src/components/table/TableDiagram', () => {
   return { TableDiagram: jest.fn(actual.TableDiagram) };
 });
 
-function findTile(name: RegExp) {
-  return screen.findByRole('button', { name });
-}
-
 describe('Floor', () => {
   it('renders one tile for one seat change', async () => {
     const room = await createRoom(remoteAccounts);
@@ -26,7 +29,7 @@ describe('Floor', () => {
     await room.openTable();
     const { guestId } = await addWaitingGuest(room);
     await launchApp(await room.addStaff('supervisor'));
-    await findTile(/^Table T3/);
+    await findButton(/^Table T3/);
     jest.mocked(TableDiagram).mockClear();
 
     await room.owner.executeCommand('seatGuest', {
@@ -35,7 +38,7 @@ describe('Floor', () => {
       tableId,
       seatNo: 1,
     });
-    await findTile(/^Table T2, Hold’em 1\/2, 1 of 9/);
+    await findButton(/^Table T2, Hold’em 1\/2, 1 of 9/);
 
     expect(jest.mocked(TableDiagram).mock.calls.map(([props]) => props.label)).toEqual(['T2']);
   });
@@ -47,7 +50,7 @@ describe('Floor', () => {
 
     await launchApp(await room.addStaff('supervisor'));
 
-    expect(await findTile(/^Table T1, .*, Floor called, dealer Dana Wolfe$/)).toBeOnTheScreen();
+    expect(await findButton(/^Table T1, .*, Floor called, dealer Dana Wolfe$/)).toBeOnTheScreen();
   });
 });
 
@@ -60,7 +63,7 @@ describe('the table form', () => {
     await fillField('Stakes', '$1/$2');
     await pressControl('Open table');
 
-    expect(await findTile(/^Table T1, Hold’em 1\/2, 0 of 9/)).toBeOnTheScreen();
+    expect(await findButton(/^Table T1, Hold’em 1\/2, 0 of 9/)).toBeOnTheScreen();
   });
 
   it('starts with the venue’s latest game', async () => {
@@ -71,7 +74,7 @@ describe('the table form', () => {
     await pressControl('Open a table');
     await pressControl('Open table');
 
-    expect(await findTile(/^Table T2, Omaha 2\/5, 0 of 9/)).toBeOnTheScreen();
+    expect(await findButton(/^Table T2, Omaha 2\/5, 0 of 9/)).toBeOnTheScreen();
   });
 
   it('starts with the last game of the closed table whose label it suggests', async () => {
@@ -84,7 +87,7 @@ describe('the table form', () => {
     await pressControl('Open a table');
     await pressControl('Open table');
 
-    expect(await findTile(/^Table T1, Stud 4\/8, 0 of 8/)).toBeOnTheScreen();
+    expect(await findButton(/^Table T1, Stud 4\/8, 0 of 8/)).toBeOnTheScreen();
   });
 
   it('keeps the form when the label is in use', async () => {
@@ -142,5 +145,20 @@ describe('a table’s actions', () => {
     await pressControl('Remove T1');
 
     expect(await screen.findByText('Open a table')).toBeOnTheScreen();
+  });
+});
+
+describe('closing the room', () => {
+  it('is offered once the last table has closed', async () => {
+    const room = await createRoom(remoteAccounts);
+    const tableId = await room.openTable();
+    await listNewGuest(room);
+    await launchApp(await room.addStaff('supervisor'));
+    await findButton(/^Table T1/);
+    expect(screen.queryByText('Closing the room?')).toBeNull();
+
+    await room.owner.executeCommand('closeTable', { venueId: room.venueId, tableId });
+
+    expect(await screen.findByText('1 guest still checked in or listed')).toBeOnTheScreen();
   });
 });

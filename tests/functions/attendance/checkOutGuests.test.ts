@@ -5,7 +5,7 @@ import { listNewGuest } from '../../support/waitlistCommands';
 
 /** Ana waits in the room, and Ben is a call-in. */
 async function createClosingRoom() {
-  const room = await createTestRoom();
+  const room = await createTestRoom({ time: '2027-03-02T01:00:00Z' });
   const { owner, venueId } = room;
   const ana = await listNewGuest(room, 'Ana');
   const ben = await listNewGuest(room, 'Ben', { isCallIn: true });

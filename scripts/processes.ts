@@ -32,6 +32,7 @@ export async function runProcess(
 export function runScript(runMain: () => Promise<void>): void {
   runMain().catch((error: unknown) => {
     console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
+    // Open clients would keep the process running.
+    process.exit(1);
   });
 }

@@ -28,8 +28,6 @@ export interface GuestSeat extends SeatLocation {
   seatedAt: EpochMs;
   /** The open SeatSession. */
   sessionId: string;
-  /** The Seat's `since` while it is `onBreak`, so that `unseatGuest` keeps it without reading the Seat. */
-  breakStartedAt?: EpochMs | null;
 }
 
 /** What `restoreSeat` gives back. */

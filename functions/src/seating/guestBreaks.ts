@@ -3,7 +3,6 @@ import type { Seat } from '@floorcall/domain/seating/types';
 
 import type { Activity } from '../activity/activityWrites';
 import { loadGuest } from '../guests/guestReads';
-import { saveGuest } from '../guests/guestWrites';
 import type { VenueWriteContext } from '../pipeline/context';
 import type { VenueCommand } from '../pipeline/definitions';
 
@@ -15,15 +14,12 @@ async function setSeatState(
   guestId: string,
   state: Seat['state'],
 ): Promise<Activity | null> {
-  const guest = await loadGuest(context, guestId);
-  const guestSeat = getRequiredSeat(guest);
+  const guestSeat = getRequiredSeat(await loadGuest(context, guestId));
   const seatRef = context.refs.getSeatRef(guestSeat);
   const seat = await context.reader.get(seatRef);
   if (seat?.state === state) return null;
 
   context.writes.update(seatRef, { state, since: context.now });
-  const breakStartedAt = state === 'onBreak' ? context.now : null;
-  saveGuest(context, { ...guest, seat: { ...guestSeat, breakStartedAt } });
   return createSeatActivity(
     state === 'onBreak' ? 'guestBreakStarted' : 'guestBreakEnded',
     guestId,

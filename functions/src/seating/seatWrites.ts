@@ -7,6 +7,7 @@ import {
 import type { GuestSeat, Seat } from '@floorcall/domain/seating/types';
 import { isSameGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
+import type { EpochMs } from '@floorcall/domain/time/types';
 
 import type { VenueWriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
@@ -49,15 +50,13 @@ function endTransferRequest({ refs, writes }: VenueWriteContext, guest: Guest): 
   writes.delete(refs.transferRequests.doc(guest.id));
 }
 
-type SeatTimes = Pick<GuestSeat, 'seatedAt' | 'breakStartedAt'>;
-
 /** Claims an empty seat. If it is taken, the whole transaction fails with `seatOccupied`. */
 export function allocateSeat(
   context: VenueWriteContext,
   guest: Guest,
   table: Table,
   seatNo: number,
-  { seatedAt, breakStartedAt }: SeatTimes = { seatedAt: context.now },
+  seatedAt: EpochMs = context.now,
 ): Guest {
   const location = { tableId: table.id, seatNo };
   const seat: Seat = {
@@ -66,21 +65,15 @@ export function allocateSeat(
     ...location,
     guestId: guest.id,
     firstName: guest.firstName,
-    state: breakStartedAt ? 'onBreak' : 'occupied',
-    since: breakStartedAt ?? context.now,
+    state: 'occupied',
+    since: context.now,
   };
   context.writes.claim(context.refs.getSeatRef(location), seat, createSeatOccupiedError(location));
   incrementCounter(context, 'seatedCount', 1);
   const sessionId = startSeatSession(context, guest.id, table, seatNo);
   return {
     ...guest,
-    seat: {
-      ...location,
-      tableLabel: table.label,
-      seatedAt,
-      sessionId,
-      ...(breakStartedAt && { breakStartedAt }),
-    },
+    seat: { ...location, tableLabel: table.label, seatedAt, sessionId },
     previousSeat: null,
   };
 }
@@ -101,8 +94,7 @@ export interface SeatMove {
 
 function completeMove(context: VenueWriteContext, { guest, table, seatNo }: SeatMove): Guest {
   const seat = getRequiredSeat(guest);
-  if (seat.tableId === table.id)
-    return allocateSeat(context, guest, table, seatNo, { seatedAt: seat.seatedAt });
+  if (seat.tableId === table.id) return allocateSeat(context, guest, table, seatNo, seat.seatedAt);
   endTransferRequest(context, guest);
   const entries = guest.activeEntries.filter((entry) => isSameGame(entry, table));
   return markEntriesSeated(context, allocateSeat(context, guest, table, seatNo), entries, table);

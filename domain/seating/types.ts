@@ -34,6 +34,8 @@ export interface GuestSeat extends SeatLocation {
 export interface PreviousSeat extends GuestSeat {
   /** The request that the unseating ended, if there was one. */
   transferRequest?: TransferRequest;
+  /** Set if the guest was on break. */
+  breakStartedAt?: EpochMs;
 }
 
 /** A period in which a guest held one seat in one game. Breaks count as seated. */

@@ -31,7 +31,7 @@ async function restoreTransferRequest(
   writes.set(refs.transferRequests.doc(request.id), request);
 }
 
-/** Undoes `unseatGuest`. Unlike `seatGuest`, it keeps the guest's entries and their `seatedAt`. */
+/** Undoes `unseatGuest`. Unlike `seatGuest`, it keeps the guest's entries, `seatedAt` and break. */
 export const restoreSeat: VenueCommand<'restoreSeat'> = {
   permission: 'operateFloor',
   getPrefetchRefs: (refs, { guestId }) => [refs.guests.doc(guestId)],
@@ -40,12 +40,12 @@ export const restoreSeat: VenueCommand<'restoreSeat'> = {
     throwIfRefused(checkGuestUnseated(guest));
     if (!guest.previousSeat)
       throw new DomainError('seatNotRestorable', `guestId ${guestId} has no previousSeat`);
-    const { tableId, seatNo, seatedAt, transferRequest } = guest.previousSeat;
+    const { tableId, seatNo, transferRequest } = guest.previousSeat;
     const table = await loadTable(context, tableId);
     throwIfRefused(checkSeatOffered(table, seatNo, tableId));
 
     const admittedGuest = admitAndLogGuest(context, guest);
-    const seatedGuest = allocateSeat(context, admittedGuest, table, seatNo, seatedAt);
+    const seatedGuest = allocateSeat(context, admittedGuest, table, seatNo, guest.previousSeat);
     saveGuest(context, seatedGuest);
     if (transferRequest) await restoreTransferRequest(context, transferRequest, table);
     return { activity: createSeatActivity('seatRestored', guestId, getRequiredSeat(seatedGuest)) };

@@ -4,10 +4,9 @@ import {
   getRequiredSeat,
   getSeatId,
 } from '@floorcall/domain/seating/rules';
-import type { GuestSeat, Seat } from '@floorcall/domain/seating/types';
+import type { GuestSeat, PreviousSeat, Seat } from '@floorcall/domain/seating/types';
 import { isSameGame } from '@floorcall/domain/tables/games';
 import type { Table } from '@floorcall/domain/tables/types';
-import type { EpochMs } from '@floorcall/domain/time/types';
 
 import type { VenueWriteContext } from '../pipeline/context';
 import { incrementCounter } from '../venues/summaryWrites';
@@ -50,13 +49,15 @@ function endTransferRequest({ refs, writes }: VenueWriteContext, guest: Guest): 
   writes.delete(refs.transferRequests.doc(guest.id));
 }
 
+type SeatTimes = Pick<PreviousSeat, 'seatedAt' | 'breakStartedAt'>;
+
 /** Claims an empty seat. If it is taken, the whole transaction fails with `seatOccupied`. */
 export function allocateSeat(
   context: VenueWriteContext,
   guest: Guest,
   table: Table,
   seatNo: number,
-  seatedAt: EpochMs = context.now,
+  { seatedAt, breakStartedAt }: SeatTimes = { seatedAt: context.now },
 ): Guest {
   const location = { tableId: table.id, seatNo };
   const seat: Seat = {
@@ -65,8 +66,8 @@ export function allocateSeat(
     ...location,
     guestId: guest.id,
     firstName: guest.firstName,
-    state: 'occupied',
-    since: context.now,
+    state: breakStartedAt ? 'onBreak' : 'occupied',
+    since: breakStartedAt ?? context.now,
   };
   context.writes.claim(context.refs.getSeatRef(location), seat, createSeatOccupiedError(location));
   incrementCounter(context, 'seatedCount', 1);
@@ -94,7 +95,7 @@ export interface SeatMove {
 
 function completeMove(context: VenueWriteContext, { guest, table, seatNo }: SeatMove): Guest {
   const seat = getRequiredSeat(guest);
-  if (seat.tableId === table.id) return allocateSeat(context, guest, table, seatNo, seat.seatedAt);
+  if (seat.tableId === table.id) return allocateSeat(context, guest, table, seatNo, seat);
   endTransferRequest(context, guest);
   const entries = guest.activeEntries.filter((entry) => isSameGame(entry, table));
   return markEntriesSeated(context, allocateSeat(context, guest, table, seatNo), entries, table);

@@ -14,10 +14,16 @@ export const unseatGuest: VenueCommand<'unseatGuest'> = {
     refs.transferRequests.doc(guestId),
   ],
   async execute(context, { guestId }) {
+    const { reader, refs } = context;
     const guest = await loadGuest(context, guestId);
     const seat = getRequiredSeat(guest);
-    const transferRequest = await context.reader.get(context.refs.transferRequests.doc(guestId));
-    const previousSeat = transferRequest ? { ...seat, transferRequest } : seat;
+    const transferRequest = await reader.get(refs.transferRequests.doc(guestId));
+    const tableSeat = await reader.get(refs.getSeatRef(seat));
+    const previousSeat = {
+      ...seat,
+      ...(transferRequest && { transferRequest }),
+      ...(tableSeat?.state === 'onBreak' && { breakStartedAt: tableSeat.since }),
+    };
     saveGuest(context, { ...releaseSeat(context, guest), previousSeat });
     return { activity: createSeatActivity('guestUnseated', guestId, seat) };
   },

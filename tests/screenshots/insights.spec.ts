@@ -72,6 +72,8 @@ test('insights of a venue', async ({ evening, openDevice }) => {
   await captureScreen(page, 'insights/export');
   await getButton(page, 'Close').tap();
 
+  await page.getByRole('radio', { name: '7 days' }).tap();
+  await expect(page.getByText('Daily attendance')).toBeVisible();
   await openTab(page, 'Floor');
   await page.route('**/executeQuery', (route) => route.abort());
   await openTab(page, 'Manage');

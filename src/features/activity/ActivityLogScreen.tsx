@@ -49,7 +49,7 @@ export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog
       <ChipRow>
         <Chip
           label="Day"
-          icon={businessDate ? 'checkmark' : 'calendar-outline'}
+          icon={businessDate ? 'checkmark' : undefined}
           isMultiSelect
           isSelected={businessDate !== undefined}
           onPress={() => navigation.setParams({ businessDate: businessDate ? undefined : today })}
@@ -58,7 +58,7 @@ export function ActivityLogScreen({ navigation, route }: RouteProps<'ActivityLog
           <Chip
             key={field}
             label={choices[field]?.label ?? FILTER_LABELS[field]}
-            icon={choices[field] ? 'checkmark' : 'chevron-down'}
+            icon={choices[field] ? 'checkmark' : undefined}
             isMultiSelect
             isSelected={choices[field] !== undefined}
             onPress={() => navigation.navigate('ActivityFilter', { field, choices })}

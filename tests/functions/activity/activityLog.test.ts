@@ -134,6 +134,28 @@ describe('getActivityLog', () => {
       'Alex registered First Ruiz',
     ]);
   });
+
+  // Each combination needs an index of its own, which the index check then verifies.
+  it.each([
+    'kind actorUserId',
+    'guestId kind',
+    'guestId actorUserId',
+    'guestId kind actorUserId',
+    'tableId kind',
+    'tableId actorUserId',
+    'tableId kind actorUserId',
+  ])('combines a day with the filters %s', async (fieldNames) => {
+    const { readSentences, maya, guestId, firstTableId } = await createLog();
+    const values = { kind: 'seating', actorUserId: maya.userId, guestId, tableId: firstTableId };
+    const filter = Object.fromEntries(fieldNames.split(' ').map((name) => [name, values[name]]));
+
+    const sentences = await readSentences({ businessDate: '2026-06-05', ...filter });
+
+    expect(sentences.filter((sentence) => sentence !== BEN_SEATED)).toEqual([
+      ANA_MOVED,
+      ANA_SEATED,
+    ]);
+  });
 });
 
 describe('getActivityStaff', () => {

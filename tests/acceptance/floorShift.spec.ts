@@ -120,9 +120,11 @@ test('a supervisor and a dealer work a whole shift in a new room', async ({
   await test.step('close the room', async () => {
     await tapButtons(supervisorPage, /^Table T2/, 'Close table', /^Check out everyone/, 'Close T2');
     await expect(getButton(supervisorPage, 'Table T2, Hold’em 1/2, Closed')).toBeVisible();
+    const { attendance } = backend.getVenueRefs(room.venueId);
+    expect(await readDocuments(attendance.where('checkOutAt', '!=', null))).toHaveLength(9);
+
     await tapButtons(supervisorPage, /^Closing the room/, 'Check out everyone');
     await expect(supervisorPage.getByText(/^\d+ guests checked out$/)).toBeVisible();
-    const { attendance } = backend.getVenueRefs(room.venueId);
     expect(await readDocuments(attendance.where('checkOutAt', '==', null))).toEqual([]);
   });
 });

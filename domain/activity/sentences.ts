@@ -12,6 +12,10 @@ function formatSetup({ game, details: { maxSeats } }: Phrases): string {
   return maxSeats ? `${game} with ${maxSeats} seats` : game;
 }
 
+function formatGuests(guest: string, guestCount: number): string {
+  return guestCount > 1 ? `${guestCount} guests` : guest;
+}
+
 function formatReason({ details: { reason } }: Phrases): string {
   return reason ? `: “${reason}”` : '';
 }
@@ -74,13 +78,13 @@ const SENTENCES: Record<ActivityAction, (phrases: Phrases) => string> = {
 
   guestCheckedIn: ({ actor, guest }) => `${actor} checked in ${guest}`,
   guestCheckedOut: ({ actor, guest, seat, details, itemCount }) =>
-    `${actor} checked out ${itemCount > 1 ? `${itemCount} guests` : guest}${details.tableLabel ? ` and freed ${seat}` : ''}`,
+    `${actor} checked out ${formatGuests(guest, itemCount)}${details.tableLabel ? ` and freed ${seat}` : ''}`,
   attendanceClosedAtCutoff: ({ guest }) =>
     `${guest} was still checked in at the cutoff and was flagged`,
   cutoffReviewConfirmed: ({ actor, guest, itemCount }) =>
-    `${actor} marked ${itemCount > 1 ? `${itemCount} guests` : guest} as still here`,
+    `${actor} marked ${formatGuests(guest, itemCount)} as still here`,
   cutoffReviewCleared: ({ actor, guest, itemCount }) =>
-    `${actor} marked ${itemCount > 1 ? `${itemCount} guests` : guest} as gone`,
+    `${actor} marked ${formatGuests(guest, itemCount)} as gone`,
   attendanceCorrected: (phrases) =>
     `${phrases.actor} corrected a visit by ${phrases.guest}${formatReason(phrases)}`,
   attendanceVoided: (phrases) =>
